@@ -1,0 +1,36 @@
+import { z } from 'zod';
+import { pageOf, pageQuerySchema } from '../http/fields';
+import type { Routes } from '../http/route';
+import { applicationStates, callUpStates } from '../rules/states';
+import { callUpSchema } from './call-ups';
+
+const organizedCallUpSchema = callUpSchema.extend({
+  waitingApplicants: z.int(),
+  unreadMessages: z.int(),
+});
+export type OrganizedCallUp = z.output<typeof organizedCallUpSchema>;
+
+const gameSchema = callUpSchema.extend({
+  applicationState: z.enum(applicationStates),
+  unreadMessages: z.int(),
+});
+export type Game = z.output<typeof gameSchema>;
+
+export const agendaRoutes = {
+  organizedCallUps: {
+    method: 'GET',
+    path: '/me/call-ups',
+    summary: 'The call-ups one organizes, unfinished ones first',
+    access: 'signedIn',
+    query: pageQuerySchema.extend({ state: z.enum(callUpStates).optional() }),
+    answer: pageOf(organizedCallUpSchema),
+  },
+  games: {
+    method: 'GET',
+    path: '/me/games',
+    summary: "One's applications and coming games, soonest first",
+    access: 'signedIn',
+    query: pageQuerySchema,
+    answer: pageOf(gameSchema),
+  },
+} as const satisfies Routes;

@@ -1,0 +1,77 @@
+import { z } from 'zod';
+import {
+  idParams,
+  idSchema,
+  instantSchema,
+  pageOf,
+  pageQuerySchema,
+  sportSchema,
+  userIdParams,
+} from '../http/fields';
+import type { Refusals, Routes } from '../http/route';
+import { pointQuerySchema } from '../input/point';
+import { personSchema, sportProfileSchema } from './users';
+
+const athleteSchema = personSchema.extend({
+  sports: z.array(sportProfileSchema),
+  favourite: z.boolean(),
+});
+export type Athlete = z.output<typeof athleteSchema>;
+
+const invitationSchema = z.object({
+  id: z.string(),
+  callUpId: z.string(),
+  athleteId: z.string(),
+  createdAt: instantSchema,
+});
+
+export const discoveryRoutes = {
+  nearbyAthletes: {
+    method: 'GET',
+    path: '/athletes',
+    summary: 'Athletes within 15 km of a point, by reputation',
+    access: 'member',
+    query: pointQuerySchema.safeExtend({ ...pageQuerySchema.shape, sport: sportSchema.optional() }),
+    answer: pageOf(athleteSchema),
+  },
+  favourites: {
+    method: 'GET',
+    path: '/me/favourites',
+    summary: "One's favourite athletes",
+    access: 'signedIn',
+    query: pageQuerySchema,
+    answer: pageOf(athleteSchema),
+  },
+  addFavourite: {
+    method: 'PUT',
+    path: '/me/favourites/:userId',
+    summary: 'Add a favourite',
+    access: 'member',
+    params: userIdParams,
+  },
+  removeFavourite: {
+    method: 'DELETE',
+    path: '/me/favourites/:userId',
+    summary: 'Remove a favourite',
+    access: 'signedIn',
+    params: userIdParams,
+  },
+  invite: {
+    method: 'POST',
+    path: '/call-ups/:id/invitations',
+    summary: 'Invite an athlete to apply',
+    access: 'member',
+    params: idParams,
+    body: z.object({ athleteId: idSchema }),
+    answer: invitationSchema,
+    creates: true,
+  },
+} as const satisfies Routes;
+
+export const discoveryRefusals = {
+  invitation_limit: {
+    status: 429,
+    en: 'You can send {limit} invitations a day. Try again tomorrow',
+    pt: 'Podes enviar {limit} convites por dia. Tenta de novo amanhã',
+  },
+} as const satisfies Refusals;

@@ -1,0 +1,101 @@
+import { z } from 'zod';
+import { idParams, instantSchema, pageOf, pageQuerySchema } from '../http/fields';
+import type { Refusals, Routes } from '../http/route';
+import { inQuery, wholeNumber } from '../input/numbers';
+
+export const POLL_SECONDS = 15;
+
+export const notificationKinds = [
+  'call_up_nearby',
+  'pay_raised',
+  'invited',
+  'applied',
+  'application_withdrawn',
+  'accepted',
+  'rejected',
+  'application_expired',
+  'dropped_out',
+  'call_up_cancelled',
+  'call_up_lapsed',
+  'payment_succeeded',
+  'payment_failed',
+  'pay_held',
+  'pay_released',
+  'refund_sent',
+  'refund_delayed',
+  'dispute_opened',
+  'dispute_answered',
+  'dispute_released',
+  'dispute_refunded',
+  'payout_account_ready',
+  'payout_account_refused',
+  'payout_sent',
+  'payout_failed',
+  'review_open',
+  'reviewed',
+  'message',
+  'pay_reminder',
+  'game_reminder',
+  'confirm_reminder',
+  'content_hidden',
+  'suspended',
+  'reinstated',
+] as const;
+export type NotificationKind = (typeof notificationKinds)[number];
+
+const notificationSchema = z.object({
+  id: z.string(),
+  userId: z.string(),
+  kind: z.enum(notificationKinds),
+  callUpId: z.string().nullable(),
+  title: z.string(),
+  body: z.string(),
+  read: z.boolean(),
+  createdAt: instantSchema,
+});
+export type Notification = z.output<typeof notificationSchema>;
+
+const inboxSchema = pageOf(notificationSchema).extend({
+  /** The next `after`. It also moves, with no item, when data changed that deserves no notice. */
+  latest: z.string(),
+  unreadCount: z.int(),
+});
+export type Inbox = z.output<typeof inboxSchema>;
+
+export const notificationRoutes = {
+  notifications: {
+    method: 'GET',
+    path: '/notifications',
+    summary: 'The inbox, newest first; with `wait`, held until there is news',
+    access: 'signedIn',
+    query: pageQuerySchema.extend({
+      after: z
+        .string()
+        .regex(/^\d{1,15}$/)
+        .optional(),
+      wait: inQuery(wholeNumber({ min: 0, max: POLL_SECONDS })).default(0),
+    }),
+    answer: inboxSchema,
+  },
+  markNotificationRead: {
+    method: 'POST',
+    path: '/notifications/:id/read',
+    summary: 'Mark one notification as read',
+    access: 'signedIn',
+    params: idParams,
+  },
+  markAllNotificationsRead: {
+    method: 'POST',
+    path: '/notifications/read',
+    summary: 'Mark every notification as read',
+    access: 'signedIn',
+  },
+} as const satisfies Routes;
+
+export const notificationRefusals = {
+  too_many_polls: {
+    status: 429,
+    en: 'Too many open connections. Try again shortly',
+    pt: 'Demasiadas ligações abertas. Tenta de novo daqui a pouco',
+  },
+} as const satisfies Refusals;
