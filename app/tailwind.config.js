@@ -1,0 +1,9 @@
+const palette = require('./src/shared/theme/palette.json');
+
+/** @type {import('tailwindcss').Config} */
+module.exports = {
+  content: ['./src/**/*.{ts,tsx}'],
+  presets: [require('nativewind/preset')],
+  darkMode: 'class',
+  theme: { colors: { ...palette, transparent: 'transparent' } },
+};
