@@ -1,0 +1,2 @@
+export { defineStrings } from './define-strings';
+export { currentLanguage, phoneLanguage, showLanguage, useLanguage } from './i18n';

@@ -1,0 +1,4 @@
+import { registerRootComponent } from 'expo';
+import { createApp } from '@/app/create-app';
+
+registerRootComponent(createApp());
