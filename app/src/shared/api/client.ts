@@ -1,0 +1,102 @@
+import {
+  IDEMPOTENCY_HEADER,
+  pathOf,
+  type Route,
+  type RouteAnswer,
+  type RouteName,
+  type RouteRequest,
+  routes,
+} from '@reforco/contract';
+import type { ResponseType } from 'axios';
+import { currentLanguage } from '@/shared/i18n';
+import { isRefusal, toApiError, unansweredError } from './api-error';
+import { type Caller, currentCaller } from './caller';
+import { checkConnection } from './connection';
+import { http } from './http';
+import { checkIdentity } from './identity-check';
+
+type OptionalPart<Parts> = {
+  [Part in keyof Parts]: Record<never, never> extends Parts[Part] ? Part : never;
+}[keyof Parts];
+
+/** A route's `params`, `query` and `body`. One with no required field may be left out. */
+export type ApiRequest<Name extends RouteName> = Partial<RouteRequest<Name>> &
+  Omit<RouteRequest<Name>, OptionalPart<RouteRequest<Name>>>;
+
+export type RequestArguments<Name extends RouteName, Rest extends unknown[] = []> =
+  Record<never, never> extends ApiRequest<Name>
+    ? [request?: ApiRequest<Name>, ...Rest]
+    : [request: ApiRequest<Name>, ...Rest];
+
+export interface RequestParts {
+  params?: unknown;
+  query?: unknown;
+  body?: unknown;
+}
+
+interface SendOptions {
+  signal?: AbortSignal;
+  /** A multipart body, for a route that takes a file. */
+  form?: FormData;
+  responseType?: ResponseType;
+}
+
+async function sendOnce<Answer>(
+  caller: Caller,
+  name: RouteName,
+  { params, query, body }: RequestParts,
+  { signal, form, responseType }: SendOptions,
+): Promise<Answer> {
+  const route: Route = routes[name];
+  const url = pathOf(name, Object(params));
+  const submission = JSON.stringify([url, body]);
+  try {
+    const { data } = await http.request<Answer>({
+      method: route.method,
+      url,
+      params: query,
+      data: form ?? body ?? (route.body && {}),
+      responseType,
+      signal: AbortSignal.any(signal ? [caller.requests.signal, signal] : [caller.requests.signal]),
+      headers: {
+        Authorization: caller.bearer && `Bearer ${caller.bearer.token}`,
+        'Accept-Language': currentLanguage(),
+        [IDEMPOTENCY_HEADER]: route.creates && caller.keyFor(submission),
+        // Left to itself on a phone, axios calls every body that is not JSON a URL-encoded form.
+        'Content-Type': form ? 'multipart/form-data' : route.body ? 'application/json' : false,
+      },
+    });
+    caller.settle(submission);
+    return data;
+  } catch (cause) {
+    const error = toApiError(cause);
+    if (!error.isTransient) caller.settle(submission);
+    if (error.code === 'unreachable') void checkConnection();
+    if (error.status === 401) caller.bearer?.onRejected();
+    throw error;
+  }
+}
+
+/** Sends a request, and again once the user has shown who they are, if the server asks for that. */
+export async function send<Answer>(
+  name: RouteName,
+  request: RequestParts = {},
+  options: SendOptions = {},
+): Promise<Answer> {
+  const caller = currentCaller();
+  try {
+    return await sendOnce(caller, name, request, options);
+  } catch (error) {
+    if (!isRefusal(error, 'recent_sign_in_required')) throw error;
+    if (!(await checkIdentity())) throw unansweredError('cancelled');
+    return sendOnce(caller, name, request, options);
+  }
+}
+
+/** Calls a route of the contract by its name. Rejects with an ApiError. */
+export function api<Name extends RouteName>(
+  name: Name,
+  ...[request, options]: RequestArguments<Name, [options?: SendOptions]>
+): Promise<RouteAnswer<Name>> {
+  return send(name, request, options);
+}

@@ -1,0 +1,20 @@
+export { ApiError, errorMessage, isRefusal } from './api-error';
+export { api, type ApiRequest } from './client';
+export { checkConnection, useOnline } from './connection';
+export { apiUrl } from './http';
+export {
+  itemsOf,
+  type PagedQuery,
+  pagedQuery,
+  refreshQueries,
+  routeKey,
+  type RouteQuery,
+  routeQuery,
+} from './queries';
+export { fleeting, queryClient } from './query-client';
+export { randomId } from './random-id';
+export { serverNow, useNow } from './server-clock';
+export { type ApiMutation, useApiMutation } from './useApiMutation';
+export { useDownload } from './useDownload';
+export { meQuery, rememberMe, useMe } from './useMe';
+export { useSchemaForm } from './useSchemaForm';

@@ -1,0 +1,64 @@
+import type { Page, RouteAnswer, RouteName } from '@reforco/contract';
+import {
+  type InfiniteData,
+  infiniteQueryOptions,
+  type QueryKey,
+  queryOptions,
+} from '@tanstack/react-query';
+import { type ApiRequest, type RequestArguments, type RequestParts, send } from './client';
+import { queryClient } from './query-client';
+
+type PagedRouteName = {
+  [Name in RouteName]: RouteAnswer<Name> extends Page<unknown> ? Name : never;
+}[RouteName];
+
+type Cursor = string | null;
+
+export type RouteQuery<Name extends RouteName> = ReturnType<typeof routeQuery<Name>>;
+export type PagedQuery<Name extends PagedRouteName> = ReturnType<typeof pagedQuery<Name>>;
+
+/** A query's key. With part of the request, or none, it matches every query that fits. */
+export function routeKey<Name extends RouteName>(
+  name: Name,
+  request?: Partial<ApiRequest<Name>>,
+): QueryKey {
+  return [name, request ?? {}];
+}
+
+export function routeQuery<Name extends RouteName>(
+  name: Name,
+  ...[request]: RequestArguments<Name>
+) {
+  return queryOptions({
+    queryKey: routeKey(name, request),
+    queryFn: ({ signal }) => send<RouteAnswer<Name>>(name, request, { signal }),
+  });
+}
+
+function atCursor(cursor: Cursor, request: RequestParts = {}): RequestParts {
+  return { ...request, query: { ...Object(request.query), cursor } };
+}
+
+export function pagedQuery<Name extends PagedRouteName>(
+  name: Name,
+  ...[request]: RequestArguments<Name>
+) {
+  type Answer = RouteAnswer<Name> & { nextCursor: Cursor };
+  return infiniteQueryOptions<Answer, Error, InfiniteData<Answer>, QueryKey, Cursor>({
+    queryKey: routeKey(name, request),
+    queryFn: ({ pageParam, signal }) => send(name, atCursor(pageParam, request), { signal }),
+    initialPageParam: null,
+    getNextPageParam: (page) => page.nextCursor,
+  });
+}
+
+export function itemsOf<Item>(data: { pages: Page<Item>[] } | undefined): Item[] {
+  return data?.pages.flatMap((page) => page.items) ?? [];
+}
+
+/** Marks the named routes' queries, or all, as stale, and refetches those on screen. */
+export function refreshQueries(names?: readonly RouteName[]): Promise<void> {
+  return queryClient.invalidateQueries({
+    predicate: ({ queryKey }) => names?.some((name) => name === queryKey[0]) ?? true,
+  });
+}

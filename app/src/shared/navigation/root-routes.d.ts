@@ -1,0 +1,2 @@
+import type { TypedNavigator } from '@react-navigation/native';
+import type { StackRoutes } from '.';
