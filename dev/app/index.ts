@@ -1,4 +1,20 @@
 import { registerRootComponent } from 'expo';
+import { type ComponentType, lazy } from 'react';
 import { createApp } from '@/app/create-app';
+import { noPush } from '@/adapters/no-push';
 
-registerRootComponent(createApp());
+const apiAddress = process.env.EXPO_PUBLIC_API_URL ?? 'http://localhost:3000';
+
+/** Each set of adapters is loaded only where it runs: the other would crash as it is imported. */
+async function loadApp(): Promise<ComponentType> {
+  const notifier = noPush;
+  if (process.env.EXPO_OS === 'web') {
+    const { browserAdapters, isWideWindow, Workbench } = await import('./browser');
+    return isWideWindow() ? Workbench : createApp(apiAddress, { ...browserAdapters, notifier });
+  } else {
+    const { phoneAdapters } = await import('@/adapters');
+    return createApp(apiAddress, { ...phoneAdapters, notifier });
+  }
+}
+
+registerRootComponent(lazy(async () => ({ default: await loadApp() })));

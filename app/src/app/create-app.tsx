@@ -1,9 +1,25 @@
 import '../../global.css';
-import type { ComponentType, ReactElement } from 'react';
-import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { preventAutoHideAsync } from 'expo-splash-screen';
+import { type ComponentType, type ReactElement, useEffect } from 'react';
+import { Providers } from '@/providers/Providers';
+import type { Adapters } from '@/shared/adapters';
+import { watchConnection } from '@/shared/api/connection';
+import { setApiAddress } from '@/shared/api/http';
+import { watchLinks } from './linking';
+import { Root } from './Root';
 
-export function createApp(): ComponentType {
+/** The whole app, for an entry point to register. */
+export function createApp(apiAddress: string, adapters: Adapters): ComponentType {
+  void preventAutoHideAsync();
+  setApiAddress(apiAddress);
+  watchConnection();
+
   return function App(): ReactElement {
-    return <SafeAreaProvider />;
+    useEffect(() => watchLinks(), []);
+    return (
+      <Providers adapters={adapters}>
+        <Root />
+      </Providers>
+    );
   };
 }

@@ -62,7 +62,8 @@ export async function endSession({ lapsed = false } = {}): Promise<void> {
 /** Signing out of this phone works offline too. Signing out everywhere rejects unless it was done. */
 export async function signOut({ everywhere = false } = {}): Promise<void> {
   if (everywhere) await api('signOutEverywhere');
-  else await api('signOut', {}, { signal: AbortSignal.timeout(SIGN_OUT_WAIT_MS) }).catch(() => null);
+  else
+    await api('signOut', {}, { signal: AbortSignal.timeout(SIGN_OUT_WAIT_MS) }).catch(() => null);
   await endSession();
 }
 

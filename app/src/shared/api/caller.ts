@@ -12,7 +12,7 @@ export interface Bearer {
 
 /** All that the client holds on behalf of one sign-in, so that it is all dropped together. */
 export class Caller {
-  readonly requests = new AbortController();
+  readonly inFlight = new Set<AbortController>();
   private readonly unsettled = new Map<string, { key: string; sentAt: number }>();
 
   constructor(readonly bearer?: Bearer) {}
@@ -38,6 +38,6 @@ export function currentCaller(): Caller {
 
 /** Changes whose requests these are, and cancels those still in flight for the one before. */
 export function callAs(bearer?: Bearer): void {
-  if (caller.bearer) caller.requests.abort();
+  if (caller.bearer) caller.inFlight.forEach((request) => request.abort());
   caller = new Caller(bearer);
 }

@@ -50,6 +50,8 @@ async function sendOnce<Answer>(
   const route: Route = routes[name];
   const url = pathOf(name, Object(params));
   const submission = JSON.stringify([url, body]);
+  const request = new AbortController();
+  caller.inFlight.add(request);
   try {
     const { data } = await http.request<Answer>({
       method: route.method,
@@ -57,7 +59,7 @@ async function sendOnce<Answer>(
       params: query,
       data: form ?? body ?? (route.body && {}),
       responseType,
-      signal: AbortSignal.any(signal ? [caller.requests.signal, signal] : [caller.requests.signal]),
+      signal: signal ? AbortSignal.any([request.signal, signal]) : request.signal,
       headers: {
         Authorization: caller.bearer && `Bearer ${caller.bearer.token}`,
         'Accept-Language': currentLanguage(),
@@ -74,6 +76,8 @@ async function sendOnce<Answer>(
     if (error.code === 'unreachable') void checkConnection();
     if (error.status === 401) caller.bearer?.onRejected();
     throw error;
+  } finally {
+    caller.inFlight.delete(request);
   }
 }
 

@@ -1,7 +1,7 @@
 // Hermes has no Intl.PluralRules, which i18next needs.
 import 'intl-pluralrules';
 import { type Language, languages, locales } from '@reforco/contract';
-import { getLocales } from 'expo-localization';
+import { getLocales, type Locale } from 'expo-localization';
 import { createInstance } from 'i18next';
 import { useSyncExternalStore } from 'react';
 import { initReactI18next } from 'react-i18next';
@@ -11,15 +11,15 @@ function spoken(code: string | null): Language | undefined {
 }
 
 /** The first of the phone's languages that the app speaks. */
-export function phoneLanguage(): Language {
-  return getLocales().flatMap(({ languageCode }) => spoken(languageCode) ?? [])[0] ?? 'en';
+export function phoneLanguage(phoneLocales: Locale[]): Language {
+  return phoneLocales.flatMap(({ languageCode }) => spoken(languageCode) ?? [])[0] ?? 'en';
 }
 
 export const i18n = createInstance().use(initReactI18next);
 
 // Whole locales, since plain `pt` counts zero as singular, as Brazil does.
 void i18n.init({
-  lng: locales[phoneLanguage()],
+  lng: locales[phoneLanguage(getLocales())],
   load: 'currentOnly',
   fallbackLng: false,
   resources: {},

@@ -1,2 +1,10 @@
-import type { TypedNavigator } from '@react-navigation/native';
 import type { StackRoutes } from '.';
+
+// Gives `useNavigation()` the app's routes.
+declare global {
+  namespace ReactNavigation {
+    interface RootParamList extends StackRoutes {
+      Tabs: StackRoutes['Tabs'];
+    }
+  }
+}

@@ -69,7 +69,9 @@ export function timeFormat(now: Date, language: Language, phoneZone = 'system'):
   const format: TimeFormat = {
     now,
     daysAhead: (instant, zone) =>
-      Math.round(local(instant, zone).startOf('day').diff(local(now, zone).startOf('day'), 'days').days),
+      Math.round(
+        local(instant, zone).startOf('day').diff(local(now, zone).startOf('day'), 'days').days,
+      ),
     day(instant, zone) {
       const near = nearDays[format.daysAhead(instant, zone)];
       if (near) return near[language];

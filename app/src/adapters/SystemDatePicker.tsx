@@ -1,0 +1,3 @@
+export function SystemDatePicker(): null {
+  return null;
+}

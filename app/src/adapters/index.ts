@@ -1,0 +1,13 @@
+import type { Adapters } from '@/shared/adapters';
+import { noPush } from './no-push';
+import { secureTokenStore } from './secure-token-store';
+import { saveFile, shareLink } from './sharing';
+import { SystemDatePicker } from './SystemDatePicker';
+
+export const phoneAdapters: Adapters = {
+  tokenStore: secureTokenStore,
+  notifier: noPush,
+  DatePicker: SystemDatePicker,
+  saveFile,
+  shareLink,
+};

@@ -1,0 +1,3 @@
+export function CallUpScreen(): null {
+  return null;
+}

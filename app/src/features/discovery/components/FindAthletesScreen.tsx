@@ -1,0 +1,3 @@
+export function FindAthletesScreen(): null {
+  return null;
+}

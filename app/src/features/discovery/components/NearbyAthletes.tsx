@@ -1,0 +1,3 @@
+export function NearbyAthletes(): null {
+  return null;
+}

@@ -1,0 +1,5 @@
+import type { ComponentType, ReactElement } from 'react';
+
+export function HomeScreen(props: { nearbyAthletes: ComponentType }): ReactElement {
+  return <props.nearbyAthletes />;
+}

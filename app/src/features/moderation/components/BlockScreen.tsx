@@ -1,0 +1,3 @@
+export function BlockScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function BlockedPeopleScreen(): null {
+  return null;
+}

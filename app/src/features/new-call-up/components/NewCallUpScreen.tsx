@@ -1,0 +1,3 @@
+export function NewCallUpScreen(): null {
+  return null;
+}

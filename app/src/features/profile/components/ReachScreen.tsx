@@ -1,0 +1,3 @@
+export function ReachScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function DisputeScreen(): null {
+  return null;
+}
