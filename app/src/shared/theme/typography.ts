@@ -2,10 +2,17 @@ import { Inter_400Regular } from '@expo-google-fonts/inter/400Regular';
 import { Inter_600SemiBold } from '@expo-google-fonts/inter/600SemiBold';
 import { Inter_700Bold } from '@expo-google-fonts/inter/700Bold';
 import { Inter_800ExtraBold } from '@expo-google-fonts/inter/800ExtraBold';
+import Ionicons from '@expo/vector-icons/Ionicons';
 import type { TextStyle } from 'react-native';
 
-/** For expo-font. Each weight comes by its own path, which keeps the other fourteen out of the bundle. */
-export const fonts = { Inter_400Regular, Inter_600SemiBold, Inter_700Bold, Inter_800ExtraBold };
+/** For expo-font. Each comes by its own path, which keeps its siblings out of the bundle. */
+export const fonts = {
+  Inter_400Regular,
+  Inter_600SemiBold,
+  Inter_700Bold,
+  Inter_800ExtraBold,
+  ...Ionicons.font,
+};
 
 /** Android picks a loaded font by family alone, so a weight is a family. */
 export const fontFamilies = {
@@ -16,7 +23,9 @@ export const fontFamilies = {
 } as const satisfies Record<string, keyof typeof fonts>;
 export type Weight = keyof typeof fontFamilies;
 
-function face(fontSize: number, lineHeight: number, weight: Weight, letterSpacing = 0): TextStyle {
+type Face = TextStyle & { fontSize: number };
+
+function face(fontSize: number, lineHeight: number, weight: Weight, letterSpacing = 0): Face {
   return { fontSize, lineHeight, fontFamily: fontFamilies[weight], letterSpacing };
 }
 
@@ -36,5 +45,5 @@ export const typeScale = {
   caption: face(12, 16, 'regular'),
   overline: { ...face(12, 16, 'semibold', 0.6), textTransform: 'uppercase' },
   tiny: face(11, 14, 'semibold'),
-} satisfies Record<string, TextStyle>;
+} satisfies Record<string, Face>;
 export type TextVariant = keyof typeof typeScale;

@@ -1,0 +1,24 @@
+import type { UseQueryResult } from '@tanstack/react-query';
+import type { ReactNode } from 'react';
+import { ApiError, useOnline } from '@/shared/api';
+import { FailedState } from './FailedState';
+import { useReportSavedAt } from './saved-copy';
+import { SkeletonCards } from './Skeleton';
+
+interface QueryViewProps<Data> {
+  query: UseQueryResult<Data, unknown>;
+  skeleton?: ReactNode;
+  children: (data: Data) => ReactNode;
+}
+
+/** Draws a query. A saved copy outlasts a failure to refresh it, but not the server's refusal. */
+export function QueryView<Data>({ query, skeleton, children }: QueryViewProps<Data>): ReactNode {
+  const online = useOnline();
+  useReportSavedAt(query);
+  const { data, error } = query;
+  const refused = error instanceof ApiError && !error.isTransient;
+
+  if (data !== undefined && !refused) return children(data);
+  if (error || !online) return <FailedState error={error} onRetry={() => void query.refetch()} />;
+  return skeleton ?? <SkeletonCards />;
+}

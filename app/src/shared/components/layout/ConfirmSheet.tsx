@@ -1,0 +1,82 @@
+import type { ReactElement, ReactNode } from 'react';
+import { ScrollView, View } from 'react-native';
+import type { Hue } from '@/shared/theme';
+import { useCommonStrings } from '../strings';
+import { Button, type ButtonProps } from '../ui/Button';
+import type { IconName } from '../ui/Icon';
+import { IconDisc } from '../ui/IconDisc';
+import { Text } from '../ui/Text';
+import { type SheetControlProps, SheetShell } from './SheetShell';
+
+interface ConfirmSheetProps
+  extends SheetControlProps, Pick<ButtonProps, 'needsConnection' | 'disabledReason'> {
+  icon: IconName;
+  /** Red makes the confirming button a dangerous one. */
+  hue: Hue;
+  title: string;
+  /** The consequence, in euros where money moves. */
+  text: string;
+  confirmLabel: string;
+  cancelLabel?: string;
+  onConfirm: () => void;
+  children?: ReactNode;
+}
+
+export function ConfirmSheet({
+  visible,
+  onClose,
+  icon,
+  hue,
+  title,
+  text,
+  confirmLabel,
+  cancelLabel,
+  onConfirm,
+  children,
+  ...button
+}: ConfirmSheetProps): ReactElement {
+  const t = useCommonStrings();
+  return (
+    <SheetShell label={title} visible={visible} onClose={onClose} busy={button.busy}>
+      {({ dismiss }) => (
+        <>
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            alwaysBounceVertical={false}
+            tabIndex={0}
+            className="web:outline-none"
+            contentContainerClassName="gap-4 px-5 py-2"
+          >
+            <View className="items-center">
+              <IconDisc icon={icon} hue={hue} size={68} />
+            </View>
+            <View className="gap-2">
+              <Text role="heading" variant="sheetTitle" className="text-center">
+                {title}
+              </Text>
+              <Text variant="supporting" tone="grey" className="text-center">
+                {text}
+              </Text>
+            </View>
+            {children}
+          </ScrollView>
+          <View className="gap-1 px-5 pb-2 pt-3">
+            <Button
+              label={confirmLabel}
+              size="large"
+              variant={hue === 'red' ? 'danger' : 'primary'}
+              onPress={onConfirm}
+              {...button}
+            />
+            <Button
+              label={cancelLabel ?? t('cancel')}
+              variant="ghost"
+              disabled={button.busy}
+              onPress={dismiss}
+            />
+          </View>
+        </>
+      )}
+    </SheetShell>
+  );
+}

@@ -1,0 +1,54 @@
+import { clsx } from 'clsx';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import type { Color } from '@/shared/theme';
+import { Icon, type IconName } from './Icon';
+import { Touchable } from './Touchable';
+import type { Action } from './types';
+
+const variants = {
+  plain: { fill: 'bg-transparent', tone: 'grey', size: 24 },
+  raised: { fill: 'bg-raised', tone: 'white', size: 20 },
+  primary: { fill: 'bg-lime', tone: 'ink', size: 20 },
+} satisfies Record<string, { fill: string; tone: Color; size: number }>;
+
+interface IconButtonProps extends Action {
+  icon: IconName;
+  variant?: keyof typeof variants;
+  tone?: Color;
+  /** Marks something unread. Say so in the label too. */
+  dot?: boolean;
+  disabled?: boolean;
+  className?: string;
+}
+
+export function IconButton({
+  icon,
+  label,
+  onPress,
+  variant = 'plain',
+  tone,
+  dot,
+  disabled,
+  className,
+}: IconButtonProps): ReactElement {
+  const look = variants[variant];
+  return (
+    <Touchable
+      aria-label={label}
+      disabled={disabled}
+      onPress={onPress}
+      className={clsx(
+        'size-11 items-center justify-center rounded-full',
+        look.fill,
+        disabled && 'opacity-40',
+        className,
+      )}
+    >
+      <Icon name={icon} size={look.size} tone={tone ?? look.tone} />
+      {dot && (
+        <View className="absolute right-2 top-2 size-3 rounded-full border-2 border-page bg-green" />
+      )}
+    </Touchable>
+  );
+}
