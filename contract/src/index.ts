@@ -43,3 +43,4 @@ export * from './wording/sports';
 export * from './wording/time';
 export * from './refusals';
 export * from './routes';
+export * from './palette';

@@ -16,6 +16,13 @@ export const serviceRoutes = {
     access: 'open',
     answer: z.object({ status: z.literal('ok') }),
   },
+  openApi: {
+    method: 'GET',
+    path: '/openapi.json',
+    summary: 'This description',
+    access: 'open',
+    file: 'application/json',
+  },
   operator: {
     method: 'GET',
     path: '/operator',

@@ -41,6 +41,11 @@ export const generalRefusals = {
     en: 'Too many tries. Try again in {minutes} min',
     pt: 'Demasiadas tentativas. Tenta de novo daqui a {minutes} min',
   },
+  mail_unavailable: {
+    status: 503,
+    en: 'We could not send the e-mail. Check the address, or try again shortly',
+    pt: 'Não conseguimos enviar o e-mail. Confirma o endereço ou tenta de novo daqui a pouco',
+  },
   internal: {
     status: 500,
     en: 'Something went wrong on our side. Try again',

@@ -10,6 +10,11 @@ import type { Wording } from '../wording/language';
  */
 export type Access = 'open' | 'signedIn' | 'member' | 'recent' | 'admin';
 
+export interface Rate {
+  calls: number;
+  perMinutes: number;
+}
+
 export interface Route {
   method: 'GET' | 'POST' | 'PUT' | 'PATCH' | 'DELETE';
   path: string;
@@ -25,7 +30,7 @@ export interface Route {
   /** Answers 201, and takes an `Idempotency-Key`. */
   creates?: true;
   /** Calls allowed to each user, or to each network address on an open route. */
-  rate?: { calls: number; perMinutes: number };
+  rate?: Rate;
 }
 
 export type Routes = Record<string, Route>;

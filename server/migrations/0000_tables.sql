@@ -1,0 +1,64 @@
+CREATE TABLE "sign_in_codes" (
+	"email" text PRIMARY KEY NOT NULL,
+	"code_hash" text NOT NULL,
+	"tries" integer NOT NULL,
+	"expires_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "sign_ins" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"token_hash" text NOT NULL,
+	"user_id" uuid NOT NULL,
+	"proved_at" timestamp (3) with time zone NOT NULL,
+	"used_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "sign_ins_by_token" UNIQUE("token_hash")
+);
+--> statement-breakpoint
+CREATE TABLE "users" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"email" text,
+	"display_name" text,
+	"photo_url" text,
+	"home_lat" double precision,
+	"home_lng" double precision,
+	"radius_km" integer DEFAULT 15 NOT NULL,
+	"sports" jsonb DEFAULT '[]'::jsonb NOT NULL,
+	"rating_avg" double precision DEFAULT 0 NOT NULL,
+	"rating_count" integer DEFAULT 0 NOT NULL,
+	"matches_played" integer DEFAULT 0 NOT NULL,
+	"no_shows" integer DEFAULT 0 NOT NULL,
+	"drop_outs" integer DEFAULT 0 NOT NULL,
+	"late_cancellations" integer DEFAULT 0 NOT NULL,
+	"unpaid_call_ups" integer DEFAULT 0 NOT NULL,
+	"language" text NOT NULL,
+	"discoverable" boolean DEFAULT true NOT NULL,
+	"muted_in_app" text[] DEFAULT '{}' NOT NULL,
+	"muted_by_mail" text[] DEFAULT '{}' NOT NULL,
+	"push_token" text,
+	"payout_account_id" text,
+	"payout_ready" boolean DEFAULT false NOT NULL,
+	"admin" boolean DEFAULT false NOT NULL,
+	"suspended_at" timestamp (3) with time zone,
+	"deleted_at" timestamp (3) with time zone,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "users_email_unique" UNIQUE("email")
+);
+--> statement-breakpoint
+CREATE TABLE "rate_counters" (
+	"key" text PRIMARY KEY NOT NULL,
+	"points" integer DEFAULT 0 NOT NULL,
+	"expire" bigint
+);
+--> statement-breakpoint
+CREATE TABLE "submissions" (
+	"key_hash" text PRIMARY KEY NOT NULL,
+	"content_hash" text NOT NULL,
+	"created_id" uuid,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+ALTER TABLE "sign_ins" ADD CONSTRAINT "sign_ins_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+CREATE INDEX "sign_ins_by_user" ON "sign_ins" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "sign_ins_by_use" ON "sign_ins" USING btree ("used_at");--> statement-breakpoint
+CREATE INDEX "rate_counters_by_expiry" ON "rate_counters" USING btree ("expire");--> statement-breakpoint
+CREATE INDEX "submissions_by_age" ON "submissions" USING btree ("created_at");

@@ -1,0 +1,81 @@
+import {
+  Inject,
+  Injectable,
+  type OnApplicationBootstrap,
+  type OnModuleDestroy,
+} from '@nestjs/common';
+import { sql } from 'drizzle-orm';
+import { Logger, run, type Runner, type TaskList } from 'graphile-worker';
+import { Pool } from 'pg';
+import { type Database, onlyRow, type Transaction } from '../database/database';
+import { describeError, LOG, type Log } from '../monitoring/log';
+import { Metrics } from '../monitoring/metrics';
+
+/**
+ * Adds a job, which commits or rolls back with the transaction. A waiting job with the same `key`
+ * is replaced; a running one is not, so a handler must be safe to run twice.
+ */
+export type Enqueue<Payload> = (
+  tx: Transaction | Database,
+  payload: Payload,
+  key?: string,
+) => Promise<void>;
+
+const JOBS_AT_ONCE = 8;
+
+@Injectable()
+export class Jobs implements OnApplicationBootstrap, OnModuleDestroy {
+  private readonly tasks: TaskList = {};
+  private runner?: Runner;
+
+  constructor(
+    private readonly pool: Pool,
+    @Inject(LOG) private readonly log: Log,
+    metrics: Metrics,
+  ) {
+    metrics.gauge('job_lag_seconds', 'Wait of the oldest job that is due', () => this.lagSeconds());
+  }
+
+  /** Call from a constructor. A handler that throws is tried again, ever later. Lower priorities run first. */
+  define<Payload>(
+    name: string,
+    handle: (payload: Payload) => Promise<void>,
+    priority = 0,
+  ): Enqueue<Payload> {
+    this.tasks[name] = (payload) =>
+      handle(payload as Payload).catch((err: unknown) => {
+        this.log.warn({ err, job: name }, 'job failed');
+        // The worker stores this message with the job.
+        throw new Error(describeError(err).message);
+      });
+    return async (tx, payload, key) => {
+      await tx.execute(
+        sql`select graphile_worker.add_job(${name}, ${JSON.stringify(payload)}::json,
+          priority => ${priority}, job_key => ${key ? `${name}:${key}` : null})`,
+      );
+    };
+  }
+
+  async onApplicationBootstrap(): Promise<void> {
+    this.runner = await run({
+      pgPool: this.pool,
+      taskList: this.tasks,
+      parsedCronItems: [],
+      concurrency: JOBS_AT_ONCE,
+      noHandleSignals: true,
+      logger: new Logger(() => (_, message) => this.log.debug(message)),
+    });
+  }
+
+  async onModuleDestroy(): Promise<void> {
+    await this.runner?.stop();
+  }
+
+  private async lagSeconds(): Promise<number> {
+    const { rows } = await this.pool.query<{ lag: number }>(
+      `select coalesce(extract(epoch from now() - min(run_at)), 0)::float as lag from graphile_worker.jobs
+       where locked_at is null and run_at <= now() and attempts < max_attempts`,
+    );
+    return onlyRow(rows).lag;
+  }
+}

@@ -1,0 +1,45 @@
+import { Injectable } from '@nestjs/common';
+import type { Transaction } from '../database/database';
+import { type Enqueue, Jobs } from '../jobs/jobs';
+import { type Letter, letterAsHtml, letterAsText } from '../letter';
+import { Mailer } from './mailer';
+
+export interface AddressedLetter extends Letter {
+  to: string;
+  headers?: Record<string, string>;
+}
+
+const AFTER_MONEY_JOBS = 10;
+
+@Injectable()
+export class Outbox {
+  private readonly enqueue: Enqueue<AddressedLetter>;
+
+  constructor(
+    private readonly mailer: Mailer,
+    jobs: Jobs,
+  ) {
+    this.enqueue = jobs.define(
+      'send_mail',
+      (letter: AddressedLetter) => this.sendNow(letter),
+      AFTER_MONEY_JOBS,
+    );
+  }
+
+  /** Sent once the transaction commits, and tried again while the mail server is down. */
+  queue(tx: Transaction, letter: AddressedLetter): Promise<void> {
+    return this.enqueue(tx, letter);
+  }
+
+  /** For a secret, which must not rest in the queue. Throws if the mail server does not take it. */
+  sendNow(letter: AddressedLetter): Promise<void> {
+    const { to, title, headers } = letter;
+    return this.mailer.send({
+      to,
+      headers,
+      subject: title,
+      text: letterAsText(letter),
+      html: letterAsHtml(letter),
+    });
+  }
+}

@@ -1,0 +1,20 @@
+import { setTimeout } from 'node:timers/promises';
+
+/** Repeats `attempt` until it gives something truthy without throwing. */
+export async function eventually<Result>(
+  attempt: () => Promise<Result> | Result,
+  timeoutMs = 20_000,
+) {
+  const deadline = Date.now() + timeoutMs;
+  let cause: unknown;
+  while (Date.now() < deadline) {
+    try {
+      const result = await attempt();
+      if (result) return result;
+    } catch (error) {
+      cause = error;
+    }
+    await setTimeout(25);
+  }
+  throw new Error(`Never came true: ${attempt}`, { cause });
+}
