@@ -1,0 +1,22 @@
+import { type SQL, sql, type SQLWrapper } from 'drizzle-orm';
+import type { Reader } from '../../platform/database/database';
+import { blocks } from './blocks.tables';
+
+/** A user's id, or the column that holds it. */
+type UserId = string | SQLWrapper;
+
+function between(one: UserId, other: UserId): SQL {
+  const { blockerId, blockedId } = blocks;
+  return sql`((${blockerId} = ${one} and ${blockedId} = ${other})
+    or (${blockerId} = ${other} and ${blockedId} = ${one}))`;
+}
+
+/** True when neither has blocked the other. */
+export function notBlocked(one: UserId, other: UserId): SQL<boolean> {
+  return sql`not exists (select from ${blocks} where ${between(one, other)})`;
+}
+
+/** Whether either has blocked the other. */
+export async function areBlocked(reader: Reader, one: string, other: string): Promise<boolean> {
+  return (await reader.$count(blocks, between(one, other))) > 0;
+}
