@@ -5,6 +5,7 @@ import type { NestFastifyApplication } from '@nestjs/platform-fastify';
 import { Pool } from 'pg';
 import { MatchingModule } from './matching/matching.module';
 import { MoneyModule } from './money/money.module';
+import { PaymentProvider } from './money/provider/payment-provider';
 import { openDatabase } from './open-database';
 import { PeopleModule } from './people/people.module';
 import { Clock } from './platform/clock';
@@ -22,6 +23,7 @@ export interface Adapters {
   log: Log;
   mailer: Mailer;
   mayUsePlainHttp: AddressCheck;
+  provider: PaymentProvider;
 }
 
 export type Server = NestFastifyApplication;
@@ -38,6 +40,7 @@ export async function createServer(settings: Settings, adapters: Adapters): Prom
     { provide: Clock, useValue: adapters.clock },
     { provide: LOG, useValue: adapters.log },
     { provide: Mailer, useValue: adapters.mailer },
+    { provide: PaymentProvider, useValue: adapters.provider },
   ]);
   const server = await NestFactory.create<Server>(
     { module: ServerModule, imports: [platform] },
