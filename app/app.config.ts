@@ -1,6 +1,6 @@
 import type { ExpoConfig } from 'expo/config';
 import path from 'node:path';
-import palette from './src/shared/theme/palette.json';
+import palette from '../contract/src/colors.json';
 
 const appId = process.env.APP_ID ?? 'pt.reforco.app';
 const googleMapsKeys = {

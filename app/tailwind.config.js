@@ -1,4 +1,4 @@
-const palette = require('./src/shared/theme/palette.json');
+const palette = require('../contract/src/colors.json');
 
 /** @type {import('tailwindcss').Config} */
 module.exports = {

@@ -1,4 +1,4 @@
-import palette from './palette.json';
+import { palette } from '@reforco/contract';
 
 /** The same values that Tailwind's colour classes are made from. */
 export const colors = palette;

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { ApiError, useOnline } from '@/shared/api';
+import { ApiError, checkConnection, useOnline } from '@/shared/api';
 import { useCommonStrings } from '../strings';
 import { EmptyState } from './EmptyState';
 
@@ -13,8 +13,20 @@ export function FailedState({ error, onRetry, compact }: FailedStateProps): Reac
   const t = useCommonStrings();
   const online = useOnline();
   const cause = error instanceof ApiError ? error.message : t('failed.text');
-  const words = online
-    ? { title: t('failed.title'), text: cause, action: { label: t('retry'), onPress: onRetry } }
-    : { title: t('offline.reason'), text: t('offline.nothingSaved') };
-  return <EmptyState icon="cloud-offline-outline" hue="grey" compact={compact} {...words} />;
+
+  function retry(): void {
+    if (!online) void checkConnection();
+    onRetry();
+  }
+
+  return (
+    <EmptyState
+      icon="cloud-offline-outline"
+      hue="grey"
+      compact={compact}
+      title={t(online ? 'failed.title' : 'offline.reason')}
+      text={online ? cause : t('offline.nothingSaved')}
+      action={{ label: t('retry'), onPress: retry }}
+    />
+  );
 }
