@@ -68,4 +68,44 @@ export const applicationRefusals = {
     en: 'You have just been accepted. Leaving now counts as a no-show',
     pt: 'A tua candidatura acabou de ser aceite. Sair agora conta como falta',
   },
+  own_call_up: {
+    status: 409,
+    en: 'You cannot apply to your own call-up',
+    pt: 'Não podes candidatar-te à tua própria convocatória',
+  },
+  sport_not_played: {
+    status: 409,
+    en: 'Add this sport to your profile to apply',
+    pt: 'Adiciona este desporto ao teu perfil para te candidatares',
+  },
+  applicant_unavailable: {
+    status: 409,
+    en: 'This athlete is no longer available',
+    pt: 'Esta pessoa já não está disponível',
+  },
+  application_applied: {
+    status: 409,
+    en: 'You have already applied to this call-up',
+    pt: 'Já te candidataste a esta convocatória',
+  },
+  application_accepted: {
+    status: 409,
+    en: 'This application is already accepted',
+    pt: 'Esta candidatura já foi aceite',
+  },
+  application_rejected: {
+    status: 409,
+    en: 'This application was turned down',
+    pt: 'Esta candidatura foi recusada',
+  },
+  application_withdrawn: {
+    status: 409,
+    en: 'This application was withdrawn',
+    pt: 'Esta candidatura foi retirada',
+  },
+  application_expired: {
+    status: 409,
+    en: 'This application has expired',
+    pt: 'Esta candidatura expirou',
+  },
 } as const satisfies Refusals;

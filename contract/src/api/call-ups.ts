@@ -30,6 +30,7 @@ export const newCallUpSchema = z
 export type NewCallUp = z.output<typeof newCallUpSchema>;
 
 export const cancelReasons = ['organizer', 'unpaid', 'support'] as const;
+export type CancelReason = (typeof cancelReasons)[number];
 
 export const callUpSchema = z.object({
   id: z.string(),
@@ -151,9 +152,89 @@ export const callUpRoutes = {
 } as const satisfies Routes;
 
 export const callUpRefusals = {
-  call_up_not_open: {
+  call_up_not_paid: {
     status: 409,
-    en: 'This call-up is no longer open',
-    pt: 'Esta convocatória já não está aberta',
+    en: 'This call-up has not been paid yet',
+    pt: 'Esta convocatória ainda não foi paga',
+  },
+  call_up_filled: {
+    status: 409,
+    en: 'All the spots are filled',
+    pt: 'As vagas já estão todas preenchidas',
+  },
+  call_up_paid: {
+    status: 409,
+    en: 'This call-up is already paid, and its team is set',
+    pt: 'Esta convocatória já está paga e a equipa está fechada',
+  },
+  call_up_started: {
+    status: 409,
+    en: 'This game has already started',
+    pt: 'Este jogo já começou',
+  },
+  call_up_completed: {
+    status: 409,
+    en: 'This call-up is already completed',
+    pt: 'Esta convocatória já está concluída',
+  },
+  call_up_cancelled: {
+    status: 409,
+    en: 'This call-up was cancelled',
+    pt: 'Esta convocatória foi cancelada',
+  },
+  pay_deadline_passed: {
+    status: 409,
+    en: 'This call-up was cancelled, as it was still unpaid 30 minutes before the start',
+    pt: 'Esta convocatória foi cancelada por não estar paga 30 minutos antes do início',
+  },
+  call_up_unavailable: {
+    status: 409,
+    en: 'This call-up is not available',
+    pt: 'Esta convocatória não está disponível',
+  },
+  roster_frozen: {
+    status: 409,
+    en: 'A payment is under way. Wait for its result first',
+    pt: 'Há um pagamento em curso. Espera primeiro pelo resultado',
+  },
+  nobody_accepted: {
+    status: 409,
+    en: 'Accept at least one athlete before paying',
+    pt: 'Aceita pelo menos uma candidatura antes de pagar',
+  },
+  raise_limit: {
+    status: 409,
+    en: 'The pay can be raised only twice',
+    pt: 'O valor só pode ser aumentado duas vezes',
+  },
+  pay_at_maximum: {
+    status: 409,
+    en: 'The pay is already at the maximum of €200',
+    pt: 'O valor já está no máximo de 200 €',
+  },
+  raise_not_higher: {
+    status: 400,
+    en: 'The new pay must be more than {pay}',
+    pt: 'O novo valor tem de ser superior a {pay}',
+  },
+  nobody_to_replace: {
+    status: 409,
+    en: 'There is no drop-out left to replace in this call-up',
+    pt: 'Não há nenhuma desistência por substituir nesta convocatória',
+  },
+  too_late_to_replace: {
+    status: 409,
+    en: "The game starts in less than 1 hour, and a call-up needs at least 1 hour's notice",
+    pt: 'O jogo começa daqui a menos de 1 hora e uma convocatória precisa de pelo menos 1 hora de antecedência',
+  },
+  invitee_lacks_sport: {
+    status: 409,
+    en: "This athlete does not play the call-up's sport",
+    pt: 'Esta pessoa não pratica o desporto da convocatória',
+  },
+  invitee_has_applied: {
+    status: 409,
+    en: 'This athlete has already applied',
+    pt: 'Esta pessoa já se candidatou',
   },
 } as const satisfies Refusals;
