@@ -43,12 +43,12 @@ CREATE TABLE "call_ups" (
 );
 --> statement-breakpoint
 CREATE TABLE "invitations" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"call_up_id" uuid NOT NULL,
 	"athlete_id" uuid NOT NULL,
 	"sender_id" uuid,
 	"starts_at" timestamp (3) with time zone NOT NULL,
-	"created_at" timestamp (3) with time zone NOT NULL,
-	CONSTRAINT "invitations_call_up_id_athlete_id_pk" PRIMARY KEY("call_up_id","athlete_id")
+	"created_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "sign_in_codes" (
@@ -133,6 +133,7 @@ CREATE INDEX "call_ups_open" ON "call_ups" USING btree ("starts_at","id","sport"
 CREATE INDEX "call_ups_awaiting_start" ON "call_ups" USING btree ("state","starts_at") WHERE "call_ups"."state" in ('open', 'filled', 'paid');--> statement-breakpoint
 CREATE INDEX "call_ups_by_organizer" ON "call_ups" USING btree ("organizer_id","starts_at","id");--> statement-breakpoint
 CREATE INDEX "call_ups_unfinished_by_organizer" ON "call_ups" USING btree ("organizer_id","starts_at","id") WHERE "call_ups"."state" not in ('completed', 'cancelled');--> statement-breakpoint
+CREATE UNIQUE INDEX "invitations_one_per_athlete" ON "invitations" USING btree ("call_up_id","athlete_id");--> statement-breakpoint
 CREATE INDEX "invitations_by_athlete" ON "invitations" USING btree ("athlete_id","starts_at","call_up_id");--> statement-breakpoint
 CREATE INDEX "invitations_by_sender" ON "invitations" USING btree ("sender_id","created_at");--> statement-breakpoint
 CREATE INDEX "sign_ins_by_user" ON "sign_ins" USING btree ("user_id");--> statement-breakpoint
