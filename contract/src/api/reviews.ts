@@ -13,6 +13,7 @@ export const newReviewSchema = z.object({
   }),
   comment: optionalParagraph(limits.reviewComment),
 });
+export type NewReview = z.output<typeof newReviewSchema>;
 
 export const reviewSchema = z.object({
   id: z.string(),
@@ -54,5 +55,20 @@ export const reviewRefusals = {
     status: 409,
     en: 'You have already reviewed this person for this match',
     pt: 'Já avaliaste esta pessoa neste jogo',
+  },
+  not_reviewable: {
+    status: 403,
+    en: 'Reviews are between the organizer and an athlete who played or was absent',
+    pt: 'As avaliações são entre quem organizou e quem jogou ou faltou',
+  },
+  reviews_not_open: {
+    status: 409,
+    en: 'Reviews open once the match is completed',
+    pt: 'As avaliações abrem quando o jogo estiver concluído',
+  },
+  reviews_closed: {
+    status: 409,
+    en: 'The 14 days for reviewing this match have passed',
+    pt: 'Já passaram os 14 dias para avaliar este jogo',
   },
 } as const satisfies Refusals;
