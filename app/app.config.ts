@@ -42,6 +42,9 @@ const config: ExpoConfig = {
   ios: {
     bundleIdentifier: appId,
     associatedDomains: domains.flatMap((host) => [`applinks:${host}`, `webcredentials:${host}`]),
+    infoPlist: {
+      NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true },
+    },
     config: { usesNonExemptEncryption: false },
   },
   android: {

@@ -1,11 +1,13 @@
 import { NavigationContainer } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
 import type { ComponentType, ReactElement } from 'react';
+import { IdentityCheck } from '@/features/auth/components/IdentityCheck';
 import { WelcomeScreen } from '@/features/auth/components/WelcomeScreen';
 import { ProfileSetupScreen } from '@/features/profile/components/ProfileSetupScreen';
 import { useSavedLanguage } from '@/providers/language';
 import { meQuery } from '@/shared/api';
 import { useUserId } from '@/state/session';
+import { AccountPendingScreen } from './AccountPendingScreen';
 import { MemberNavigator } from './MemberNavigator';
 import { navigationTheme, Stack } from './stack';
 
@@ -25,13 +27,17 @@ function EntryStep({ name, screen }: EntryStepProps): ReactElement {
   );
 }
 
-function SignedIn(): ReactElement | null {
+function SignedIn(): ReactElement {
   const me = useQuery(meQuery);
   useSavedLanguage(me.data?.language);
 
-  if (!me.data) return null;
+  if (!me.data) return <AccountPendingScreen query={me} />;
   if (!me.data.displayName) return <EntryStep name="ProfileSetup" screen={ProfileSetupScreen} />;
-  return <MemberNavigator />;
+  return (
+    <IdentityCheck>
+      <MemberNavigator />
+    </IdentityCheck>
+  );
 }
 
 export function Root(): ReactElement {

@@ -2,9 +2,9 @@ import { QueryClientProvider } from '@tanstack/react-query';
 import { StatusBar } from 'expo-status-bar';
 import type { ReactElement, ReactNode } from 'react';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
-import Toasts from 'react-native-toast-message';
 import { type Adapters, AdaptersContext } from '@/shared/adapters';
 import { queryClient } from '@/shared/api';
+import { Toasts } from '@/shared/components/feedback';
 import { useShownLanguage } from './language';
 import { useStartUp } from './useStartUp';
 

@@ -3,9 +3,10 @@ import type { Language, Role } from '@reforco/contract';
 import { create } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
 
-export interface Choices {
+interface Choices {
   mode?: Role;
   language?: Language;
+  passkeyOfferAnswered?: boolean;
 }
 
 /** How each user of this phone likes the app, by user id. They find it so at their next sign-in. */

@@ -116,6 +116,20 @@ export const passkeyRoutes = {
     body: passkeyProofSchema,
     answer: credentialSchema,
   },
+  appleAppLinks: {
+    method: 'GET',
+    path: '/.well-known/apple-app-site-association',
+    summary: "Lets the iOS app use this domain's passkeys and open its share links",
+    access: 'open',
+    answer: z.looseObject({}),
+  },
+  androidAppLinks: {
+    method: 'GET',
+    path: '/.well-known/assetlinks.json',
+    summary: "Lets the Android app use this domain's passkeys and open its share links",
+    access: 'open',
+    answer: z.array(z.looseObject({})),
+  },
 } as const satisfies Routes;
 
 export const passkeyRefusals = {

@@ -1,6 +1,6 @@
 import type { Wording } from '@reforco/contract';
-import Toast from 'react-native-toast-message';
 import type { DownloadedFile, SharedLink } from '@/shared/adapters';
+import { showToast } from '@/shared/components/feedback';
 import { currentLanguage } from '@/shared/i18n';
 
 const copied: Wording = { en: 'Link copied', pt: 'Ligação copiada' };
@@ -13,5 +13,5 @@ export async function downloadFile({ name, mediaType, content }: DownloadedFile)
 
 export async function copyLink({ url }: SharedLink): Promise<void> {
   await navigator.clipboard.writeText(url);
-  Toast.show({ type: 'success', text1: copied[currentLanguage()], text2: url });
+  showToast('success', copied[currentLanguage()], { detail: url });
 }

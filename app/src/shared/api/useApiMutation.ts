@@ -1,6 +1,6 @@
 import type { RouteName } from '@reforco/contract';
 import { onlineManager, useMutation, type UseMutationResult } from '@tanstack/react-query';
-import Toast from 'react-native-toast-message';
+import { showToast } from '@/shared/components/feedback/show-toast';
 import { ApiError, type ApiErrorCode, errorMessage, isRefusal } from './api-error';
 import { refreshQueries } from './queries';
 
@@ -26,9 +26,7 @@ function report(error: Error, form?: Form): void {
   const problems = Object.entries((error instanceof ApiError && error.fields) || {});
   const placed = problems.filter(([field]) => form && field in form.getValues());
   placed.forEach(([field, message]) => form?.setError(field, { type: 'server', message }));
-  if (placed.length === 0) {
-    Toast.show({ type: 'error', text1: problems[0]?.[1] ?? errorMessage(error) });
-  }
+  if (placed.length === 0) showToast('error', problems[0]?.[1] ?? errorMessage(error));
 }
 
 /** A refetch pauses when the connection drops, and no button should stay busy for that. */

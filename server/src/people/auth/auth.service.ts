@@ -1,10 +1,11 @@
 import { Injectable } from '@nestjs/common';
 import type { Credential, Language } from '@reforco/contract';
-import { Database } from '../../platform/database/database';
+import { Database, type Transaction } from '../../platform/database/database';
 import type { Viewer } from '../../platform/http/call';
 import { Refusal } from '../../platform/http/refusal';
 import { UsersService } from '../users/users.service';
 import { CodesService } from './codes.service';
+import { PasskeysService } from './passkeys.service';
 import { SignInsService } from './sign-ins.service';
 
 @Injectable()
@@ -12,6 +13,7 @@ export class AuthService {
   constructor(
     private readonly db: Database,
     private readonly codes: CodesService,
+    private readonly passkeys: PasskeysService,
     private readonly signIns: SignInsService,
     private readonly users: UsersService,
   ) {}
@@ -29,5 +31,11 @@ export class AuthService {
     if (!email) throw new Refusal('signed_out');
     await this.codes.redeem(email, code);
     await this.signIns.markProved(viewer.signInId);
+  }
+
+  /** Erases every way into an account that is being deleted. */
+  async erase(tx: Transaction, userId: string): Promise<void> {
+    await this.passkeys.removeAll(tx, userId);
+    await this.signIns.endAll(userId, tx);
   }
 }

@@ -1,4 +1,4 @@
-import { index, integer, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { bigint, index, integer, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { instant, primaryId } from '../../platform/database/columns';
 import { users } from '../users/users.tables';
 
@@ -26,3 +26,30 @@ export const signIns = pgTable(
     index('sign_ins_by_use').on(table.usedAt),
   ],
 );
+
+export const passkeys = pgTable(
+  'passkeys',
+  {
+    id: primaryId(),
+    userId: uuid()
+      .notNull()
+      .references(() => users.id),
+    credentialId: text().notNull().unique('passkeys_by_credential'),
+    /** COSE, as base64url. */
+    publicKey: text().notNull(),
+    counter: bigint({ mode: 'number' }).notNull(),
+    name: text(),
+    createdAt: instant().notNull(),
+    lastUsedAt: instant(),
+  },
+  (table) => [index('passkeys_by_user').on(table.userId)],
+);
+export type PasskeyRow = typeof passkeys.$inferSelect;
+
+export const passkeyChallenges = pgTable('passkey_challenges', {
+  id: primaryId(),
+  /** Who is adding a passkey. Null for signing in. */
+  userId: uuid().references(() => users.id),
+  challenge: text().notNull(),
+  expiresAt: instant().notNull(),
+});
