@@ -15,7 +15,7 @@ const passkeySchema = z.object({
 export type Passkey = z.output<typeof passkeySchema>;
 
 // The shapes below are WebAuthn's own JSON forms, as far as the ceremonies here use them.
-const publicKeyType = z.literal('public-key');
+const publicKeyType = z.string().pipe(z.literal('public-key'));
 const requirementSchema = z.enum(['discouraged', 'preferred', 'required']).optional();
 const bytesSchema = z.base64url().max(20_000);
 

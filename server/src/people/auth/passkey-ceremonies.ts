@@ -10,6 +10,7 @@ import { eq, lt } from 'drizzle-orm';
 import { Database, onlyRow, type Transaction } from '../../platform/database/database';
 import { Refusal } from '../../platform/http/refusal';
 import type { Answer } from '../../platform/http/serve';
+import { Sweeper } from '../../platform/jobs/sweeper';
 import { SETTINGS, type Settings } from '../../platform/settings';
 import type { UserRow } from '../users/users.tables';
 import { passkeyChallenges, type PasskeyRow } from './auth.tables';
