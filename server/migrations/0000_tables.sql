@@ -93,6 +93,22 @@ CREATE TABLE "blocks" (
 	CONSTRAINT "blocks_blocker_id_blocked_id_pk" PRIMARY KEY("blocker_id","blocked_id")
 );
 --> statement-breakpoint
+CREATE TABLE "athlete_reach" (
+	"user_id" uuid PRIMARY KEY NOT NULL,
+	"lat" double precision NOT NULL,
+	"lng" double precision NOT NULL,
+	"area" "box" NOT NULL,
+	"radius_km" smallint NOT NULL,
+	"sport_bits" integer NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "photos" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"user_id" uuid NOT NULL,
+	"content" "bytea" NOT NULL,
+	CONSTRAINT "photos_userId_unique" UNIQUE("user_id")
+);
+--> statement-breakpoint
 CREATE TABLE "users" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"email" text,
@@ -100,8 +116,12 @@ CREATE TABLE "users" (
 	"photo_url" text,
 	"home_lat" double precision,
 	"home_lng" double precision,
+	"home_zone" text,
+	"home_cell_lat" double precision,
+	"home_cell_lng" double precision,
 	"radius_km" integer DEFAULT 15 NOT NULL,
 	"sports" jsonb DEFAULT '[]'::jsonb NOT NULL,
+	"reach_changed_at" timestamp (3) with time zone,
 	"rating_avg" double precision DEFAULT 0 NOT NULL,
 	"rating_count" integer DEFAULT 0 NOT NULL,
 	"matches_played" integer DEFAULT 0 NOT NULL,
@@ -109,6 +129,10 @@ CREATE TABLE "users" (
 	"drop_outs" integer DEFAULT 0 NOT NULL,
 	"late_cancellations" integer DEFAULT 0 NOT NULL,
 	"unpaid_call_ups" integer DEFAULT 0 NOT NULL,
+	"reputation" integer GENERATED ALWAYS AS ((round(
+  1000 * (rating_avg * rating_count + 10.5) / (rating_count + 3)
+  * (matches_played + 5) / (matches_played + no_shows + 5)
+) * 1000 + least(matches_played, 999))::integer) STORED NOT NULL,
 	"language" text NOT NULL,
 	"discoverable" boolean DEFAULT true NOT NULL,
 	"muted_in_app" text[] DEFAULT '{}' NOT NULL,
@@ -148,6 +172,8 @@ ALTER TABLE "passkeys" ADD CONSTRAINT "passkeys_user_id_users_id_fk" FOREIGN KEY
 ALTER TABLE "sign_ins" ADD CONSTRAINT "sign_ins_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "blocks" ADD CONSTRAINT "blocks_blocker_id_users_id_fk" FOREIGN KEY ("blocker_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "blocks" ADD CONSTRAINT "blocks_blocked_id_users_id_fk" FOREIGN KEY ("blocked_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "athlete_reach" ADD CONSTRAINT "athlete_reach_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "photos" ADD CONSTRAINT "photos_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE UNIQUE INDEX "applications_one_per_athlete" ON "applications" USING btree ("call_up_id","athlete_id");--> statement-breakpoint
 CREATE INDEX "applications_by_athlete" ON "applications" USING btree ("athlete_id","starts_at","call_up_id");--> statement-breakpoint
 CREATE INDEX "call_ups_open" ON "call_ups" USING btree ("starts_at","id","sport","lat","lng") WHERE "call_ups"."state" = 'open';--> statement-breakpoint
