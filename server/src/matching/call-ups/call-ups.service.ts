@@ -1,0 +1,62 @@
+import { Injectable } from '@nestjs/common';
+import { type Actor, type CallUpState, callUpTransitions, canMove } from '@reforco/contract';
+import { eq } from 'drizzle-orm';
+import { Clock } from '../../platform/clock';
+import { Database, onlyRow, type Reader, type Transaction } from '../../platform/database/database';
+import { found } from '../../platform/http/refusal';
+import { asOf } from './call-ups.rules';
+import { type CallUpRow, callUps } from './call-ups.tables';
+
+type Changes = Partial<Omit<CallUpRow, 'id' | 'state' | 'startsAt' | 'durationMin'>>;
+
+@Injectable()
+export class CallUpsService {
+  constructor(
+    private readonly db: Database,
+    private readonly clock: Clock,
+  ) {}
+
+  get(id: string, reader: Reader = this.db): Promise<CallUpRow> {
+    return reader.select().from(callUps).where(eq(callUps.id, id)).then(found);
+  }
+
+  /** The first lock of any transaction on a call-up. Starts the match if its time has come. */
+  async lock(tx: Transaction, id: string): Promise<CallUpRow> {
+    const callUp = await tx
+      .select()
+      .from(callUps)
+      .where(eq(callUps.id, id))
+      .for('no key update')
+      .then(found);
+    const isDue = callUp.state === 'paid' && asOf(callUp, this.clock.now()).state === 'in_progress';
+    return isDue ? this.move(tx, callUp, { to: 'in_progress', by: 'clock' }) : callUp;
+  }
+
+  move(
+    tx: Transaction,
+    callUp: CallUpRow,
+    { to, by }: { to: CallUpState; by: Actor },
+    changes: Changes = {},
+  ): Promise<CallUpRow> {
+    if (!canMove(callUpTransitions, { from: callUp.state, to, by }))
+      throw new Error(`The ${by} cannot take a call-up from ${callUp.state} to ${to}`);
+    return this.write(tx, callUp.id, { ...changes, state: to });
+  }
+
+  change(tx: Transaction, callUp: CallUpRow, changes: Changes): Promise<CallUpRow> {
+    return this.write(tx, callUp.id, changes);
+  }
+
+  async erase(tx: Transaction, organizerId: string): Promise<void> {
+    await tx.update(callUps).set({ notes: '' }).where(eq(callUps.organizerId, organizerId));
+  }
+
+  private write(tx: Transaction, id: string, changes: Partial<CallUpRow>): Promise<CallUpRow> {
+    return tx
+      .update(callUps)
+      .set({ ...changes, updatedAt: this.clock.now() })
+      .where(eq(callUps.id, id))
+      .returning()
+      .then(onlyRow);
+  }
+}
