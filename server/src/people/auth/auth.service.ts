@@ -4,6 +4,7 @@ import { Database, type Transaction } from '../../platform/database/database';
 import type { Viewer } from '../../platform/http/call';
 import { Refusal } from '../../platform/http/refusal';
 import { UsersService } from '../users/users.service';
+import type { UserRow } from '../users/users.tables';
 import { CodesService } from './codes.service';
 import { PasskeysService } from './passkeys.service';
 import { SignInsService } from './sign-ins.service';
@@ -34,8 +35,9 @@ export class AuthService {
   }
 
   /** Erases every way into an account that is being deleted. */
-  async erase(tx: Transaction, userId: string): Promise<void> {
-    await this.passkeys.removeAll(tx, userId);
-    await this.signIns.endAll(userId, tx);
+  async erase(tx: Transaction, { id, email }: Pick<UserRow, 'id' | 'email'>): Promise<void> {
+    if (email) await this.codes.revoke(tx, email);
+    await this.passkeys.removeAll(tx, id);
+    await this.signIns.endAll(id, tx);
   }
 }

@@ -8,7 +8,7 @@ import {
   SIGN_IN_CODE_DIGITS,
 } from '@reforco/contract';
 import { and, eq, gt, lt, sql } from 'drizzle-orm';
-import { Database } from '../../platform/database/database';
+import { Database, type Transaction } from '../../platform/database/database';
 import { RateLimits } from '../../platform/http/rate-limits';
 import { Refusal } from '../../platform/http/refusal';
 import { Sweeper } from '../../platform/jobs/sweeper';
@@ -83,6 +83,10 @@ export class CodesService {
       this.rateLimits.reset('code tried', email),
       this.rateLimits.reset('code sent', email),
     ]);
+  }
+
+  async revoke(tx: Transaction, email: string): Promise<void> {
+    await tx.delete(signInCodes).where(eq(signInCodes.email, email));
   }
 
   private hashOf(email: string, code: string): string {
