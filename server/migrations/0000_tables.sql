@@ -51,6 +51,107 @@ CREATE TABLE "invitations" (
 	"created_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "bookings" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"state" text DEFAULT 'held' NOT NULL,
+	"call_up_id" uuid NOT NULL,
+	"athlete_id" uuid NOT NULL,
+	"payment_id" uuid NOT NULL,
+	"pay_cents" integer NOT NULL,
+	"fee_cents" integer NOT NULL,
+	"confirm_by" timestamp (3) with time zone NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"settled_at" timestamp (3) with time zone
+);
+--> statement-breakpoint
+CREATE TABLE "follow_ups" (
+	"kind" text NOT NULL,
+	"id" uuid NOT NULL,
+	"stage" text NOT NULL,
+	"stage_since" timestamp (3) with time zone NOT NULL,
+	"due_at" timestamp (3) with time zone,
+	"sending_until" timestamp (3) with time zone,
+	CONSTRAINT "follow_ups_id_kind_pk" PRIMARY KEY("id","kind")
+);
+--> statement-breakpoint
+CREATE TABLE "ledger_entries" (
+	"posting_key" text NOT NULL,
+	"line" smallint NOT NULL,
+	"account" text NOT NULL,
+	"user_id" uuid,
+	"amount_cents" integer NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "posting_key_used_once" PRIMARY KEY("posting_key","line"),
+	CONSTRAINT "user_accounts_name_their_user" CHECK (("ledger_entries"."account" in ('pending', 'available')) = ("ledger_entries"."user_id" is not null))
+);
+--> statement-breakpoint
+CREATE TABLE "wallets" (
+	"user_id" uuid PRIMARY KEY NOT NULL,
+	"available_cents" integer DEFAULT 0 NOT NULL,
+	"pending_cents" integer DEFAULT 0 NOT NULL,
+	CONSTRAINT "wallet_not_negative" CHECK ("wallets"."available_cents" >= 0 and "wallets"."pending_cents" >= 0)
+);
+--> statement-breakpoint
+CREATE TABLE "payments" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"method" text NOT NULL,
+	"call_up_id" uuid NOT NULL,
+	"organizer_id" uuid NOT NULL,
+	"athlete_ids" uuid[] NOT NULL,
+	"pay_cents" integer NOT NULL,
+	"fee_cents" integer NOT NULL,
+	"amount_cents" integer NOT NULL,
+	"charged_cents" integer DEFAULT 0 NOT NULL,
+	"refunded_cents" integer DEFAULT 0 NOT NULL,
+	"state" text DEFAULT 'pending' NOT NULL,
+	"reason" text,
+	"stranded" boolean DEFAULT false NOT NULL,
+	"phone" text,
+	"action_url" text,
+	"provider_ref" text,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"paid_at" timestamp (3) with time zone,
+	CONSTRAINT "refunds_within_charge" CHECK ("payments"."refunded_cents" between 0 and "payments"."charged_cents")
+);
+--> statement-breakpoint
+CREATE TABLE "payout_accounts" (
+	"user_id" uuid PRIMARY KEY NOT NULL,
+	"state" text DEFAULT 'pending' NOT NULL,
+	"last_digits" text,
+	"readings" integer DEFAULT 0 NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "transfers" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"order_id" uuid NOT NULL,
+	"kind" text NOT NULL,
+	"user_id" uuid NOT NULL,
+	"payment_id" uuid,
+	"destination_ref" text NOT NULL,
+	"amount_cents" integer NOT NULL,
+	"state" text DEFAULT 'pending' NOT NULL,
+	"provider_ref" text,
+	"stranded" boolean DEFAULT false NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"state_since" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "transfers_order_id_unique" UNIQUE("order_id"),
+	CONSTRAINT "transfers_move_money" CHECK ("transfers"."amount_cents" > 0)
+);
+--> statement-breakpoint
+CREATE TABLE "wallet_txns" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"position" bigint GENERATED ALWAYS AS IDENTITY (sequence name "wallet_txns_position_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"type" text NOT NULL,
+	"user_id" uuid NOT NULL,
+	"state" text NOT NULL,
+	"amount_cents" integer NOT NULL,
+	"call_up_id" uuid,
+	"counterpart_id" uuid,
+	"booking_id" uuid,
+	"payment_id" uuid,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "passkey_challenges" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"user_id" uuid,
@@ -167,6 +268,18 @@ ALTER TABLE "call_ups" ADD CONSTRAINT "call_ups_replaces_id_call_ups_id_fk" FORE
 ALTER TABLE "invitations" ADD CONSTRAINT "invitations_call_up_id_call_ups_id_fk" FOREIGN KEY ("call_up_id") REFERENCES "public"."call_ups"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "invitations" ADD CONSTRAINT "invitations_athlete_id_users_id_fk" FOREIGN KEY ("athlete_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "invitations" ADD CONSTRAINT "invitations_sender_id_users_id_fk" FOREIGN KEY ("sender_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "bookings" ADD CONSTRAINT "bookings_call_up_id_call_ups_id_fk" FOREIGN KEY ("call_up_id") REFERENCES "public"."call_ups"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "bookings" ADD CONSTRAINT "bookings_athlete_id_users_id_fk" FOREIGN KEY ("athlete_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "bookings" ADD CONSTRAINT "bookings_payment_id_payments_id_fk" FOREIGN KEY ("payment_id") REFERENCES "public"."payments"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "ledger_entries" ADD CONSTRAINT "ledger_entries_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "wallets" ADD CONSTRAINT "wallets_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "payments" ADD CONSTRAINT "payments_call_up_id_call_ups_id_fk" FOREIGN KEY ("call_up_id") REFERENCES "public"."call_ups"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "payments" ADD CONSTRAINT "payments_organizer_id_users_id_fk" FOREIGN KEY ("organizer_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "payout_accounts" ADD CONSTRAINT "payout_accounts_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "transfers" ADD CONSTRAINT "transfers_id_wallet_txns_id_fk" FOREIGN KEY ("id") REFERENCES "public"."wallet_txns"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "transfers" ADD CONSTRAINT "transfers_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "wallet_txns" ADD CONSTRAINT "wallet_txns_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "wallet_txns" ADD CONSTRAINT "wallet_txns_call_up_id_call_ups_id_fk" FOREIGN KEY ("call_up_id") REFERENCES "public"."call_ups"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "passkey_challenges" ADD CONSTRAINT "passkey_challenges_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "passkeys" ADD CONSTRAINT "passkeys_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sign_ins" ADD CONSTRAINT "sign_ins_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -183,6 +296,18 @@ CREATE INDEX "call_ups_unfinished_by_organizer" ON "call_ups" USING btree ("orga
 CREATE UNIQUE INDEX "invitations_one_per_athlete" ON "invitations" USING btree ("call_up_id","athlete_id");--> statement-breakpoint
 CREATE INDEX "invitations_by_athlete" ON "invitations" USING btree ("athlete_id","starts_at","call_up_id");--> statement-breakpoint
 CREATE INDEX "invitations_by_sender" ON "invitations" USING btree ("sender_id","created_at");--> statement-breakpoint
+CREATE UNIQUE INDEX "bookings_one_per_athlete" ON "bookings" USING btree ("call_up_id","athlete_id");--> statement-breakpoint
+CREATE INDEX "bookings_by_athlete" ON "bookings" USING btree ("athlete_id","state");--> statement-breakpoint
+CREATE INDEX "bookings_awaiting_release" ON "bookings" USING btree ("confirm_by") WHERE "bookings"."state" = 'held';--> statement-breakpoint
+CREATE INDEX "follow_ups_due" ON "follow_ups" USING btree ("due_at") WHERE "follow_ups"."due_at" is not null;--> statement-breakpoint
+CREATE INDEX "payments_by_call_up" ON "payments" USING btree ("call_up_id","created_at");--> statement-breakpoint
+CREATE INDEX "payments_by_organizer" ON "payments" USING btree ("organizer_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "payments_one_pending" ON "payments" USING btree ("call_up_id") WHERE "payments"."state" = 'pending';--> statement-breakpoint
+CREATE INDEX "payments_stranded" ON "payments" USING btree ("created_at") WHERE "payments"."stranded";--> statement-breakpoint
+CREATE INDEX "transfers_by_payment" ON "transfers" USING btree ("payment_id");--> statement-breakpoint
+CREATE INDEX "transfers_unfinished" ON "transfers" USING btree ("user_id") WHERE "transfers"."state" = 'pending' or "transfers"."stranded";--> statement-breakpoint
+CREATE INDEX "wallet_txns_by_user" ON "wallet_txns" USING btree ("user_id","position");--> statement-breakpoint
+CREATE INDEX "wallet_txns_open_holds" ON "wallet_txns" USING btree ("booking_id") WHERE "wallet_txns"."type" = 'hold' and "wallet_txns"."state" = 'pending';--> statement-breakpoint
 CREATE INDEX "passkeys_by_user" ON "passkeys" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "sign_ins_by_user" ON "sign_ins" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "sign_ins_by_use" ON "sign_ins" USING btree ("used_at");--> statement-breakpoint

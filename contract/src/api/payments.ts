@@ -80,9 +80,10 @@ export const paymentRoutes = {
   cancelCallUp: {
     method: 'POST',
     path: '/call-ups/:id/cancel',
-    summary: 'Cancel before the start, refunding what was paid',
+    summary: 'Cancel before the start; refused if the refund is no longer `seenRefundCents`',
     access: 'signedIn',
     params: idParams,
+    body: z.object({ seenRefundCents: z.int().optional() }),
     answer: callUpSchema,
   },
   providerCallback: {
@@ -109,9 +110,14 @@ export const paymentRoutes = {
 } as const satisfies Routes;
 
 export const paymentRefusals = {
-  nobody_accepted: {
+  refund_changed: {
     status: 409,
-    en: 'Accept at least one athlete before paying',
-    pt: 'Aceita pelo menos um atleta antes de pagar',
+    en: 'Cancelling now refunds {refund}. Check it and confirm again',
+    pt: 'Se cancelares agora, o reembolso é de {refund}. Revê e confirma de novo',
+  },
+  provider_unavailable: {
+    status: 503,
+    en: 'We could not reach our payment provider. Try again shortly',
+    pt: 'Não conseguimos contactar o serviço de pagamentos. Tenta de novo daqui a pouco',
   },
 } as const satisfies Refusals;

@@ -37,6 +37,8 @@ const walletTxnSchema = z.object({
   /** A hold is `pending` while held, `done` once released and `failed` once reversed. */
   state: z.enum(transferStates),
   callUpId: z.string().nullable(),
+  /** On a refund: the payment that it returns. */
+  paymentId: z.string().nullable(),
   sport: sportSchema.nullable(),
   counterpartName: z.string().nullable(),
   createdAt: instantSchema,
