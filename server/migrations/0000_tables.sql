@@ -261,6 +261,34 @@ CREATE TABLE "submissions" (
 	"created_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "disputes" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"booking_id" uuid NOT NULL,
+	"opened_by" uuid NOT NULL,
+	"reason" text NOT NULL,
+	"answer" text,
+	"answered_at" timestamp (3) with time zone,
+	"state" text DEFAULT 'open' NOT NULL,
+	"verdict" text,
+	"decided_by" uuid,
+	"decided_at" timestamp (3) with time zone,
+	"note" text,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "disputes_by_booking" UNIQUE("booking_id")
+);
+--> statement-breakpoint
+CREATE TABLE "reviews" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"call_up_id" uuid NOT NULL,
+	"author_id" uuid NOT NULL,
+	"target_id" uuid NOT NULL,
+	"stars" integer NOT NULL,
+	"comment" text,
+	"hidden_at" timestamp (3) with time zone,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "reviews_once" UNIQUE("author_id","call_up_id","target_id")
+);
+--> statement-breakpoint
 ALTER TABLE "applications" ADD CONSTRAINT "applications_call_up_id_call_ups_id_fk" FOREIGN KEY ("call_up_id") REFERENCES "public"."call_ups"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "applications" ADD CONSTRAINT "applications_athlete_id_users_id_fk" FOREIGN KEY ("athlete_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "call_ups" ADD CONSTRAINT "call_ups_organizer_id_users_id_fk" FOREIGN KEY ("organizer_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -287,6 +315,12 @@ ALTER TABLE "blocks" ADD CONSTRAINT "blocks_blocker_id_users_id_fk" FOREIGN KEY 
 ALTER TABLE "blocks" ADD CONSTRAINT "blocks_blocked_id_users_id_fk" FOREIGN KEY ("blocked_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "athlete_reach" ADD CONSTRAINT "athlete_reach_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "photos" ADD CONSTRAINT "photos_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "disputes" ADD CONSTRAINT "disputes_booking_id_bookings_id_fk" FOREIGN KEY ("booking_id") REFERENCES "public"."bookings"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "disputes" ADD CONSTRAINT "disputes_opened_by_users_id_fk" FOREIGN KEY ("opened_by") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "disputes" ADD CONSTRAINT "disputes_decided_by_users_id_fk" FOREIGN KEY ("decided_by") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "reviews" ADD CONSTRAINT "reviews_call_up_id_call_ups_id_fk" FOREIGN KEY ("call_up_id") REFERENCES "public"."call_ups"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "reviews" ADD CONSTRAINT "reviews_author_id_users_id_fk" FOREIGN KEY ("author_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "reviews" ADD CONSTRAINT "reviews_target_id_users_id_fk" FOREIGN KEY ("target_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE UNIQUE INDEX "applications_one_per_athlete" ON "applications" USING btree ("call_up_id","athlete_id");--> statement-breakpoint
 CREATE INDEX "applications_by_athlete" ON "applications" USING btree ("athlete_id","starts_at","call_up_id");--> statement-breakpoint
 CREATE INDEX "call_ups_open" ON "call_ups" USING btree ("starts_at","id","sport","lat","lng") WHERE "call_ups"."state" = 'open';--> statement-breakpoint
@@ -313,4 +347,7 @@ CREATE INDEX "sign_ins_by_user" ON "sign_ins" USING btree ("user_id");--> statem
 CREATE INDEX "sign_ins_by_use" ON "sign_ins" USING btree ("used_at");--> statement-breakpoint
 CREATE INDEX "blocks_by_blocked" ON "blocks" USING btree ("blocked_id","blocker_id");--> statement-breakpoint
 CREATE INDEX "rate_counters_by_expiry" ON "rate_counters" USING btree ("expire");--> statement-breakpoint
-CREATE INDEX "submissions_by_age" ON "submissions" USING btree ("created_at");
+CREATE INDEX "submissions_by_age" ON "submissions" USING btree ("created_at");--> statement-breakpoint
+CREATE INDEX "disputes_open" ON "disputes" USING btree ("created_at","id") WHERE "disputes"."state" = 'open';--> statement-breakpoint
+CREATE INDEX "disputes_by_opener" ON "disputes" USING btree ("opened_by");--> statement-breakpoint
+CREATE INDEX "reviews_by_target" ON "reviews" USING btree ("target_id","created_at","id");
