@@ -1,7 +1,8 @@
-import { type ReactElement, type ReactNode, useState } from 'react';
+import { type ReactElement, type ReactNode, use, useState } from 'react';
 import { KeyboardAvoidingView, Modal, StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { AboveSheets } from '@/shared/navigation/above-sheets';
 import { Toasts } from '../feedback/Toasts';
 import { SheetHandle } from './SheetHandle';
 import { useSheetPresence } from './useSheetPresence';
@@ -40,6 +41,7 @@ export function SheetShell({
   children,
 }: SheetShellProps): ReactElement {
   const insets = useSafeAreaInsets();
+  const aboveSheets = use(AboveSheets);
   const { presented, progress, leave, onDismiss } = useSheetPresence(visible);
   const [asking, setAsking] = useState(false);
   const pull = useSharedValue(0);
@@ -98,6 +100,7 @@ export function SheetShell({
         </Animated.View>
       </KeyboardAvoidingView>
       <Toasts />
+      {aboveSheets}
     </Modal>
   );
 }
