@@ -23,8 +23,20 @@ export function createPool(url: string, connections: number, log: Log): Pool {
   return pool;
 }
 
+const naming = { casing: 'snake_case' } as const;
+
 export function createDatabase(pool: Pool): Database {
-  return drizzle(pool, { casing: 'snake_case' });
+  const db = drizzle(pool, naming);
+  // On a pool, Drizzle never gives back a connection whose `begin` failed, as when PostgreSQL restarts.
+  db.transaction = async (work, config) => {
+    const client = await pool.connect();
+    try {
+      return await drizzle(client, naming).transaction(work, config);
+    } finally {
+      client.release();
+    }
+  };
+  return db;
 }
 
 /** The row of a statement that always gives one, such as an insert with `returning`. */
