@@ -187,6 +187,54 @@ CREATE TABLE "sign_ins" (
 	CONSTRAINT "sign_ins_by_token" UNIQUE("token_hash")
 );
 --> statement-breakpoint
+CREATE TABLE "alert_reads" (
+	"user_id" uuid NOT NULL,
+	"alert_id" uuid NOT NULL,
+	CONSTRAINT "alert_reads_user_id_alert_id_pk" PRIMARY KEY("user_id","alert_id")
+);
+--> statement-breakpoint
+CREATE TABLE "alerts" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"seq" bigint DEFAULT 0 NOT NULL,
+	"kind" text NOT NULL,
+	"call_up_id" uuid NOT NULL,
+	"organizer_id" uuid NOT NULL,
+	"sport" text NOT NULL,
+	"lat" double precision NOT NULL,
+	"lng" double precision NOT NULL,
+	"game" jsonb NOT NULL,
+	"expires_at" timestamp (3) with time zone NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "inboxes" (
+	"user_id" uuid PRIMARY KEY NOT NULL,
+	"alerts_read_through" bigint DEFAULT 0 NOT NULL,
+	"polled_at" timestamp (3) with time zone
+);
+--> statement-breakpoint
+CREATE TABLE "notices" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"seq" bigint DEFAULT 0 NOT NULL,
+	"user_id" uuid NOT NULL,
+	"kind" text NOT NULL,
+	"call_up_id" uuid,
+	"game" jsonb,
+	"person_id" uuid,
+	"amount_cents" integer,
+	"shown" boolean DEFAULT true NOT NULL,
+	"read" boolean DEFAULT false NOT NULL,
+	"mail_due_at" timestamp (3) with time zone,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "wakes" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"seq" bigint DEFAULT 0 NOT NULL,
+	"user_id" uuid NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "blocks" (
 	"blocker_id" uuid NOT NULL,
 	"blocked_id" uuid NOT NULL,
@@ -311,6 +359,10 @@ ALTER TABLE "wallet_txns" ADD CONSTRAINT "wallet_txns_call_up_id_call_ups_id_fk"
 ALTER TABLE "passkey_challenges" ADD CONSTRAINT "passkey_challenges_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "passkeys" ADD CONSTRAINT "passkeys_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sign_ins" ADD CONSTRAINT "sign_ins_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "alert_reads" ADD CONSTRAINT "alert_reads_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "alert_reads" ADD CONSTRAINT "alert_reads_alert_id_alerts_id_fk" FOREIGN KEY ("alert_id") REFERENCES "public"."alerts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "inboxes" ADD CONSTRAINT "inboxes_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "notices" ADD CONSTRAINT "notices_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "blocks" ADD CONSTRAINT "blocks_blocker_id_users_id_fk" FOREIGN KEY ("blocker_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "blocks" ADD CONSTRAINT "blocks_blocked_id_users_id_fk" FOREIGN KEY ("blocked_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "athlete_reach" ADD CONSTRAINT "athlete_reach_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -345,6 +397,19 @@ CREATE INDEX "wallet_txns_open_holds" ON "wallet_txns" USING btree ("booking_id"
 CREATE INDEX "passkeys_by_user" ON "passkeys" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "sign_ins_by_user" ON "sign_ins" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "sign_ins_by_use" ON "sign_ins" USING btree ("used_at");--> statement-breakpoint
+CREATE INDEX "alert_reads_by_alert" ON "alert_reads" USING btree ("alert_id");--> statement-breakpoint
+CREATE INDEX "alerts_in_order" ON "alerts" USING btree ("seq","sport","lat","lng");--> statement-breakpoint
+CREATE INDEX "alerts_by_place" ON "alerts" USING btree ("sport","lat","lng","seq");--> statement-breakpoint
+CREATE INDEX "alerts_by_call_up" ON "alerts" USING btree ("call_up_id");--> statement-breakpoint
+CREATE INDEX "alerts_by_expiry" ON "alerts" USING btree ("expires_at");--> statement-breakpoint
+CREATE INDEX "notices_by_user" ON "notices" USING btree ("user_id","seq");--> statement-breakpoint
+CREATE INDEX "notices_in_order" ON "notices" USING btree ("seq");--> statement-breakpoint
+CREATE INDEX "notices_unread" ON "notices" USING btree ("user_id","shown","seq") WHERE not "notices"."read";--> statement-breakpoint
+CREATE UNIQUE INDEX "notices_one_per_unread_thread" ON "notices" USING btree ("user_id","call_up_id") WHERE "notices"."kind" = 'message' and not "notices"."read";--> statement-breakpoint
+CREATE INDEX "notices_awaiting_mail" ON "notices" USING btree ("mail_due_at") WHERE "notices"."mail_due_at" is not null;--> statement-breakpoint
+CREATE INDEX "wakes_by_user" ON "wakes" USING btree ("user_id","seq");--> statement-breakpoint
+CREATE INDEX "wakes_in_order" ON "wakes" USING btree ("seq");--> statement-breakpoint
+CREATE INDEX "wakes_by_age" ON "wakes" USING btree ("created_at");--> statement-breakpoint
 CREATE INDEX "blocks_by_blocked" ON "blocks" USING btree ("blocked_id","blocker_id");--> statement-breakpoint
 CREATE INDEX "rate_counters_by_expiry" ON "rate_counters" USING btree ("expire");--> statement-breakpoint
 CREATE INDEX "submissions_by_age" ON "submissions" USING btree ("created_at");--> statement-breakpoint

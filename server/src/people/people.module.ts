@@ -1,6 +1,7 @@
 import { Module } from '@nestjs/common';
 import { AuthModule } from './auth/auth.module';
+import { NotificationsModule } from './notifications/notifications.module';
 import { UsersModule } from './users/users.module';
 
-@Module({ imports: [UsersModule, AuthModule] })
+@Module({ imports: [UsersModule, AuthModule, NotificationsModule] })
 export class PeopleModule {}

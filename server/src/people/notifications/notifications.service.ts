@@ -1,0 +1,104 @@
+import { Injectable } from '@nestjs/common';
+import { DAY_MS, HOUR_MS, type NotificationKind, shifted } from '@reforco/contract';
+import { and, eq, inArray, isNull, lt } from 'drizzle-orm';
+import { Clock } from '../../platform/clock';
+import { Database, type Transaction } from '../../platform/database/database';
+import { Sweeper } from '../../platform/jobs/sweeper';
+import { users } from '../users/users.tables';
+import { type CallUpFacts, gameOf } from './game';
+import {
+  type AlertKind,
+  alertReads,
+  alerts,
+  inboxes,
+  notices,
+  wakes,
+} from './notifications.tables';
+import { isMuted } from './topics';
+
+/** Alerts go soon after their game, so that matching them never slows with the years. */
+const ALERT_KEPT_AFTER_START_MS = 7 * DAY_MS;
+/** An app that has been away for longer refreshes by itself. */
+const WAKE_KEPT_MS = HOUR_MS;
+
+export interface Particulars {
+  callUp?: CallUpFacts;
+  /** The other party. */
+  personId?: string;
+  amountCents?: number;
+}
+
+/** Tells people what happened. Nobody hears of it unless the caller's transaction commits. */
+@Injectable()
+export class NotificationsService {
+  constructor(
+    private readonly clock: Clock,
+    db: Database,
+    sweeper: Sweeper,
+  ) {
+    sweeper.add('forget old alerts', (now) => db.delete(alerts).where(lt(alerts.expiresAt, now)));
+    sweeper.add('forget old wakes', (now) =>
+      db.delete(wakes).where(lt(wakes.createdAt, shifted(now, -WAKE_KEPT_MS))),
+    );
+  }
+
+  async notify(
+    tx: Transaction,
+    userIds: string[],
+    kind: NotificationKind,
+    { callUp, personId, amountCents }: Particulars = {},
+  ): Promise<void> {
+    const recipients = await tx
+      .select({ id: users.id, mutedInApp: users.mutedInApp })
+      .from(users)
+      .where(and(inArray(users.id, userIds), isNull(users.deletedAt)));
+    if (recipients.length === 0) return;
+    await tx
+      .insert(notices)
+      .values(
+        recipients.map(({ id, mutedInApp }) => ({
+          userId: id,
+          kind,
+          callUpId: callUp?.id,
+          game: callUp && gameOf(callUp),
+          personId,
+          amountCents,
+          shown: !isMuted(kind, mutedInApp),
+          createdAt: this.clock.now(),
+        })),
+      )
+      .onConflictDoNothing();
+  }
+
+  /** Tells every athlete whom the call-up reaches. */
+  async alert(tx: Transaction, kind: AlertKind, callUp: CallUpFacts): Promise<void> {
+    const { id: callUpId, organizerId, sport, lat, lng, startsAt } = callUp;
+    await tx.insert(alerts).values({
+      kind,
+      callUpId,
+      organizerId,
+      sport,
+      lat,
+      lng,
+      game: gameOf(callUp),
+      expiresAt: shifted(startsAt, ALERT_KEPT_AFTER_START_MS),
+      createdAt: this.clock.now(),
+    });
+  }
+
+  async withdrawAlerts(tx: Transaction, callUpId: string): Promise<void> {
+    await tx.delete(alerts).where(eq(alerts.callUpId, callUpId));
+  }
+
+  /** Has these users' screens refresh, with no notice. */
+  async wake(tx: Transaction, userIds: string[]): Promise<void> {
+    if (userIds.length === 0) return;
+    const createdAt = this.clock.now();
+    await tx.insert(wakes).values([...new Set(userIds)].map((userId) => ({ userId, createdAt })));
+  }
+
+  async erase(tx: Transaction, userId: string): Promise<void> {
+    for (const table of [notices, alertReads, inboxes])
+      await tx.delete(table).where(eq(table.userId, userId));
+  }
+}
