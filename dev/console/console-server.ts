@@ -1,29 +1,25 @@
-import { MINUTE_MS } from '@reforco/contract';
-import type { Server } from '@reforco/server/create-server';
-import { fastify, type FastifyInstance } from 'fastify';
-import type { Pool } from 'pg';
+import { DAY_MS, MINUTE_MS } from '@reforco/contract';
+import { bankRoutes } from '@reforco/test/bank/routes';
+import type { FastifyInstance } from 'fastify';
 import { z } from 'zod';
-import { runDueWork } from '../server/due-work';
-import type { Mailbox } from '../server/mailbox';
-import type { MovableClock } from '../server/movable-clock';
+import { runDueWork, workFinished } from '../server/due-work';
+import type { Parts } from '../server/parts';
+import { createLocalSite } from './local-site';
+import { mailRoutes } from './mail-routes';
 
-export interface ConsoleParts {
-  server: Server;
-  pool: Pool;
-  clock: MovableClock;
-  mailbox: Mailbox;
-}
+const LONGEST_JUMP_MINUTES = (3660 * DAY_MS) / MINUTE_MS;
 
-export function createConsole({ server, pool, clock, mailbox }: ConsoleParts): FastifyInstance {
-  const site = fastify({ forceCloseConnections: true });
-  site.get('/mail', ({ query }) => ({
-    items: mailbox.list(z.object({ to: z.string().optional() }).parse(query).to),
-  }));
+const jumpSchema = z.object({ advanceMinutes: z.number().min(0).max(LONGEST_JUMP_MINUTES) });
+
+export function createConsole(parts: Parts): FastifyInstance {
+  const { bank, clock, mailbox } = parts;
+  const site = createLocalSite();
+  site.register(mailRoutes, { mailbox });
+  site.register(bankRoutes, { bank, settled: () => workFinished(parts) });
   site.get('/clock', () => ({ now: clock.now() }));
   site.post('/clock', async ({ body }) => {
-    const { advanceMinutes } = z.object({ advanceMinutes: z.number().min(0) }).parse(body);
-    await clock.advance(advanceMinutes * MINUTE_MS);
-    await runDueWork(server, pool);
+    await clock.advance(jumpSchema.parse(body).advanceMinutes * MINUTE_MS);
+    await runDueWork(parts);
     return { now: clock.now() };
   });
   return site;

@@ -23,13 +23,15 @@ export async function withClient<Result>(
   }
 }
 
-export function createDatabaseIfMissing(url: string): Promise<void> {
+/** Tells whether it had to. */
+export function createDatabaseIfMissing(url: string): Promise<boolean> {
   const name = databaseName(url);
   return withClient(siblingDatabase(url, 'postgres'), async (client) => {
     const { rowCount } = await client.query('select from pg_database where datname = $1', [name]);
-    if (!rowCount)
-      await client.query(
-        `create database ${escapeIdentifier(name)} encoding 'UTF8' template template0`,
-      );
+    if (rowCount) return false;
+    await client.query(
+      `create database ${escapeIdentifier(name)} encoding 'UTF8' template template0`,
+    );
+    return true;
   });
 }

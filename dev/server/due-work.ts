@@ -1,19 +1,21 @@
 import { setTimeout } from 'node:timers/promises';
-import type { Server } from '@reforco/server/create-server';
 import { Sweeper } from '@reforco/server/platform/jobs/sweeper';
-import type { Pool } from 'pg';
+import type { Parts } from './parts';
 
 /** Jobs locked before this belong to a process that was killed. */
 const startedAt = new Date();
 
-/** Resolves once no job is running or waiting for its first try. */
-export async function jobsFinished(pool: Pool): Promise<void> {
-  const busy =
-    'select from graphile_worker.jobs where locked_at >= $1 or (attempts = 0 and run_at <= now()) limit 1';
-  while ((await pool.query(busy, [startedAt])).rowCount) await setTimeout(10);
+const busyJobs =
+  'select from graphile_worker.jobs where locked_at >= $1 or (attempts = 0 and run_at <= now()) limit 1';
+
+/** Resolves once no callback is on its way, and no job is running or waiting for its first try. */
+export async function workFinished({ pool, bank }: Parts): Promise<void> {
+  const { courier } = bank;
+  while (courier.isBusy || (await pool.query(busyJobs, [startedAt])).rowCount) await setTimeout(5);
 }
 
-export async function runDueWork(server: Server, pool: Pool): Promise<void> {
+export async function runDueWork(parts: Parts): Promise<void> {
+  const server = await parts.started();
   await server.get(Sweeper).sweep();
-  await jobsFinished(pool);
+  await workFinished(parts);
 }

@@ -11,6 +11,10 @@ export interface ReceivedMail {
   headers: string[];
 }
 
+export function signInCodeIn({ text }: ReceivedMail): string | undefined {
+  return /^\d{6}$/m.exec(text)?.[0];
+}
+
 /** A real SMTP server on loopback that keeps what it is sent. */
 export class Mailbox extends EventEmitter<{ mail: [ReceivedMail] }> {
   private readonly received: ReceivedMail[] = [];
