@@ -8,8 +8,6 @@ const devApp = new URL('../app/', import.meta.url);
 export function startExpo(settings: DevSettings): ChildProcess {
   const { DEV_HOST, DEV_APP_PORT, DEV_APP_WORKERS, PUBLIC_URL } = settings;
   const command = [
-    // Expo binds `localhost`, which should be the loopback address that the API is on.
-    '--dns-result-order=ipv4first',
     createRequire(devApp).resolve('expo/bin/cli'),
     'start',
     `--host=${DEV_HOST ? 'lan' : 'localhost'}`,
@@ -24,7 +22,6 @@ export function startExpo(settings: DevSettings): ChildProcess {
       BROWSER: 'none',
       EXPO_OFFLINE: '1',
       EXPO_NO_TELEMETRY: '1',
-      EXPO_NO_TYPESCRIPT_SETUP: '1',
       EXPO_UNSTABLE_HEADLESS: '1',
       EXPO_PUBLIC_API_URL: PUBLIC_URL,
       EXPO_PUBLIC_DEV_CONSOLE_URL: consoleUrl(settings),

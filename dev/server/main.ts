@@ -1,3 +1,4 @@
+import type { ChildProcess } from 'node:child_process';
 import { runCommand } from '@reforco/server/platform/command';
 import { readSettings } from '@reforco/server/platform/settings';
 import { startExpo } from './expo';
@@ -8,6 +9,7 @@ import { consoleUrl, devSchema, type DevSettings } from './settings';
 import { startStack } from './stack';
 
 const withApp = process.argv.includes('--app');
+const firstParent = process.ppid;
 
 function printAddresses(settings: DevSettings): void {
   const { DEV_HOST, DEV_APP_PORT, PUBLIC_URL } = settings;
@@ -19,6 +21,16 @@ function printAddresses(settings: DevSettings): void {
 function printCode(mail: ReceivedMail): void {
   const code = signInCodeIn(mail);
   if (code) console.log(`Code for ${mail.to}: ${code}`);
+}
+
+/** Gives the exit code. */
+function timeToStop(expo?: ChildProcess): Promise<number> {
+  return new Promise((resolve) => {
+    for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP']) process.on(signal, () => resolve(0));
+    expo?.on('exit', (code) => resolve(code ?? 0));
+    // npm passes a signal on to its shell alone, which may die without passing it on to us.
+    setInterval(() => process.ppid !== firstParent && resolve(0), 100);
+  });
 }
 
 await runCommand(async () => {
@@ -37,10 +49,7 @@ await runCommand(async () => {
   process.on('exit', () => expo?.kill());
   printAddresses(stack.settings);
 
-  const exitCode = await new Promise<number>((resolve) => {
-    for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP']) process.on(signal, () => resolve(0));
-    expo?.on('exit', (code) => resolve(code ?? 0));
-  });
+  const exitCode = await timeToStop(expo);
   expo?.kill();
   await stack.stop();
   process.exit(exitCode);
