@@ -1,0 +1,20 @@
+import type { NewReport } from '@reforco/contract';
+import { api, pagedQuery, type RouteQuery, routeQuery } from '@/shared/api';
+
+export const blockedPeopleQuery = pagedQuery('blockedPeople');
+
+export function profileQuery(id: string): RouteQuery<'publicProfile'> {
+  return routeQuery('publicProfile', { params: { id } });
+}
+
+export function block(userId: string): Promise<void> {
+  return api('block', { params: { userId } });
+}
+
+export function unblock(userId: string): Promise<void> {
+  return api('unblock', { params: { userId } });
+}
+
+export async function sendReport(body: NewReport): Promise<void> {
+  await api('report', { body });
+}
