@@ -31,7 +31,7 @@ export const disputeSchema = z.object({
 });
 export type Dispute = z.output<typeof disputeSchema>;
 
-const caseEvents = ['accepted', 'paid', 'started', 'reported', 'answered', 'decided'] as const;
+const caseEvents = ['applied', 'paid', 'started', 'reported', 'answered', 'decided'] as const;
 export type CaseEvent = (typeof caseEvents)[number];
 
 /** A dispute with all that support needs to decide it. */

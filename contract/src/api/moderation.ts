@@ -11,6 +11,7 @@ import type { Refusals, Routes } from '../http/route';
 import { problem } from '../input/problems';
 import { optionalParagraph } from '../input/text';
 import { limits } from '../rules/limits';
+import type { Wording } from '../wording/language';
 import { personSchema } from './users';
 
 export const reportSubjects = ['user', 'call_up', 'message', 'review'] as const;
@@ -18,6 +19,13 @@ export type ReportSubject = (typeof reportSubjects)[number];
 
 export const reportReasons = ['abuse', 'scam', 'spam', 'other'] as const;
 export type ReportReason = (typeof reportReasons)[number];
+
+export const reportReasonNames: Record<ReportReason, Wording> = {
+  abuse: { en: 'Abuse or threats', pt: 'Ofensas ou ameaças' },
+  scam: { en: 'Scam or fake', pt: 'Burla ou falsidade' },
+  spam: { en: 'Spam', pt: 'Spam' },
+  other: { en: 'Something else', pt: 'Outro motivo' },
+};
 
 export const newReportSchema = z.object({
   subject: z.enum(reportSubjects),

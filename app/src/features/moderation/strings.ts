@@ -3,10 +3,14 @@ import { defineStrings } from '@/shared/i18n';
 export const useModerationStrings = defineStrings('moderation', {
   en: {
     report: {
-      title: { user: 'Report this person', call_up: 'Report this call-up', message: 'Report this message', review: 'Report this review' },
+      title: {
+        user: 'Report this person',
+        call_up: 'Report this call-up',
+        message: 'Report this message',
+        review: 'Report this review',
+      },
       subtitle: 'Only support will know it was you.',
       reason: 'What is wrong?',
-      reasons: { abuse: 'Abuse or threats', scam: 'Scam or fake', spam: 'Spam', other: 'Something else' },
       details: 'Details (optional)',
       placeholder: 'What happened, and when',
       emergency: 'If anyone is in danger, call 112 first.',
@@ -30,15 +34,20 @@ export const useModerationStrings = defineStrings('moderation', {
       undoFor: 'Unblock {{name}}',
       undone: 'You unblocked {{name}}',
       emptyTitle: 'You have not blocked anyone',
-      emptyText: 'You can block a person from their profile. Neither of you will then get the other’s call-ups.',
+      emptyText:
+        'You can block a person from their profile. Neither of you will then get the other’s call-ups.',
     },
   },
   pt: {
     report: {
-      title: { user: 'Denunciar pessoa', call_up: 'Denunciar convocatória', message: 'Denunciar mensagem', review: 'Denunciar avaliação' },
+      title: {
+        user: 'Denunciar pessoa',
+        call_up: 'Denunciar convocatória',
+        message: 'Denunciar mensagem',
+        review: 'Denunciar avaliação',
+      },
       subtitle: 'Só o apoio fica a saber que foste tu.',
       reason: 'O que se passa?',
-      reasons: { abuse: 'Ofensas ou ameaças', scam: 'Burla ou falsidade', spam: 'Spam', other: 'Outro motivo' },
       details: 'Pormenores (opcional)',
       placeholder: 'O que aconteceu e quando',
       emergency: 'Se alguém estiver em perigo, liga primeiro para o 112.',
@@ -62,7 +71,8 @@ export const useModerationStrings = defineStrings('moderation', {
       undoFor: 'Desbloquear {{name}}',
       undone: 'Desbloqueaste {{name}}',
       emptyTitle: 'Não bloqueaste ninguém',
-      emptyText: 'Podes bloquear uma pessoa a partir do perfil dela. Deixa de haver convocatórias entre vocês.',
+      emptyText:
+        'Podes bloquear uma pessoa a partir do perfil dela. Deixa de haver convocatórias entre vocês.',
     },
   },
 });

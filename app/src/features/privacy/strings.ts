@@ -17,11 +17,17 @@ export const usePrivacyStrings = defineStrings('privacy', {
     deletion: {
       title: 'Delete account',
       action: 'Delete my account',
-      obstacle: { blockers: 'Available once your money is settled', remainder: 'First choose what happens to your balance' },
+      obstacle: {
+        blockers: 'Available once your money is settled',
+        remainder: 'First choose what happens to your balance',
+      },
       erased: 'Erased for good',
       identity: { title: 'Who you are', detail: 'E-mail, name, photo and home location' },
       access: { title: 'Your access', detail: 'Passkeys, sign-ins and notifications' },
-      words: { title: 'Messages and notes', detail: 'In chats, applications, call-ups and disputes' },
+      words: {
+        title: 'Messages and notes',
+        detail: 'In chats, applications, call-ups and disputes',
+      },
       plans: { title: 'Unpaid games', detail: 'Call-ups are cancelled and applications withdrawn' },
       kept: 'Kept, without your name',
       reviews: { title: 'Reviews you wrote', detail: 'They stay under the name “Former user”' },
@@ -29,7 +35,8 @@ export const usePrivacyStrings = defineStrings('privacy', {
       copy: 'Download my data first',
       confirmTitle: 'Delete your account?',
       confirmText: 'This cannot be undone. Your rating and your history will not come back.',
-      confirmGivingUp: 'You give up {{amount}}. This cannot be undone, and your rating and your history will not come back.',
+      confirmGivingUp:
+        'You give up {{amount}}. This cannot be undone, and your rating and your history will not come back.',
       confirm: 'Delete for good',
       keep: 'Keep my account',
       done: 'Your account was deleted',
@@ -38,11 +45,26 @@ export const usePrivacyStrings = defineStrings('privacy', {
       pending: refusals.money_pending.en,
       withdraw: 'Withdraw your balance first',
       why: 'You cannot delete your account while it holds money, so that not a cent is lost.',
-      pay_held: { title: 'Your pay is held', way: 'It is released when the organizer confirms, or by itself: {{when}}.' },
-      match_unconfirmed: { title: 'Pay is held for your athletes', way: 'Cancel before the start, or confirm the match after it.' },
-      dispute_open: { title: 'A dispute is open', way: 'We will tell you as soon as support decides.' },
-      payment_pending: { title: 'A payment is under way', way: 'The bank usually answers within minutes.' },
-      payout_pending: { title: 'A withdrawal is on its way', way: 'We will tell you when the bank confirms it.' },
+      pay_held: {
+        title: 'Your pay is held',
+        way: 'It is released when the organizer confirms, or by itself: {{when}}.',
+      },
+      match_unconfirmed: {
+        title: 'Pay is held for your athletes',
+        way: 'Cancel before the start, or confirm the match after it.',
+      },
+      dispute_open: {
+        title: 'A dispute is open',
+        way: 'We will tell you as soon as support decides.',
+      },
+      payment_pending: {
+        title: 'A payment is under way',
+        way: 'The bank usually answers within minutes.',
+      },
+      payout_pending: {
+        title: 'A withdrawal is on its way',
+        way: 'We will tell you when the bank confirms it.',
+      },
       balance: { title: 'Money in your wallet', way: 'Withdraw all of it to your bank account.' },
     },
     remainder: {
@@ -60,26 +82,45 @@ export const usePrivacyStrings = defineStrings('privacy', {
       account: { title: 'Conta', detail: 'Perfil, foto, definições, chaves de acesso e sessões' },
       matches: { title: 'Jogos', detail: 'Convocatórias, candidaturas, convites e disputas' },
       money: { title: 'Dinheiro', detail: 'Pagamentos, ganhos, reembolsos e levantamentos' },
-      people: { title: 'Pessoas', detail: 'As tuas mensagens, avaliações, favoritos, bloqueios e denúncias' },
+      people: {
+        title: 'Pessoas',
+        detail: 'As tuas mensagens, avaliações, favoritos, bloqueios e denúncias',
+      },
       caution: 'O ficheiro inclui o teu e-mail e a tua morada. Guarda-o em lugar seguro.',
       download: 'Descarregar os meus dados',
     },
     deletion: {
       title: 'Eliminar conta',
       action: 'Eliminar a minha conta',
-      obstacle: { blockers: 'Disponível quando não houver dinheiro por resolver', remainder: 'Escolhe primeiro o que fazer ao teu saldo' },
+      obstacle: {
+        blockers: 'Disponível quando não houver dinheiro por resolver',
+        remainder: 'Escolhe primeiro o que fazer ao teu saldo',
+      },
       erased: 'Apagado para sempre',
       identity: { title: 'Quem és', detail: 'E-mail, nome, foto e morada' },
       access: { title: 'O teu acesso', detail: 'Chaves de acesso, sessões e notificações' },
-      words: { title: 'Mensagens e notas', detail: 'Em conversas, candidaturas, convocatórias e disputas' },
-      plans: { title: 'Jogos por pagar', detail: 'As convocatórias são canceladas e as candidaturas retiradas' },
+      words: {
+        title: 'Mensagens e notas',
+        detail: 'Em conversas, candidaturas, convocatórias e disputas',
+      },
+      plans: {
+        title: 'Jogos por pagar',
+        detail: 'As convocatórias são canceladas e as candidaturas retiradas',
+      },
       kept: 'Fica, sem o teu nome',
-      reviews: { title: 'Avaliações que escreveste', detail: 'Ficam com o nome «Antigo utilizador»' },
-      books: { title: 'Registos de pagamentos', detail: 'Os reembolsos em curso chegam-te na mesma' },
+      reviews: {
+        title: 'Avaliações que escreveste',
+        detail: 'Ficam com o nome «Antigo utilizador»',
+      },
+      books: {
+        title: 'Registos de pagamentos',
+        detail: 'Os reembolsos em curso chegam-te na mesma',
+      },
       copy: 'Descarregar antes os meus dados',
       confirmTitle: 'Eliminar a tua conta?',
       confirmText: 'Não é possível voltar atrás. Perdes a tua classificação e o teu histórico.',
-      confirmGivingUp: 'Abdicas de {{amount}}. Não é possível voltar atrás e perdes a tua classificação e o teu histórico.',
+      confirmGivingUp:
+        'Abdicas de {{amount}}. Não é possível voltar atrás e perdes a tua classificação e o teu histórico.',
       confirm: 'Eliminar para sempre',
       keep: 'Manter a conta',
       done: 'A tua conta foi eliminada',
@@ -88,12 +129,30 @@ export const usePrivacyStrings = defineStrings('privacy', {
       pending: refusals.money_pending.pt,
       withdraw: 'Levanta primeiro o teu saldo',
       why: 'Não podes eliminar a conta enquanto houver dinheiro nela, para que não se perca um cêntimo.',
-      pay_held: { title: 'Tens um pagamento retido', way: 'É libertado quando o jogo for confirmado, ou automaticamente: {{when}}.' },
-      match_unconfirmed: { title: 'Há dinheiro retido para atletas', way: 'Cancela antes do início ou confirma o jogo depois dele.' },
-      dispute_open: { title: 'Há uma disputa aberta', way: 'Avisamos-te assim que o apoio decidir.' },
-      payment_pending: { title: 'Há um pagamento em curso', way: 'O banco costuma responder em poucos minutos.' },
-      payout_pending: { title: 'Há um levantamento a caminho', way: 'Avisamos-te quando o banco o confirmar.' },
-      balance: { title: 'Tens saldo na carteira', way: 'Levanta-o todo para a tua conta bancária.' },
+      pay_held: {
+        title: 'Tens um pagamento retido',
+        way: 'É libertado quando o jogo for confirmado, ou automaticamente: {{when}}.',
+      },
+      match_unconfirmed: {
+        title: 'Há dinheiro retido para atletas',
+        way: 'Cancela antes do início ou confirma o jogo depois dele.',
+      },
+      dispute_open: {
+        title: 'Há uma disputa aberta',
+        way: 'Avisamos-te assim que o apoio decidir.',
+      },
+      payment_pending: {
+        title: 'Há um pagamento em curso',
+        way: 'O banco costuma responder em poucos minutos.',
+      },
+      payout_pending: {
+        title: 'Há um levantamento a caminho',
+        way: 'Avisamos-te quando o banco o confirmar.',
+      },
+      balance: {
+        title: 'Tens saldo na carteira',
+        way: 'Levanta-o todo para a tua conta bancária.',
+      },
     },
     remainder: {
       title: 'Ainda tens {{amount}} na carteira',

@@ -28,7 +28,12 @@ function InviteButton({ athletes }: { athletes: Person[] }): ReactElement | null
         className="grow"
         onPress={second ? () => setChoosing(true) : first.onPress}
       />
-      <MenuSheet visible={choosing} onClose={() => setChoosing(false)} title={t('inviteWhom')} items={choices} />
+      <MenuSheet
+        visible={choosing}
+        onClose={() => setChoosing(false)}
+        title={t('inviteWhom')}
+        items={choices}
+      />
     </>
   );
 }

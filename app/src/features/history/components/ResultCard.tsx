@@ -2,7 +2,16 @@ import { useNavigation } from '@react-navigation/native';
 import { callUpTitle, formatEuros, type HistoryEntry } from '@reforco/contract';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { Avatar, Card, IconDisc, SportIcon, StatusPill, Text, Touchable, usePersonName } from '@/shared/components/ui';
+import {
+  Avatar,
+  Card,
+  IconDisc,
+  SportIcon,
+  StatusPill,
+  Text,
+  Touchable,
+  usePersonName,
+} from '@/shared/components/ui';
 import { useLanguage } from '@/shared/i18n';
 import type { Color } from '@/shared/theme';
 import { useTimeFormat } from '@/shared/time';

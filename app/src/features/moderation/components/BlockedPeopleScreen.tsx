@@ -35,7 +35,13 @@ export function BlockedPeopleScreen(): ReactElement {
       <PagedList
         query={people}
         renderItem={(person) => <BlockedPerson person={person} />}
-        empty={<EmptyState icon="ban-outline" title={t('blocked.emptyTitle')} text={t('blocked.emptyText')} />}
+        empty={
+          <EmptyState
+            icon="ban-outline"
+            title={t('blocked.emptyTitle')}
+            text={t('blocked.emptyText')}
+          />
+        }
       />
     </BackScreen>
   );

@@ -1,14 +1,16 @@
-import { limits, reportReasons } from '@reforco/contract';
+import { limits, reportReasonNames, reportReasons } from '@reforco/contract';
 import type { ReactElement } from 'react';
 import { Controller } from 'react-hook-form';
 import { Sheet } from '@/shared/components/layout';
 import { Button, ChoiceTiles, FormTextField } from '@/shared/components/ui';
+import { useLanguage } from '@/shared/i18n';
 import type { ScreenProps } from '@/shared/navigation';
 import { useReportForm } from '../hooks/useReportForm';
 import { useModerationStrings } from '../strings';
 
 export function ReportScreen({ route, navigation }: ScreenProps<'Report'>): ReactElement {
   const t = useModerationStrings();
+  const language = useLanguage();
   const { control, dirty, busy, submit } = useReportForm(route.params, navigation.goBack);
   return (
     <Sheet
@@ -19,7 +21,15 @@ export function ReportScreen({ route, navigation }: ScreenProps<'Report'>): Reac
       dirty={dirty}
       busy={busy}
       onClose={navigation.goBack}
-      footer={<Button label={t('report.send')} size="large" busy={busy} needsConnection onPress={submit} />}
+      footer={
+        <Button
+          label={t('report.send')}
+          size="large"
+          busy={busy}
+          needsConnection
+          onPress={submit}
+        />
+      }
     >
       <Controller
         control={control}
@@ -27,7 +37,10 @@ export function ReportScreen({ route, navigation }: ScreenProps<'Report'>): Reac
         render={({ field, fieldState }) => (
           <ChoiceTiles
             label={t('report.reason')}
-            options={reportReasons.map((value) => ({ value, label: t(`report.reasons.${value}`) }))}
+            options={reportReasons.map((value) => ({
+              value,
+              label: reportReasonNames[value][language],
+            }))}
             selected={[field.value]}
             error={fieldState.error?.message}
             onPress={field.onChange}

@@ -1,5 +1,10 @@
 import type { Page, Person } from '@reforco/contract';
-import { type InfiniteData, useInfiniteQuery, type UseInfiniteQueryResult, useQuery } from '@tanstack/react-query';
+import {
+  type InfiniteData,
+  useInfiniteQuery,
+  type UseInfiniteQueryResult,
+  useQuery,
+} from '@tanstack/react-query';
 import { type ApiMutation, useApiMutation } from '@/shared/api';
 import { showToast } from '@/shared/components/feedback';
 import { block, blockedPeopleQuery, profileQuery, unblock } from '../api/moderation-api';

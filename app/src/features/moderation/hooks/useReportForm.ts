@@ -13,7 +13,10 @@ interface ReportForm {
   submit: () => void;
 }
 
-export function useReportForm(reported: Pick<NewReport, 'subject' | 'subjectId'>, onSent: () => void): ReportForm {
+export function useReportForm(
+  reported: Pick<NewReport, 'subject' | 'subjectId'>,
+  onSent: () => void,
+): ReportForm {
   const t = useModerationStrings();
   const form = useSchemaForm(newReportSchema, { ...reported, details: '' });
   const { mutate, isPending } = useApiMutation(sendReport, {

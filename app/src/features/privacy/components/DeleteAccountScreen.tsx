@@ -42,12 +42,22 @@ export function DeleteAccountScreen({ navigation }: ScreenProps<'DeleteAccount'>
     >
       <QueryView query={outlook} skeleton={<Skeleton className="h-20" />}>
         {({ blockers }) =>
-          blockers.length > 0 ? <DeletionBlockers blockers={blockers} /> : remainderCents > 0 && <RemainderChoice deletion={deletion} />
+          blockers.length > 0 ? (
+            <DeletionBlockers blockers={blockers} />
+          ) : (
+            remainderCents > 0 && <RemainderChoice deletion={deletion} />
+          )
         }
       </QueryView>
       <DeletionEffects fate="erased" />
       <DeletionEffects fate="kept" />
-      <Button label={t('deletion.copy')} icon="download-outline" variant="secondary" size="small" onPress={() => navigation.navigate('MyData')} />
+      <Button
+        label={t('deletion.copy')}
+        icon="download-outline"
+        variant="secondary"
+        size="small"
+        onPress={() => navigation.navigate('MyData')}
+      />
       <ConfirmSheet
         visible={confirming}
         icon="trash-outline"

@@ -23,14 +23,20 @@ function BlockerRow({ kind, amountCents, callUp, clearsAt }: DeletionBlocker): R
   const language = useLanguage();
   const time = useTimeFormat();
   const navigation = useAppNavigation();
-  const game = callUp && `${sportNames[callUp.sport][language]} · ${time.dayAndClock(callUp.startsAt, callUp.timeZone)}`;
+  const game =
+    callUp &&
+    `${sportNames[callUp.sport][language]} · ${time.dayAndClock(callUp.startsAt, callUp.timeZone)}`;
   const way = t(`blockers.${kind}.way`, { when: clearsAt ? time.deadline(clearsAt) : '' });
   return (
     <Row
       {...looks[kind]}
       title={t(`blockers.${kind}.title`)}
       detail={game ? `${game}\n${way}` : way}
-      onPress={() => (callUp ? navigation.push('CallUp', { id: callUp.id }) : navigation.popTo('Tabs', { screen: 'Wallet' }))}
+      onPress={() =>
+        callUp
+          ? navigation.push('CallUp', { id: callUp.id })
+          : navigation.popTo('Tabs', { screen: 'Wallet' })
+      }
       trailing={
         <View className="flex-row items-center gap-1">
           <Text variant="supporting" weight="bold" tabular>
@@ -48,7 +54,11 @@ export function DeletionBlockers({ blockers }: { blockers: DeletionBlocker[] }):
   const onlyBalance = blockers.every(({ kind }) => kind === 'balance');
   return (
     <>
-      <Notice hue="yellow" title={t(onlyBalance ? 'blockers.withdraw' : 'blockers.pending')} text={t('blockers.why')} />
+      <Notice
+        hue="yellow"
+        title={t(onlyBalance ? 'blockers.withdraw' : 'blockers.pending')}
+        text={t('blockers.why')}
+      />
       <RowGroup>
         {blockers.map((blocker) => (
           <BlockerRow key={`${blocker.kind} ${blocker.callUp?.id}`} {...blocker} />

@@ -17,12 +17,26 @@ export function MyDataScreen(): ReactElement {
   return (
     <BackScreen
       title={t('data.title')}
-      footer={<Button label={t('data.download')} icon="download-outline" busy={busy} needsConnection onPress={start} />}
+      footer={
+        <Button
+          label={t('data.download')}
+          icon="download-outline"
+          busy={busy}
+          needsConnection
+          onPress={start}
+        />
+      }
     >
       <Text tone="grey">{t('data.intro')}</Text>
       <RowGroup title={t('data.contents')}>
         {contents.map(([part, icon]) => (
-          <Row key={part} icon={icon} hue="lime" title={t(`data.${part}.title`)} detail={t(`data.${part}.detail`)} />
+          <Row
+            key={part}
+            icon={icon}
+            hue="lime"
+            title={t(`data.${part}.title`)}
+            detail={t(`data.${part}.detail`)}
+          />
         ))}
       </RowGroup>
       <Notice hue="blue" icon="lock-closed-outline" text={t('data.caution')} />

@@ -12,13 +12,26 @@ export function RemainderChoice({ deletion }: { deletion: Deletion }): ReactElem
   const sums = {
     amount: formatEuros(remainderCents, language),
     minimum: formatShortEuros(limits.minPayoutCents, language),
-    missing: formatShortEuros(Math.max(limits.payCents.min, limits.minPayoutCents - remainderCents), language),
+    missing: formatShortEuros(
+      Math.max(limits.payCents.min, limits.minPayoutCents - remainderCents),
+      language,
+    ),
   };
   return (
     <>
-      <Notice hue="yellow" icon="wallet-outline" title={t('remainder.title', sums)} text={t('remainder.text', sums)} />
+      <Notice
+        hue="yellow"
+        icon="wallet-outline"
+        title={t('remainder.title', sums)}
+        text={t('remainder.text', sums)}
+      />
       <RowGroup>
-        <ToggleRow title={t('remainder.giveUp', sums)} detail={t('remainder.giveUpDetail')} value={givingUp} onChange={setGivingUp} />
+        <ToggleRow
+          title={t('remainder.giveUp', sums)}
+          detail={t('remainder.giveUpDetail')}
+          value={givingUp}
+          onChange={setGivingUp}
+        />
       </RowGroup>
     </>
   );

@@ -16,7 +16,10 @@ const grades = ['bad', 'poor', 'fair', 'good', 'great'] as const;
 
 function Rating({ control }: Pick<ReviewForm, 'control'>): ReactElement {
   const t = useReviewStrings();
-  const { field: { value, onChange }, fieldState: { error } } = useController({ control, name: 'stars' });
+  const {
+    field: { value, onChange },
+    fieldState: { error },
+  } = useController({ control, name: 'stars' });
   return (
     <View className="items-center gap-1">
       <StarInput label={t('rating')} value={value} onChange={onChange} />
@@ -38,13 +41,18 @@ export function ReviewScreen({ route, navigation }: ScreenProps<'Review'>): Reac
   return (
     <Sheet
       title={t('title')}
-      subtitle={callUp && `${sportNames[callUp.sport][language]} · ${time.dayAndClock(callUp.startsAt, callUp.timeZone)}`}
+      subtitle={
+        callUp &&
+        `${sportNames[callUp.sport][language]} · ${time.dayAndClock(callUp.startsAt, callUp.timeZone)}`
+      }
       icon="star"
       hue="yellow"
       dirty={dirty}
       busy={busy}
       onClose={navigation.goBack}
-      footer={<Button label={t('send')} size="large" busy={busy} needsConnection onPress={submit} />}
+      footer={
+        <Button label={t('send')} size="large" busy={busy} needsConnection onPress={submit} />
+      }
     >
       <QueryView query={match} skeleton={<Skeleton className="h-[68px]" />}>
         {(loaded) => (

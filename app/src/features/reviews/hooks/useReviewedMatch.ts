@@ -8,7 +8,10 @@ export interface ReviewedMatch {
   role: Role;
 }
 
-export function useReviewedMatch(callUpId: string, targetId: string): UseQueryResult<ReviewedMatch> {
+export function useReviewedMatch(
+  callUpId: string,
+  targetId: string,
+): UseQueryResult<ReviewedMatch> {
   return useQuery({
     ...matchQuery(callUpId),
     select: (callUp): ReviewedMatch => {

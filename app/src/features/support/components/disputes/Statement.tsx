@@ -1,0 +1,20 @@
+import type { DisputeCase, Role } from '@reforco/contract';
+import type { ReactElement } from 'react';
+import { Quote } from '../Quote';
+import { useDisputeStrings } from './strings';
+
+export const sides = ['organizer', 'athlete'] as const;
+
+interface StatementProps {
+  dispute: DisputeCase;
+  side: Role;
+  numberOfLines?: number;
+}
+
+export function Statement({ dispute, side, numberOfLines }: StatementProps): ReactElement {
+  const t = useDisputeStrings();
+  const part = side === 'organizer' ? 'reason' : 'answer';
+  const text = dispute[part];
+  const source = t(text === null ? 'noAnswer' : part, { name: dispute[side].displayName });
+  return <Quote source={source} text={text} numberOfLines={numberOfLines} />;
+}

@@ -1,0 +1,30 @@
+import type { Suspension } from '@reforco/contract';
+import type { ReactElement } from 'react';
+import { PersonCard } from '@/shared/components/ui';
+import { useTimeFormat } from '@/shared/time';
+import { reinstate } from '../../api/support-api';
+import { DecisionButton } from '../DecisionButton';
+import { Quote } from '../Quote';
+import { useReportStrings } from './strings';
+
+export function SuspensionCard({ account }: { account: Suspension }): ReactElement {
+  const t = useReportStrings();
+  const time = useTimeFormat();
+  return (
+    <PersonCard person={account} as="athlete">
+      <Quote
+        source={t('since', { when: time.deadline(account.suspendedAt) })}
+        text={account.note}
+      />
+      <DecisionButton
+        icon="checkmark-circle-outline"
+        hue="lime"
+        label={t('reinstate.label')}
+        text={t('reinstate.text', { name: account.displayName })}
+        confirmLabel={t('reinstate.confirm')}
+        doneText={t('reinstate.done')}
+        decide={(note) => reinstate(account.id, note)}
+      />
+    </PersonCard>
+  );
+}
