@@ -66,7 +66,13 @@ const nearbyCallUpSchema = callUpSchema.extend({
 });
 export type NearbyCallUp = z.output<typeof nearbyCallUpSchema>;
 
-const pinSchema = callUpSchema.pick({ id: true, lat: true, lng: true, payCents: true });
+const pinSchema = callUpSchema.pick({
+  id: true,
+  lat: true,
+  lng: true,
+  sport: true,
+  payCents: true,
+});
 export type Pin = z.output<typeof pinSchema>;
 
 const edgeSchema = inQuery(z.number().min(-180).max(180)).optional();
@@ -226,15 +232,5 @@ export const callUpRefusals = {
     status: 409,
     en: "The game starts in less than 1 hour, and a call-up needs at least 1 hour's notice",
     pt: 'O jogo começa daqui a menos de 1 hora e uma convocatória precisa de pelo menos 1 hora de antecedência',
-  },
-  invitee_lacks_sport: {
-    status: 409,
-    en: "This athlete does not play the call-up's sport",
-    pt: 'Esta pessoa não pratica o desporto da convocatória',
-  },
-  invitee_has_applied: {
-    status: 409,
-    en: 'This athlete has already applied',
-    pt: 'Esta pessoa já se candidatou',
   },
 } as const satisfies Refusals;

@@ -66,6 +66,15 @@ export const discoveryRoutes = {
     answer: invitationSchema,
     creates: true,
   },
+  invitations: {
+    method: 'GET',
+    path: '/call-ups/:id/invitations',
+    summary: "The invitations to one's own call-up, latest first",
+    access: 'signedIn',
+    params: idParams,
+    query: pageQuerySchema,
+    answer: pageOf(invitationSchema),
+  },
 } as const satisfies Routes;
 
 export const discoveryRefusals = {
@@ -73,5 +82,20 @@ export const discoveryRefusals = {
     status: 429,
     en: 'You can send {limit} invitations a day. Try again tomorrow',
     pt: 'Podes enviar {limit} convites por dia. Tenta de novo amanhã',
+  },
+  invitee_lacks_sport: {
+    status: 409,
+    en: "This athlete does not play the call-up's sport",
+    pt: 'Esta pessoa não pratica o desporto da convocatória',
+  },
+  invitee_has_applied: {
+    status: 409,
+    en: 'This athlete has already applied',
+    pt: 'Esta pessoa já se candidatou',
+  },
+  invitee_is_organizer: {
+    status: 409,
+    en: 'You cannot invite yourself',
+    pt: 'Não podes convidar-te para a tua própria convocatória',
   },
 } as const satisfies Refusals;

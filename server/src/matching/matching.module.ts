@@ -1,4 +1,11 @@
 import { Module } from '@nestjs/common';
+import { ApplicationsModule } from './applications/applications.module';
+import { InvitationsModule } from './invitations/invitations.module';
+import { ListingModule } from './listing/listing.module';
+import { PublishingModule } from './publishing/publishing.module';
+import { SharingModule } from './sharing/sharing.module';
 
-@Module({ imports: [] })
+@Module({
+  imports: [ApplicationsModule, InvitationsModule, PublishingModule, ListingModule, SharingModule],
+})
 export class MatchingModule {}

@@ -26,6 +26,10 @@ function unlessMovable({ state }: Application, to: ApplicationState, by: Actor):
     : `application_${state}`;
 }
 
+export function playsSportOf(callUp: CallUpRow, athlete: Pick<UserRow, 'sports'>): boolean {
+  return athlete.sports.some(({ sport }) => sport === callUp.sport);
+}
+
 /** An overlap is not judged here: its refusal names the other game, so the athlete must get to ask. */
 export function whyNotApply(
   callUp: CallUpRow,
@@ -39,7 +43,7 @@ export function whyNotApply(
     ifHidden(callUp) ??
     unlessIn(['open'], callUp, now) ??
     (application && unlessMovable(application, 'applied', 'athlete')) ??
-    (athlete.sports.some(({ sport }) => sport === callUp.sport) ? undefined : 'sport_not_played')
+    (playsSportOf(callUp, athlete) ? undefined : 'sport_not_played')
   );
 }
 

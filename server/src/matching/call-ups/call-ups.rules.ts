@@ -8,6 +8,7 @@ import {
   shifted,
   windowsMs,
 } from '@reforco/contract';
+import type { UserRow } from '../../people/users/users.tables';
 import { Refusal } from '../../platform/http/refusal';
 import type { CallUpRow } from './call-ups.tables';
 
@@ -49,6 +50,12 @@ export function unlessIn(states: CallUpState[], callUp: CallUpRow, now: Date): O
 
 export function unlessOrganizer(callUp: CallUpRow, viewerId: string): Objection {
   return callUp.organizerId === viewerId ? undefined : 'forbidden';
+}
+
+/** The guard checked this before the user was locked; a deletion or suspension may have come since. */
+export function unlessActive(user: Pick<UserRow, 'deletedAt' | 'suspendedAt'>): Objection {
+  if (user.deletedAt) return 'signed_out';
+  return user.suspendedAt ? 'suspended' : undefined;
 }
 
 export function ifFrozen(callUp: CallUpRow): Objection {

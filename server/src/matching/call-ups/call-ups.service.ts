@@ -1,11 +1,23 @@
 import { Injectable } from '@nestjs/common';
-import { type Actor, type CallUpState, callUpTransitions, canMove } from '@reforco/contract';
-import { eq } from 'drizzle-orm';
+import {
+  type Actor,
+  type CallUpState,
+  callUpTransitions,
+  canMove,
+  type NewCallUp,
+  priceFor,
+  timeZoneAt,
+} from '@reforco/contract';
+import { and, eq, isNull } from 'drizzle-orm';
+import geohash from 'ngeohash';
+import { users } from '../../people/users/users.tables';
 import { Clock } from '../../platform/clock';
 import { Database, onlyRow, type Reader, type Transaction } from '../../platform/database/database';
 import { found } from '../../platform/http/refusal';
 import { asOf } from './call-ups.rules';
 import { type CallUpRow, callUps } from './call-ups.tables';
+
+export type Draft = NewCallUp & { organizerId: string; replacesId?: string };
 
 type Changes = Partial<Omit<CallUpRow, 'id' | 'state' | 'startsAt' | 'durationMin'>>;
 
@@ -18,6 +30,35 @@ export class CallUpsService {
 
   get(id: string, reader: Reader = this.db): Promise<CallUpRow> {
     return reader.select().from(callUps).where(eq(callUps.id, id)).then(found);
+  }
+
+  /** Nothing if support has hidden the call-up or suspended its organizer. */
+  async findPublic(id: string): Promise<CallUpRow | undefined> {
+    const [row] = await this.db
+      .select({ callUp: callUps })
+      .from(callUps)
+      .innerJoin(users, eq(users.id, callUps.organizerId))
+      .where(and(eq(callUps.id, id), isNull(callUps.hiddenAt), isNull(users.suspendedAt)));
+    return row?.callUp;
+  }
+
+  create(tx: Transaction, draft: Draft): Promise<CallUpRow> {
+    const timeZone = timeZoneAt(draft);
+    if (!timeZone) throw new Error('A venue must be in Portugal');
+    const now = this.clock.now();
+    return tx
+      .insert(callUps)
+      .values({
+        ...draft,
+        ...priceFor(draft.payCents, draft.spots),
+        notes: draft.notes ?? '',
+        geohash: geohash.encode(draft.lat, draft.lng),
+        timeZone,
+        createdAt: now,
+        updatedAt: now,
+      })
+      .returning()
+      .then(onlyRow);
   }
 
   /** The first lock of any transaction on a call-up. Starts the match if its time has come. */

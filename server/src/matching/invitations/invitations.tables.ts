@@ -25,3 +25,5 @@ export const invitations = pgTable(
     index('invitations_by_sender').on(table.senderId, table.createdAt),
   ],
 );
+
+export type InvitationRow = typeof invitations.$inferSelect;
