@@ -1,4 +1,5 @@
 import type { Adapters } from '@/shared/adapters';
+import { googleMapSurface } from './GoogleMapSurface';
 import { noPush } from './no-push';
 import { secureTokenStore } from './secure-token-store';
 import { saveFile, shareLink } from './sharing';
@@ -8,6 +9,7 @@ export const phoneAdapters: Adapters = {
   tokenStore: secureTokenStore,
   notifier: noPush,
   DatePicker: SystemDatePicker,
+  MapSurface: googleMapSurface(),
   saveFile,
   shareLink,
 };

@@ -1,4 +1,5 @@
 import type { Adapters } from '@/shared/adapters';
+import { OfflineMap } from '../map/OfflineMap';
 import { DateInput } from './DateInput';
 import { copyLink, downloadFile } from './sharing';
 import { tabTokenStore } from './tab-token-store';
@@ -8,6 +9,7 @@ export { isWideWindow, Workbench } from './Workbench';
 export const browserAdapters: Omit<Adapters, 'notifier'> = {
   tokenStore: tabTokenStore,
   DatePicker: DateInput,
+  MapSurface: OfflineMap,
   saveFile: downloadFile,
   shareLink: copyLink,
 };

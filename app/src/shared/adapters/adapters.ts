@@ -1,5 +1,6 @@
 import type { Credential } from '@reforco/contract';
 import { type ComponentType, createContext, type ReactNode, use } from 'react';
+import type { MapSurfaceProps } from './map-surface';
 import type { Notifier } from './notifier';
 
 export interface TokenStore {
@@ -37,6 +38,8 @@ export interface Adapters {
   tokenStore: TokenStore;
   notifier: Notifier;
   DatePicker: ComponentType<DatePickerProps>;
+  /** Null in a build that cannot show a map. */
+  MapSurface: ComponentType<MapSurfaceProps> | null;
   saveFile: (file: DownloadedFile) => Promise<void>;
   shareLink: (link: SharedLink) => Promise<void>;
 }

@@ -1,2 +1,3 @@
 export * from './adapters';
+export type * from './map-surface';
 export type * from './notifier';

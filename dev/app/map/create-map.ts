@@ -1,0 +1,41 @@
+import L from 'leaflet';
+import { colors } from '@/shared/theme';
+import coast from './coast.json';
+
+const land = coast.rings.map((ring) => [
+  ring.split(' ').map((pair) => pair.split(',').map(Number) as L.LatLngTuple),
+]);
+
+export function createMap(frame: HTMLElement, still: boolean): L.Map {
+  const map = L.map(frame, {
+    minZoom: 4,
+    maxZoom: 18,
+    preferCanvas: true,
+    zoomControl: false,
+    attributionControl: false,
+    // Leaflet's zoom animation throws if the map is removed before it ends.
+    zoomAnimation: false,
+    keyboard: !still,
+  });
+  L.polygon(land, {
+    color: colors.outline,
+    opacity: 0.4,
+    weight: 1,
+    fillColor: colors.raised,
+    fillOpacity: 0.8,
+    interactive: false,
+  }).addTo(map);
+
+  const credit = L.control.attribution({ prefix: '© OpenStreetMap contributors, GeoNames' });
+  Object.assign(credit.addTo(map).getContainer()?.style ?? {}, {
+    background: colors.page,
+    color: colors.quiet,
+    fontSize: '9px',
+    paddingRight: '12px',
+  });
+
+  // A screen that lies under another is measured as empty, and keeps the view that it had.
+  const resizing = new ResizeObserver(() => frame.clientWidth > 0 && map.invalidateSize());
+  resizing.observe(frame);
+  return map.on('unload', () => resizing.disconnect());
+}
