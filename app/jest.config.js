@@ -1,0 +1,23 @@
+/** Published only as ES modules or as source, so Jest has to compile them. */
+const compiled = [
+  '@?react-native',
+  '@?expo',
+  '@react-navigation',
+  'standard-navigation',
+  'nanoid',
+  'react-error-boundary',
+];
+
+module.exports = {
+  testTimeout: 60_000,
+  projects: ['ios', 'android'].map((platform) => ({
+    preset: `jest-expo/${platform}`,
+    resolver: 'react-native-worklets/jest/resolver.js',
+    setupFiles: ['./test/native-modules.ts'],
+    moduleNameMapper: { '\\.css$': '<rootDir>/test/no-styles.ts' },
+    transformIgnorePatterns: [
+      `/node_modules/(?!${compiled.join('|')})`,
+      '/node_modules/(react-native-reanimated/plugin|@react-native/babel-preset)/',
+    ],
+  })),
+};

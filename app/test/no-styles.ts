@@ -1,0 +1,2 @@
+// Metro compiles the style sheet. Under Jest, components render without it.
+export {};
