@@ -6,6 +6,7 @@ import {
   verifyAuthenticationResponse,
   verifyRegistrationResponse,
 } from '@simplewebauthn/server';
+import { decodeAttestationObject } from '@simplewebauthn/server/helpers';
 import { eq, lt } from 'drizzle-orm';
 import { Database, onlyRow, type Transaction } from '../../platform/database/database';
 import { Refusal } from '../../platform/http/refusal';
@@ -35,6 +36,13 @@ function androidOrigin(fingerprint: string): string {
 
 function refuse(): never {
   throw new Refusal('passkey_refused');
+}
+
+/** No maker's certificate is asked for. Checking one would fetch whatever address it names. */
+async function requireUncertified(attestationObject: string): Promise<void> {
+  const attestation = decodeAttestationObject(Buffer.from(attestationObject, 'base64url'));
+  const selfSigned = attestation.get('fmt') === 'packed' && !attestation.get('attStmt').get('x5c');
+  if (attestation.get('fmt') !== 'none' && !selfSigned) refuse();
 }
 
 /** WebAuthn's two ceremonies: each hands out a challenge, and takes one signed answer to it. */
@@ -80,6 +88,7 @@ export class PasskeyCeremonies {
     userId: string,
     { challengeId, response }: NewPasskey,
   ): Promise<VerifiedPasskey> {
+    await requireUncertified(response.response.attestationObject).catch(refuse);
     const { registrationInfo } = await verifyRegistrationResponse({
       response: { ...response, clientExtensionResults: {} },
       expectedChallenge: await this.redeem(tx, challengeId, userId),
