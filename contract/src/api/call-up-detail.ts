@@ -1,5 +1,6 @@
 import { z } from 'zod';
-import { idParams } from '../http/fields';
+import { apiErrorSchema } from '../http/errors';
+import { idParams, instantSchema } from '../http/fields';
 import type { Routes } from '../http/route';
 import { applicationSchema } from './applications';
 import { bookingSchema } from './bookings';
@@ -8,7 +9,7 @@ import { disputeSchema } from './disputes';
 import { paymentSchema } from './payments';
 import { personSchema } from './users';
 
-const callUpActions = [
+export const callUpActions = [
   'apply',
   'withdraw',
   'pay',
@@ -25,24 +26,52 @@ const callUpActions = [
 ] as const;
 export type CallUpAction = (typeof callUpActions)[number];
 
+export const applicationActions = ['accept', 'reject', 'withdraw'] as const;
+export type ApplicationAction = (typeof applicationActions)[number];
+
+export const bookingActions = ['confirm', 'dispute', 'answer', 'review'] as const;
+export type BookingAction = (typeof bookingActions)[number];
+
+/** What the action's own route would answer now. */
+const refusalSchema = apiErrorSchema.pick({ code: true, message: true });
+
+const applicantSchema = applicationSchema.extend({
+  athlete: personSchema,
+  /** Withdrawn after being accepted. */
+  droppedOut: z.boolean(),
+  actions: z.array(z.enum(applicationActions)),
+  whyNot: z.object({ accept: refusalSchema.optional() }),
+});
+export type Applicant = z.output<typeof applicantSchema>;
+
+const bookedAthleteSchema = bookingSchema.extend({
+  athlete: personSchema,
+  dispute: disputeSchema.nullable(),
+  /** What the viewer gave the other party. */
+  starsGiven: z.int().nullable(),
+  actions: z.array(z.enum(bookingActions)),
+});
+export type BookedAthlete = z.output<typeof bookedAthleteSchema>;
+
 const callUpDetailSchema = callUpSchema.extend({
   organizer: personSchema,
-  applications: z.array(
-    applicationSchema.extend({
-      athlete: personSchema,
-      actions: z.array(z.enum(['accept', 'reject', 'withdraw'])),
-    }),
-  ),
-  bookings: z.array(
-    bookingSchema.extend({
-      athlete: personSchema,
-      dispute: disputeSchema.nullable(),
-      actions: z.array(z.enum(['confirm', 'dispute', 'answer', 'review'])),
-    }),
-  ),
+  /** Like `bookings`: all of them for the organizer, and an athlete's own for the athlete. */
+  applications: z.array(applicantSchema),
+  bookings: z.array(bookedAthleteSchema),
   /** The latest payment, for the organizer alone. */
   payment: paymentSchema.nullable(),
   actions: z.array(z.enum(callUpActions)),
+  /** For the closed actions that a viewer would look for. */
+  whyNot: z
+    .object({ apply: refusalSchema, raise: refusalSchema, replace: refusalSchema })
+    .partial(),
+  invited: z.boolean(),
+  /** From the viewer's own home. */
+  distanceKm: z.number().nullable(),
+  spotsToReplace: z.int(),
+  /** The latest call-up published to replace this one's drop-outs. */
+  replacementId: z.string().nullable(),
+  completedAt: instantSchema.nullable(),
   unreadMessages: z.int(),
   shareUrl: z.string(),
 });

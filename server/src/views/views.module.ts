@@ -1,4 +1,5 @@
 import { Module } from '@nestjs/common';
+import { CallUpDetailModule } from './call-up-detail/call-up-detail.module';
 
-@Module({ imports: [] })
+@Module({ imports: [CallUpDetailModule] })
 export class ViewsModule {}
