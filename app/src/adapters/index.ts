@@ -1,4 +1,5 @@
 import type { Adapters } from '@/shared/adapters';
+import { fileToUpload } from './file-to-upload';
 import { googleMapSurface } from './GoogleMapSurface';
 import { noPush } from './no-push';
 import { secureTokenStore } from './secure-token-store';
@@ -10,6 +11,7 @@ export const phoneAdapters: Adapters = {
   notifier: noPush,
   DatePicker: SystemDatePicker,
   MapSurface: googleMapSurface(),
+  fileToUpload,
   saveFile,
   shareLink,
 };

@@ -27,4 +27,6 @@ export const limits = {
   raisesPerCallUp: 2,
   invitationsPerDay: 30,
   photoBytes: 15 * 1024 * 1024,
+  photoMegapixels: 64,
+  photoSide: 512,
 } as const;

@@ -10,6 +10,7 @@ export const browserAdapters: Omit<Adapters, 'notifier'> = {
   tokenStore: tabTokenStore,
   DatePicker: DateInput,
   MapSurface: OfflineMap,
+  fileToUpload: async (uri) => (await fetch(uri)).blob(),
   saveFile: downloadFile,
   shareLink: copyLink,
 };

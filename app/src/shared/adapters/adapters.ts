@@ -40,6 +40,8 @@ export interface Adapters {
   DatePicker: ComponentType<DatePickerProps>;
   /** Null in a build that cannot show a map. */
   MapSurface: ComponentType<MapSurfaceProps> | null;
+  /** A file on the device, as a part of a multipart form. */
+  fileToUpload: (uri: string, mediaType: string) => Promise<Blob>;
   saveFile: (file: DownloadedFile) => Promise<void>;
   shareLink: (link: SharedLink) => Promise<void>;
 }
