@@ -4,7 +4,7 @@ import { Clock } from '../../platform/clock';
 import type { Reader, Transaction } from '../../platform/database/database';
 import { ledgerEntries, type PlatformAccount, type UserAccount, wallets } from './ledger.tables';
 
-type Account = PlatformAccount | { account: UserAccount; userId: string };
+export type Account = PlatformAccount | { account: UserAccount; userId: string };
 
 interface Move {
   from: Account;

@@ -1,0 +1,147 @@
+import { randomUUID } from 'node:crypto';
+import { Injectable } from '@nestjs/common';
+import type { TransferState } from '@reforco/contract';
+import { eq } from 'drizzle-orm';
+import { UsersService } from '../../people/users/users.service';
+import { Clock } from '../../platform/clock';
+import { Database, onlyRow, type Transaction } from '../../platform/database/database';
+import { FollowUpsService, type Inquiry } from '../follow-ups/follow-ups.service';
+import type { Stage } from '../follow-ups/follow-ups.tables';
+import { type OrderAnswer, OrdersService } from '../follow-ups/orders.service';
+import { type Account, LedgerService } from '../ledger/ledger.service';
+import { type NewWalletTxn, WalletService } from '../wallet/wallet.service';
+import { owedAccounts, postingsFor, stateAfter } from './transfers.rules';
+import { type TransferKind, type TransferRow, transfers } from './transfers.tables';
+
+interface NewTransfer extends Omit<NewWalletTxn, 'type' | 'state'> {
+  kind: TransferKind;
+  from: Account;
+  destinationRef: string;
+}
+
+/** What differs between a refund and a payout. */
+export interface Carrier {
+  send(transfer: TransferRow): Promise<OrderAnswer>;
+  lookUp(transfer: TransferRow): Promise<OrderAnswer | null>;
+  /** Runs once when the transfer becomes done and once when it fails, with its user locked. */
+  settled(tx: Transaction, transfer: TransferRow): Promise<void>;
+}
+
+const stages: Record<TransferState, Stage> = {
+  pending: 'pending',
+  done: 'watched',
+  failed: 'closed',
+};
+
+/** A transfer changes only under the lock on its user. */
+@Injectable()
+export class TransfersService {
+  constructor(
+    private readonly db: Database,
+    private readonly clock: Clock,
+    private readonly users: UsersService,
+    private readonly followUps: FollowUpsService,
+    private readonly orders: OrdersService,
+    private readonly ledger: LedgerService,
+    private readonly wallet: WalletService,
+  ) {}
+
+  /** Call from a constructor. */
+  define(kind: TransferKind, carrier: Carrier): void {
+    this.followUps.define(kind, (inquiry) => this.inquire(inquiry, carrier));
+  }
+
+  /** Books the money as owed, and sends it once the transaction commits. Gives the transfer's id. */
+  async start(
+    tx: Transaction,
+    { kind, from, destinationRef, ...txn }: NewTransfer,
+  ): Promise<string> {
+    const type = kind === 'payout' ? 'withdrawal' : 'refund';
+    const id = await this.wallet.record(tx, { ...txn, type, state: 'pending' });
+    const now = this.clock.now();
+    await tx
+      .insert(transfers)
+      .values({ ...txn, id, orderId: id, kind, destinationRef, createdAt: now, stateSince: now });
+    await this.ledger.post(tx, {
+      key: `${kind}:${id}`,
+      moves: [{ from, to: owedAccounts[kind], cents: txn.amountCents }],
+    });
+    await this.order(tx, kind, id);
+    return id;
+  }
+
+  /** The provider would answer the old order with its old failure, so this is a new one. */
+  async retry(tx: Transaction, transfer: TransferRow): Promise<void> {
+    const orderId = randomUUID();
+    await this.change(tx, transfer, { orderId, providerRef: null, stranded: false });
+    await this.move(tx, transfer, 'pending');
+    await this.order(tx, transfer.kind, orderId);
+  }
+
+  async setStranded(tx: Transaction, transfer: TransferRow, stranded: boolean): Promise<void> {
+    await this.change(tx, transfer, { stranded });
+  }
+
+  async lock(
+    tx: Transaction,
+    { id, userId }: Pick<TransferRow, 'id' | 'userId'>,
+  ): Promise<TransferRow> {
+    await this.users.lock(tx, [userId]);
+    return tx.select().from(transfers).where(eq(transfers.id, id)).then(onlyRow);
+  }
+
+  private async order(tx: Transaction, kind: TransferKind, id: string): Promise<void> {
+    await this.followUps.open(tx, { kind, id });
+    await this.followUps.askSoon(tx, { kind, id });
+  }
+
+  private async inquire(inquiry: Inquiry, carrier: Carrier): Promise<Stage> {
+    const [transfer] = await this.db
+      .select()
+      .from(transfers)
+      .where(eq(transfers.orderId, inquiry.id));
+    if (!transfer) return 'closed';
+    const answer = await this.orders.answerTo(inquiry, transfer, {
+      send: () => carrier.send(transfer),
+      lookUp: () => carrier.lookUp(transfer),
+    });
+    if (!answer) return stages[transfer.state];
+    return stages[await this.db.transaction((tx) => this.apply(tx, transfer, answer, carrier))];
+  }
+
+  /** The one place where the provider's word on a transfer takes effect. Gives the order's state. */
+  private async apply(
+    tx: Transaction,
+    asked: TransferRow,
+    answer: OrderAnswer,
+    carrier: Carrier,
+  ): Promise<TransferState> {
+    const transfer = await this.lock(tx, asked);
+    const wasRetried = transfer.orderId !== asked.orderId;
+    if (wasRetried) return 'failed';
+    if (!transfer.providerRef) await this.change(tx, transfer, { providerRef: answer.providerRef });
+    const state = stateAfter(transfer, answer);
+    if (state !== transfer.state) {
+      await this.ledger.post(tx, ...postingsFor(transfer, state));
+      await carrier.settled(tx, await this.move(tx, transfer, state));
+    }
+    return state;
+  }
+
+  private async move(
+    tx: Transaction,
+    transfer: TransferRow,
+    state: TransferState,
+  ): Promise<TransferRow> {
+    await this.wallet.setState(tx, transfer.id, state);
+    return this.change(tx, transfer, { state, stateSince: this.clock.now() });
+  }
+
+  private change(
+    tx: Transaction,
+    { id }: TransferRow,
+    changes: Partial<TransferRow>,
+  ): Promise<TransferRow> {
+    return tx.update(transfers).set(changes).where(eq(transfers.id, id)).returning().then(onlyRow);
+  }
+}

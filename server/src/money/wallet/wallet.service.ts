@@ -1,0 +1,94 @@
+import { Injectable } from '@nestjs/common';
+import { type Language, limits, type PageQuery, type TransferState } from '@reforco/contract';
+import { and, desc, eq, lt, type SQL, sql } from 'drizzle-orm';
+import { z } from 'zod';
+import { callUps } from '../../matching/call-ups/call-ups.tables';
+import { shownName } from '../../people/users/person';
+import { users } from '../../people/users/users.tables';
+import { Clock } from '../../platform/clock';
+import { Database, onlyRow, type Transaction } from '../../platform/database/database';
+import { readCursor, toPage } from '../../platform/database/paging';
+import type { Answer } from '../../platform/http/serve';
+import { availableOf, LedgerService } from '../ledger/ledger.service';
+import { walletTxns } from './wallet.tables';
+
+export type NewWalletTxn = Omit<typeof walletTxns.$inferInsert, 'id' | 'createdAt'>;
+
+type ShownTxn = Answer<'withdraw'> & { position: number };
+
+const positionKeySchema = z.tuple([z.int()]);
+
+@Injectable()
+export class WalletService {
+  constructor(
+    private readonly db: Database,
+    private readonly clock: Clock,
+    private readonly ledger: LedgerService,
+  ) {}
+
+  async transactions(
+    userId: string,
+    { cursor, limit }: PageQuery,
+    language: Language,
+  ): Promise<Answer<'walletTransactions'>> {
+    const older = cursor
+      ? lt(walletTxns.position, readCursor(cursor, positionKeySchema)[0])
+      : undefined;
+    const rows = await this.shown(and(eq(walletTxns.userId, userId), older), limit + 1, language);
+    return toPage(rows, limit, ({ position }) => [position]);
+  }
+
+  transaction(id: string, language: Language): Promise<ShownTxn> {
+    return this.shown(eq(walletTxns.id, id), 1, language).then(onlyRow);
+  }
+
+  /** Gives the new transaction's id. */
+  async record(tx: Transaction, txn: NewWalletTxn): Promise<string> {
+    const { id } = await tx
+      .insert(walletTxns)
+      .values({ ...txn, createdAt: this.clock.now() })
+      .returning({ id: walletTxns.id })
+      .then(onlyRow);
+    return id;
+  }
+
+  async setState(tx: Transaction, id: string, state: TransferState): Promise<void> {
+    await tx.update(walletTxns).set({ state }).where(eq(walletTxns.id, id));
+  }
+
+  async closeHold(tx: Transaction, bookingId: string, state: 'done' | 'failed'): Promise<void> {
+    const isOpenHold = and(eq(walletTxns.type, 'hold'), eq(walletTxns.state, 'pending'));
+    await tx
+      .update(walletTxns)
+      .set({ state })
+      .where(and(eq(walletTxns.bookingId, bookingId), isOpenHold));
+  }
+
+  /** For an account that is being deleted, whose user the caller has locked. */
+  async giveUpRemainder(tx: Transaction, userId: string): Promise<void> {
+    const { availableCents: cents } = await this.ledger.balancesOf(tx, userId);
+    if (cents >= limits.minPayoutCents) throw new Error('This balance can still be withdrawn');
+    await this.ledger.post(tx, {
+      key: `given_up:${userId}`,
+      moves: [{ from: availableOf(userId), to: 'given_up', cents }],
+    });
+  }
+
+  private async shown(
+    which: SQL | undefined,
+    limit: number,
+    language: Language,
+  ): Promise<ShownTxn[]> {
+    const name: SQL<string | null> =
+      sql`case when ${users.id} is not null then ${shownName(language)} end`;
+    const rows = await this.db
+      .select({ txn: walletTxns, sport: callUps.sport, counterpartName: name })
+      .from(walletTxns)
+      .leftJoin(callUps, eq(callUps.id, walletTxns.callUpId))
+      .leftJoin(users, eq(users.id, walletTxns.counterpartId))
+      .where(which)
+      .orderBy(desc(walletTxns.position))
+      .limit(limit);
+    return rows.map(({ txn, ...about }) => ({ ...txn, ...about }));
+  }
+}
