@@ -6,6 +6,10 @@ import type { BookingRow } from './bookings.tables';
 /** A booking in one of these still has its pay in the athlete's pending balance. */
 export const unsettledStates: BookingState[] = ['held', 'disputed'];
 
+export function athletesOf(rows: { athleteId: string }[]): string[] {
+  return rows.map(({ athleteId }) => athleteId);
+}
+
 type Booking = Pick<BookingRow, 'state' | 'confirmBy'>;
 
 export function isDueForRelease({ state, confirmBy }: Booking, now: Date): boolean {

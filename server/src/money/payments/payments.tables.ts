@@ -1,6 +1,7 @@
 import type { PaymentFailure, PaymentMethod, PaymentState } from '@reforco/contract';
 import { sql } from 'drizzle-orm';
 import {
+  bigint,
   boolean,
   check,
   index,
@@ -18,6 +19,8 @@ export const payments = pgTable(
   'payments',
   {
     id: primaryId(),
+    /** Orders a call-up's tries, even within one millisecond. */
+    position: bigint({ mode: 'number' }).generatedAlwaysAsIdentity(),
     method: text().$type<PaymentMethod>().notNull(),
     callUpId: uuid()
       .notNull()
@@ -47,7 +50,7 @@ export const payments = pgTable(
     paidAt: instant(),
   },
   (table) => [
-    index('payments_by_call_up').on(table.callUpId, table.createdAt),
+    index('payments_by_call_up').on(table.callUpId, table.position),
     index('payments_by_organizer').on(table.organizerId),
     uniqueIndex('payments_one_pending')
       .on(table.callUpId)

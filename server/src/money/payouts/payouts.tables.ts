@@ -12,3 +12,5 @@ export const payoutAccounts = pgTable('payout_accounts', {
   /** Counts the times that we asked, so that a slow answer never overwrites a newer one. */
   readings: integer().notNull().default(0),
 });
+
+export type PayoutAccountRow = typeof payoutAccounts.$inferSelect;

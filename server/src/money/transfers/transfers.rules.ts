@@ -7,7 +7,7 @@ export const owedAccounts = { refund: 'refunds_owed', payout: 'payouts_owed' } a
 
 /**
  * A transfer only moves forward, from pending to done to failed, so a stale answer changes nothing.
- * A success for another amount leaves it pending, which brings it to support.
+ * A success for another amount leaves it pending, for support.
  */
 export function stateAfter(transfer: TransferRow, answer: OrderAnswer): TransferState {
   if (answer.state === 'failed') return 'failed';
@@ -23,4 +23,15 @@ export function postingsFor(transfer: TransferRow, to: TransferState): Posting[]
   if (state === 'done')
     return [{ key: `returned:${orderId}`, moves: [{ from: 'provider', to: owed, cents }] }];
   return [];
+}
+
+export function paidOutside({ id, kind, amountCents, missentCents }: TransferRow): Posting {
+  const from = owedAccounts[kind];
+  return {
+    key: `paid_outside:${id}`,
+    moves: [
+      { from, to: 'provider', cents: missentCents },
+      { from, to: 'paid_outside', cents: amountCents - missentCents },
+    ],
+  };
 }

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { Injectable } from '@nestjs/common';
 import type { TransferState } from '@reforco/contract';
 import { eq } from 'drizzle-orm';
+import { NotificationsService } from '../../people/notifications/notifications.service';
 import { UsersService } from '../../people/users/users.service';
 import { Clock } from '../../platform/clock';
 import { Database, onlyRow, type Transaction } from '../../platform/database/database';
@@ -10,17 +11,17 @@ import type { Stage } from '../follow-ups/follow-ups.tables';
 import { type OrderAnswer, OrdersService } from '../follow-ups/orders.service';
 import { type Account, LedgerService } from '../ledger/ledger.service';
 import { type NewWalletTxn, WalletService } from '../wallet/wallet.service';
-import { owedAccounts, postingsFor, stateAfter } from './transfers.rules';
+import { owedAccounts, paidOutside, postingsFor, stateAfter } from './transfers.rules';
 import { type TransferKind, type TransferRow, transfers } from './transfers.tables';
 
-interface NewTransfer extends Omit<NewWalletTxn, 'type' | 'state'> {
+interface NewTransfer extends Omit<NewWalletTxn, 'id' | 'type' | 'state'> {
   kind: TransferKind;
   from: Account;
   destinationRef: string;
 }
 
 /** What differs between a refund and a payout. */
-export interface Carrier {
+interface Carrier {
   send(transfer: TransferRow): Promise<OrderAnswer>;
   lookUp(transfer: TransferRow): Promise<OrderAnswer | null>;
   /** Runs once when the transfer becomes done and once when it fails, with its user locked. */
@@ -36,6 +37,8 @@ const stages: Record<TransferState, Stage> = {
 /** A transfer changes only under the lock on its user. */
 @Injectable()
 export class TransfersService {
+  private readonly carriers = new Map<TransferKind, Carrier>();
+
   constructor(
     private readonly db: Database,
     private readonly clock: Clock,
@@ -44,10 +47,12 @@ export class TransfersService {
     private readonly orders: OrdersService,
     private readonly ledger: LedgerService,
     private readonly wallet: WalletService,
+    private readonly notifications: NotificationsService,
   ) {}
 
   /** Call from a constructor. */
   define(kind: TransferKind, carrier: Carrier): void {
+    this.carriers.set(kind, carrier);
     this.followUps.define(kind, (inquiry) => this.inquire(inquiry, carrier));
   }
 
@@ -57,7 +62,8 @@ export class TransfersService {
     { kind, from, destinationRef, ...txn }: NewTransfer,
   ): Promise<string> {
     const type = kind === 'payout' ? 'withdrawal' : 'refund';
-    const id = await this.wallet.record(tx, { ...txn, type, state: 'pending' });
+    const id = randomUUID();
+    await this.wallet.record(tx, { ...txn, id, type, state: 'pending' });
     const now = this.clock.now();
     await tx
       .insert(transfers)
@@ -66,20 +72,25 @@ export class TransfersService {
       key: `${kind}:${id}`,
       moves: [{ from, to: owedAccounts[kind], cents: txn.amountCents }],
     });
-    await this.order(tx, kind, id);
+    await this.order(tx, { kind, orderId: id, userId: txn.userId });
     return id;
   }
 
   /** The provider would answer the old order with its old failure, so this is a new one. */
   async retry(tx: Transaction, transfer: TransferRow): Promise<void> {
-    const orderId = randomUUID();
-    await this.change(tx, transfer, { orderId, providerRef: null, stranded: false });
-    await this.move(tx, transfer, 'pending');
-    await this.order(tx, transfer.kind, orderId);
+    await this.change(tx, transfer, { orderId: randomUUID(), providerRef: null });
+    await this.order(tx, await this.move(tx, transfer, 'pending'));
   }
 
-  async setStranded(tx: Transaction, transfer: TransferRow, stranded: boolean): Promise<void> {
-    await this.change(tx, transfer, { stranded });
+  /** Support paid it by other means. The new order id cuts it off from the provider's answers. */
+  async settleOutside(tx: Transaction, transfer: TransferRow): Promise<void> {
+    await this.ledger.post(tx, paidOutside(transfer));
+    await this.change(tx, transfer, { orderId: randomUUID() });
+    await this.settle(tx, transfer, 'done');
+  }
+
+  async strand(tx: Transaction, transfer: TransferRow, missentCents = 0): Promise<void> {
+    await this.change(tx, transfer, { stranded: true, missentCents });
   }
 
   async lock(
@@ -90,9 +101,13 @@ export class TransfersService {
     return tx.select().from(transfers).where(eq(transfers.id, id)).then(onlyRow);
   }
 
-  private async order(tx: Transaction, kind: TransferKind, id: string): Promise<void> {
+  private async order(
+    tx: Transaction,
+    { kind, orderId: id, userId }: Pick<TransferRow, 'kind' | 'orderId' | 'userId'>,
+  ): Promise<void> {
     await this.followUps.open(tx, { kind, id });
     await this.followUps.askSoon(tx, { kind, id });
+    await this.notifications.wake(tx, [userId]);
   }
 
   private async inquire(inquiry: Inquiry, carrier: Carrier): Promise<Stage> {
@@ -106,7 +121,7 @@ export class TransfersService {
       lookUp: () => carrier.lookUp(transfer),
     });
     if (!answer) return stages[transfer.state];
-    return stages[await this.db.transaction((tx) => this.apply(tx, transfer, answer, carrier))];
+    return stages[await this.db.transaction((tx) => this.apply(tx, transfer, answer))];
   }
 
   /** The one place where the provider's word on a transfer takes effect. Gives the order's state. */
@@ -114,7 +129,6 @@ export class TransfersService {
     tx: Transaction,
     asked: TransferRow,
     answer: OrderAnswer,
-    carrier: Carrier,
   ): Promise<TransferState> {
     const transfer = await this.lock(tx, asked);
     const wasRetried = transfer.orderId !== asked.orderId;
@@ -123,9 +137,16 @@ export class TransfersService {
     const state = stateAfter(transfer, answer);
     if (state !== transfer.state) {
       await this.ledger.post(tx, ...postingsFor(transfer, state));
-      await carrier.settled(tx, await this.move(tx, transfer, state));
+      await this.settle(tx, transfer, state);
+    } else if (state === 'pending' && answer.state === 'succeeded') {
+      await this.strand(tx, transfer, answer.amountCents);
     }
     return state;
+  }
+
+  private async settle(tx: Transaction, transfer: TransferRow, to: TransferState): Promise<void> {
+    const settled = await this.move(tx, transfer, to);
+    await this.carriers.get(transfer.kind)?.settled(tx, settled);
   }
 
   private async move(
@@ -134,7 +155,8 @@ export class TransfersService {
     state: TransferState,
   ): Promise<TransferRow> {
     await this.wallet.setState(tx, transfer.id, state);
-    return this.change(tx, transfer, { state, stateSince: this.clock.now() });
+    const stateSince = this.clock.now();
+    return this.change(tx, transfer, { state, stateSince, stranded: false, missentCents: 0 });
   }
 
   private change(

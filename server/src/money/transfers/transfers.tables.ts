@@ -26,7 +26,9 @@ export const transfers = pgTable(
     amountCents: integer().notNull(),
     state: text().$type<TransferState>().notNull().default('pending'),
     providerRef: text(),
-    /** Failed and still owed, so it waits for support. */
+    /** What the provider sent instead of `amountCents`. Booked when support squares it. */
+    missentCents: integer().notNull().default(0),
+    /** Failed and still owed, or sent for the wrong amount, so it waits for support. */
     stranded: boolean().notNull().default(false),
     createdAt: instant().notNull(),
     stateSince: instant().notNull(),

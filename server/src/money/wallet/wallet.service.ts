@@ -1,6 +1,6 @@
 import { Injectable } from '@nestjs/common';
-import { type Language, limits, type PageQuery, type TransferState } from '@reforco/contract';
-import { and, desc, eq, lt, type SQL, sql } from 'drizzle-orm';
+import { type Language, type PageQuery, type TransferState } from '@reforco/contract';
+import { and, desc, eq, inArray, lt, type SQL, sql } from 'drizzle-orm';
 import { z } from 'zod';
 import { callUps } from '../../matching/call-ups/call-ups.tables';
 import { shownName } from '../../people/users/person';
@@ -9,10 +9,9 @@ import { Clock } from '../../platform/clock';
 import { Database, onlyRow, type Transaction } from '../../platform/database/database';
 import { readCursor, toPage } from '../../platform/database/paging';
 import type { Answer } from '../../platform/http/serve';
-import { availableOf, LedgerService } from '../ledger/ledger.service';
 import { walletTxns } from './wallet.tables';
 
-export type NewWalletTxn = Omit<typeof walletTxns.$inferInsert, 'id' | 'createdAt'>;
+export type NewWalletTxn = Omit<typeof walletTxns.$inferInsert, 'createdAt'>;
 
 type ShownTxn = Answer<'withdraw'> & { position: number };
 
@@ -23,7 +22,6 @@ export class WalletService {
   constructor(
     private readonly db: Database,
     private readonly clock: Clock,
-    private readonly ledger: LedgerService,
   ) {}
 
   async transactions(
@@ -42,36 +40,21 @@ export class WalletService {
     return this.shown(eq(walletTxns.id, id), 1, language).then(onlyRow);
   }
 
-  /** Gives the new transaction's id. */
-  async record(tx: Transaction, txn: NewWalletTxn): Promise<string> {
-    const { id } = await tx
-      .insert(walletTxns)
-      .values({ ...txn, createdAt: this.clock.now() })
-      .returning({ id: walletTxns.id })
-      .then(onlyRow);
-    return id;
+  async record(tx: Transaction, ...txns: NewWalletTxn[]): Promise<void> {
+    const createdAt = this.clock.now();
+    await tx.insert(walletTxns).values(txns.map((txn) => ({ ...txn, createdAt })));
   }
 
   async setState(tx: Transaction, id: string, state: TransferState): Promise<void> {
     await tx.update(walletTxns).set({ state }).where(eq(walletTxns.id, id));
   }
 
-  async closeHold(tx: Transaction, bookingId: string, state: 'done' | 'failed'): Promise<void> {
+  async closeHolds(tx: Transaction, bookingIds: string[], state: 'done' | 'failed'): Promise<void> {
     const isOpenHold = and(eq(walletTxns.type, 'hold'), eq(walletTxns.state, 'pending'));
     await tx
       .update(walletTxns)
       .set({ state })
-      .where(and(eq(walletTxns.bookingId, bookingId), isOpenHold));
-  }
-
-  /** For an account that is being deleted, whose user the caller has locked. */
-  async giveUpRemainder(tx: Transaction, userId: string): Promise<void> {
-    const { availableCents: cents } = await this.ledger.balancesOf(tx, userId);
-    if (cents >= limits.minPayoutCents) throw new Error('This balance can still be withdrawn');
-    await this.ledger.post(tx, {
-      key: `given_up:${userId}`,
-      moves: [{ from: availableOf(userId), to: 'given_up', cents }],
-    });
+      .where(and(inArray(walletTxns.bookingId, bookingIds), isOpenHold));
   }
 
   private async shown(
