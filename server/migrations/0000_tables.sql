@@ -94,6 +94,7 @@ CREATE TABLE "wallets" (
 --> statement-breakpoint
 CREATE TABLE "payments" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"position" bigint GENERATED ALWAYS AS IDENTITY (sequence name "payments_position_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
 	"method" text NOT NULL,
 	"call_up_id" uuid NOT NULL,
 	"organizer_id" uuid NOT NULL,
@@ -131,6 +132,7 @@ CREATE TABLE "transfers" (
 	"amount_cents" integer NOT NULL,
 	"state" text DEFAULT 'pending' NOT NULL,
 	"provider_ref" text,
+	"missent_cents" integer DEFAULT 0 NOT NULL,
 	"stranded" boolean DEFAULT false NOT NULL,
 	"created_at" timestamp (3) with time zone NOT NULL,
 	"state_since" timestamp (3) with time zone NOT NULL,
@@ -386,7 +388,7 @@ CREATE UNIQUE INDEX "bookings_one_per_athlete" ON "bookings" USING btree ("call_
 CREATE INDEX "bookings_by_athlete" ON "bookings" USING btree ("athlete_id","state");--> statement-breakpoint
 CREATE INDEX "bookings_awaiting_release" ON "bookings" USING btree ("confirm_by") WHERE "bookings"."state" = 'held';--> statement-breakpoint
 CREATE INDEX "follow_ups_due" ON "follow_ups" USING btree ("due_at") WHERE "follow_ups"."due_at" is not null;--> statement-breakpoint
-CREATE INDEX "payments_by_call_up" ON "payments" USING btree ("call_up_id","created_at");--> statement-breakpoint
+CREATE INDEX "payments_by_call_up" ON "payments" USING btree ("call_up_id","position");--> statement-breakpoint
 CREATE INDEX "payments_by_organizer" ON "payments" USING btree ("organizer_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "payments_one_pending" ON "payments" USING btree ("call_up_id") WHERE "payments"."state" = 'pending';--> statement-breakpoint
 CREATE INDEX "payments_stranded" ON "payments" USING btree ("created_at") WHERE "payments"."stranded";--> statement-breakpoint
