@@ -42,6 +42,28 @@ CREATE TABLE "call_ups" (
 	CONSTRAINT "call_ups_spots_not_exceeded" CHECK ("call_ups"."spots_filled" between 0 and "call_ups"."spots")
 );
 --> statement-breakpoint
+CREATE TABLE "disputed_threads" (
+	"call_up_id" uuid PRIMARY KEY NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "messages" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"call_up_id" uuid NOT NULL,
+	"place" integer NOT NULL,
+	"sender_id" uuid NOT NULL,
+	"client_id" text NOT NULL,
+	"text" text,
+	"hidden_at" timestamp (3) with time zone,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "thread_reads" (
+	"user_id" uuid NOT NULL,
+	"call_up_id" uuid NOT NULL,
+	"through_place" integer NOT NULL,
+	CONSTRAINT "thread_reads_user_id_call_up_id_pk" PRIMARY KEY("user_id","call_up_id")
+);
+--> statement-breakpoint
 CREATE TABLE "invitations" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"call_up_id" uuid NOT NULL,
@@ -343,6 +365,11 @@ ALTER TABLE "applications" ADD CONSTRAINT "applications_call_up_id_call_ups_id_f
 ALTER TABLE "applications" ADD CONSTRAINT "applications_athlete_id_users_id_fk" FOREIGN KEY ("athlete_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "call_ups" ADD CONSTRAINT "call_ups_organizer_id_users_id_fk" FOREIGN KEY ("organizer_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "call_ups" ADD CONSTRAINT "call_ups_replaces_id_call_ups_id_fk" FOREIGN KEY ("replaces_id") REFERENCES "public"."call_ups"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "disputed_threads" ADD CONSTRAINT "disputed_threads_call_up_id_call_ups_id_fk" FOREIGN KEY ("call_up_id") REFERENCES "public"."call_ups"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "messages" ADD CONSTRAINT "messages_call_up_id_call_ups_id_fk" FOREIGN KEY ("call_up_id") REFERENCES "public"."call_ups"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "messages" ADD CONSTRAINT "messages_sender_id_users_id_fk" FOREIGN KEY ("sender_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "thread_reads" ADD CONSTRAINT "thread_reads_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "thread_reads" ADD CONSTRAINT "thread_reads_call_up_id_call_ups_id_fk" FOREIGN KEY ("call_up_id") REFERENCES "public"."call_ups"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "invitations" ADD CONSTRAINT "invitations_call_up_id_call_ups_id_fk" FOREIGN KEY ("call_up_id") REFERENCES "public"."call_ups"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "invitations" ADD CONSTRAINT "invitations_athlete_id_users_id_fk" FOREIGN KEY ("athlete_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "invitations" ADD CONSTRAINT "invitations_sender_id_users_id_fk" FOREIGN KEY ("sender_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -381,6 +408,8 @@ CREATE INDEX "call_ups_open" ON "call_ups" USING btree ("starts_at","id","sport"
 CREATE INDEX "call_ups_awaiting_start" ON "call_ups" USING btree ("state","starts_at") WHERE "call_ups"."state" in ('open', 'filled', 'paid');--> statement-breakpoint
 CREATE INDEX "call_ups_by_organizer" ON "call_ups" USING btree ("organizer_id","starts_at","id");--> statement-breakpoint
 CREATE INDEX "call_ups_unfinished_by_organizer" ON "call_ups" USING btree ("organizer_id","starts_at","id") WHERE "call_ups"."state" not in ('completed', 'cancelled');--> statement-breakpoint
+CREATE UNIQUE INDEX "messages_in_order" ON "messages" USING btree ("call_up_id","place");--> statement-breakpoint
+CREATE UNIQUE INDEX "messages_sent_once" ON "messages" USING btree ("sender_id","call_up_id","client_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "invitations_one_per_athlete" ON "invitations" USING btree ("call_up_id","athlete_id");--> statement-breakpoint
 CREATE INDEX "invitations_by_athlete" ON "invitations" USING btree ("athlete_id","starts_at","call_up_id");--> statement-breakpoint
 CREATE INDEX "invitations_by_sender" ON "invitations" USING btree ("sender_id","created_at");--> statement-breakpoint
@@ -407,7 +436,7 @@ CREATE INDEX "alerts_by_expiry" ON "alerts" USING btree ("expires_at");--> state
 CREATE INDEX "notices_by_user" ON "notices" USING btree ("user_id","seq");--> statement-breakpoint
 CREATE INDEX "notices_in_order" ON "notices" USING btree ("seq");--> statement-breakpoint
 CREATE INDEX "notices_unread" ON "notices" USING btree ("user_id","shown","seq") WHERE not "notices"."read";--> statement-breakpoint
-CREATE UNIQUE INDEX "notices_one_per_unread_thread" ON "notices" USING btree ("user_id","call_up_id") WHERE "notices"."kind" = 'message' and not "notices"."read";--> statement-breakpoint
+CREATE UNIQUE INDEX "notices_one_per_thread" ON "notices" USING btree ("user_id","call_up_id") WHERE "notices"."kind" = 'message';--> statement-breakpoint
 CREATE INDEX "notices_awaiting_mail" ON "notices" USING btree ("mail_due_at") WHERE "notices"."mail_due_at" is not null;--> statement-breakpoint
 CREATE INDEX "wakes_by_user" ON "wakes" USING btree ("user_id","seq");--> statement-breakpoint
 CREATE INDEX "wakes_in_order" ON "wakes" USING btree ("seq");--> statement-breakpoint

@@ -8,6 +8,7 @@ export const newMessageSchema = z.object({
   clientId: z.string().regex(/^[!-~]{1,64}$/),
   text: paragraph(limits.chatMessage),
 });
+export type NewMessage = z.output<typeof newMessageSchema>;
 
 export const messageSchema = z.object({
   id: z.string(),
@@ -16,6 +17,8 @@ export const messageSchema = z.object({
   senderName: z.string(),
   clientId: z.string(),
   text: z.string(),
+  /** Hidden by support, or erased with its sender's account. `text` then says so. */
+  removed: z.boolean(),
   createdAt: instantSchema,
 });
 export type Message = z.output<typeof messageSchema>;

@@ -1,11 +1,19 @@
 import { Module } from '@nestjs/common';
 import { ApplicationsModule } from './applications/applications.module';
+import { ChatModule } from './chat/chat.module';
 import { InvitationsModule } from './invitations/invitations.module';
 import { ListingModule } from './listing/listing.module';
 import { PublishingModule } from './publishing/publishing.module';
 import { SharingModule } from './sharing/sharing.module';
 
 @Module({
-  imports: [ApplicationsModule, InvitationsModule, PublishingModule, ListingModule, SharingModule],
+  imports: [
+    ApplicationsModule,
+    ChatModule,
+    InvitationsModule,
+    PublishingModule,
+    ListingModule,
+    SharingModule,
+  ],
 })
 export class MatchingModule {}

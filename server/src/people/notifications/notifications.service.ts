@@ -1,6 +1,6 @@
 import { Injectable } from '@nestjs/common';
 import { DAY_MS, HOUR_MS, type NotificationKind, shifted } from '@reforco/contract';
-import { and, eq, inArray, isNull, lt } from 'drizzle-orm';
+import { and, eq, inArray, isNull, lt, not, or, type SQL } from 'drizzle-orm';
 import { Clock } from '../../platform/clock';
 import { Database, type Transaction } from '../../platform/database/database';
 import { Sweeper } from '../../platform/jobs/sweeper';
@@ -26,6 +26,14 @@ export interface Particulars {
   /** The other party. */
   personId?: string;
   amountCents?: number;
+}
+
+function threadNotices(userIds: string[], callUpId: string): SQL | undefined {
+  return and(
+    eq(notices.kind, 'message'),
+    inArray(notices.userId, userIds),
+    eq(notices.callUpId, callUpId),
+  );
 }
 
 /** Tells people what happened. Nobody hears of it unless the caller's transaction commits. */
@@ -68,6 +76,26 @@ export class NotificationsService {
         })),
       )
       .onConflictDoNothing();
+  }
+
+  /** A thread has one notice in each inbox, which comes back to the top once it has been read. */
+  async announceMessage(
+    tx: Transaction,
+    memberIds: string[],
+    sent: { callUp: CallUpFacts; personId: string },
+  ): Promise<void> {
+    const others = memberIds.filter((id) => id !== sent.personId);
+    const spent = or(notices.read, not(notices.shown));
+    await tx.delete(notices).where(and(threadNotices(others, sent.callUp.id), spent));
+    await this.notify(tx, others, 'message', sent);
+    await this.wake(tx, memberIds);
+  }
+
+  async markThreadRead(tx: Transaction, userId: string, callUpId: string): Promise<void> {
+    await tx
+      .update(notices)
+      .set({ read: true })
+      .where(threadNotices([userId], callUpId));
   }
 
   /** Tells every athlete whom the call-up reaches. */

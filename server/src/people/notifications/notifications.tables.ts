@@ -49,9 +49,9 @@ export const notices = pgTable(
     index('notices_unread')
       .on(table.userId, table.shown, table.seq)
       .where(sql`not ${table.read}`),
-    uniqueIndex('notices_one_per_unread_thread')
+    uniqueIndex('notices_one_per_thread')
       .on(table.userId, table.callUpId)
-      .where(sql`${table.kind} = 'message' and not ${table.read}`),
+      .where(sql`${table.kind} = 'message'`),
     index('notices_awaiting_mail')
       .on(table.mailDueAt)
       .where(sql`${table.mailDueAt} is not null`),
