@@ -1,0 +1,96 @@
+import { formatEuros, formatShortEuros, limits, type Wallet } from '@reforco/contract';
+import type { ReactElement } from 'react';
+import { Sheet } from '@/shared/components/layout';
+import {
+  Button,
+  type ButtonProps,
+  Chip,
+  FormTextField,
+  IconLine,
+  Notice,
+} from '@/shared/components/ui';
+import { useLanguage } from '@/shared/i18n';
+import { useOnboarding } from '../hooks/useOnboarding';
+import { usePayoutForm } from '../hooks/usePayoutForm';
+import { useWalletStrings } from '../strings';
+
+function Destination({ account }: { account: Wallet['payoutAccount'] }): ReactElement {
+  const t = useWalletStrings();
+  const { state, lastDigits } = account;
+  const arrival = lastDigits ? t('payout.arrivalEnding', { lastDigits }) : t('payout.arrival');
+  return (
+    <IconLine
+      icon="business-outline"
+      text={state === 'ready' ? arrival : t(`account.${state}.text`)}
+    />
+  );
+}
+
+interface PayoutSheetProps {
+  wallet: Wallet;
+  onClose: () => void;
+}
+
+export function PayoutSheet({ wallet, onClose }: PayoutSheetProps): ReactElement {
+  const t = useWalletStrings();
+  const language = useLanguage();
+  const { availableCents, payoutAccount } = wallet;
+  const { control, amountCents, dirty, busy, chooseAll, submit } = usePayoutForm(
+    availableCents,
+    onClose,
+  );
+  const onboarding = useOnboarding();
+
+  const euros = (cents: number): string => formatEuros(cents, language);
+  const minimum = formatShortEuros(limits.minPayoutCents, language);
+  const missingCents = limits.minPayoutCents - availableCents;
+  const leftCents = amountCents ? availableCents - amountCents : 0;
+
+  // The amount is checked first, as on the server: nobody is sent to onboarding for nothing.
+  const nextStep: ButtonProps =
+    amountCents && payoutAccount.state !== 'ready'
+      ? { label: t('payout.setUpFirst'), busy: onboarding.isPending, onPress: onboarding.mutate }
+      : {
+          label: amountCents ? t('payout.confirm', { amount: euros(amountCents) }) : t('withdraw'),
+          busy,
+          onPress: submit,
+        };
+
+  return (
+    <Sheet
+      icon="arrow-up"
+      title={t('withdraw')}
+      subtitle={t('payout.available', { amount: euros(availableCents) })}
+      dirty={dirty}
+      busy={busy}
+      onClose={onClose}
+      footer={<Button size="large" needsConnection {...nextStep} />}
+    >
+      <FormTextField
+        control={control}
+        name="amountCents"
+        label={t('payout.amount')}
+        {...(language === 'pt' ? { suffix: '€' } : { prefix: '€' })}
+        keyboardType="decimal-pad"
+        selectTextOnFocus
+        editable={!busy}
+        trailing={<Chip label={t('payout.all')} onPress={chooseAll} />}
+      />
+      {leftCents > 0 && leftCents < limits.minPayoutCents && (
+        <Notice
+          hue="yellow"
+          text={t('payout.remainder', { left: euros(leftCents), minimum })}
+          action={{
+            label: t('payout.takeAll', { amount: euros(availableCents) }),
+            onPress: chooseAll,
+          }}
+        />
+      )}
+      {missingCents > 0 ? (
+        <IconLine icon="trending-up" text={t('payout.missing', { amount: euros(missingCents) })} />
+      ) : (
+        <Destination account={payoutAccount} />
+      )}
+    </Sheet>
+  );
+}

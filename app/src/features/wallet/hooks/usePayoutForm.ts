@@ -1,0 +1,70 @@
+import {
+  formatEuros,
+  type Language,
+  limits,
+  payoutCentsSchema,
+  typedAmountSchema,
+} from '@reforco/contract';
+import { useEffect } from 'react';
+import { type Control, useWatch } from 'react-hook-form';
+import { z } from 'zod';
+import { isRefusal, useApiMutation, useSchemaForm } from '@/shared/api';
+import { showToast } from '@/shared/components/feedback';
+import { haptics } from '@/shared/components/ui';
+import { useLanguage } from '@/shared/i18n';
+import { requestPayout } from '../api/wallet-api';
+import { useWalletStrings } from '../strings';
+
+const payoutSchema = z.object({ amountCents: typedAmountSchema.pipe(payoutCentsSchema) });
+
+interface PayoutForm {
+  control: Control<z.input<typeof payoutSchema>, unknown, z.output<typeof payoutSchema>>;
+  /** What is typed, or null while that cannot be withdrawn. */
+  amountCents: number | null;
+  dirty: boolean;
+  busy: boolean;
+  chooseAll: () => void;
+  submit: () => void;
+}
+
+function asTyped(cents: number, language: Language): string {
+  return (cents / 100).toFixed(2).replace('.', language === 'pt' ? ',' : '.');
+}
+
+export function usePayoutForm(availableCents: number, onRequested: () => void): PayoutForm {
+  const t = useWalletStrings();
+  const language = useLanguage();
+  const all = asTyped(availableCents, language);
+  const form = useSchemaForm(payoutSchema, { amountCents: all });
+  const { control, trigger } = form;
+  const typedCents = payoutSchema.safeParse(useWatch({ control })).data?.amountCents;
+
+  const requesting = useApiMutation(requestPayout, {
+    form,
+    quiet: ['balance_too_low'],
+    onSuccess: ({ amountCents }) => {
+      haptics.success();
+      onRequested();
+      showToast('success', t('payout.requested', { amount: formatEuros(amountCents, language) }));
+    },
+    onError: (error) => {
+      if (isRefusal(error, 'balance_too_low'))
+        form.setError('amountCents', { message: error.message });
+    },
+  });
+
+  // With less than the minimum, no amount can work: say so without waiting for a tap.
+  const isBelowMinimum = availableCents < limits.minPayoutCents;
+  useEffect(() => {
+    if (isBelowMinimum) void trigger();
+  }, [isBelowMinimum, trigger]);
+
+  return {
+    control,
+    amountCents: typedCents && typedCents <= availableCents ? typedCents : null,
+    dirty: form.formState.isDirty,
+    busy: requesting.isPending,
+    chooseAll: () => form.setValue('amountCents', all, { shouldValidate: true, shouldDirty: true }),
+    submit: () => void form.handleSubmit(({ amountCents }) => requesting.mutate(amountCents))(),
+  };
+}

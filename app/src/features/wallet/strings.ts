@@ -1,0 +1,141 @@
+import { defineStrings } from '@/shared/i18n';
+
+export const useWalletStrings = defineStrings('wallet', {
+  en: {
+    title: 'Wallet',
+    available: 'Available',
+    pending: 'Pending',
+    pendingHint:
+      'Held pay is yours when the organizer confirms, or 48 h after the match if no problem is reported.',
+    withdraw: 'Withdraw',
+    account: {
+      none: {
+        title: 'Add your bank account',
+        text: 'Verify your identity and IBAN once, then withdraw at any time.',
+      },
+      pending: {
+        title: 'Verification under way',
+        text: 'We will tell you the result. If you stopped halfway, pick it up again.',
+      },
+      refused: {
+        title: 'Your account was not verified',
+        text: 'Check your details and IBAN, and try again. Your balance is safe.',
+      },
+      ready: 'Your bank account is verified',
+      readyEnding: 'Bank account ending {{lastDigits}} is verified',
+      change: 'Change',
+    },
+    payout: {
+      available: '{{amount}} available',
+      amount: 'Amount',
+      all: 'All',
+      remainder: 'This leaves {{left}}, which you cannot withdraw until it reaches {{minimum}}.',
+      takeAll: 'Take the whole {{amount}}',
+      missing: 'Earn {{amount}} more and you can withdraw.',
+      arrival: 'It usually reaches your bank account in 1 to 2 working days.',
+      arrivalEnding:
+        'It usually reaches your account ending {{lastDigits}} in 1 to 2 working days.',
+      setUpFirst: 'Set up my bank account',
+      confirm: 'Withdraw {{amount}}',
+      requested: '{{amount}} is on its way to your bank',
+    },
+    txn: {
+      hold: '{{sport}} with {{name}}',
+      release: '{{sport}} with {{name}}',
+      refund: 'Refund · {{sport}}',
+      withdrawal: 'Withdrawal',
+      withdrawal_failed: 'Withdrawal returned',
+    },
+    standing: {
+      held: 'Held',
+      released: 'Released',
+      reversed: 'Reversed',
+      refunding: 'On its way',
+      refunded: 'Refunded',
+      delayed: 'Delayed',
+      sending: 'On its way',
+      sent: 'Done',
+      failed: 'Failed',
+      returned: 'Back in wallet',
+    },
+    statement: {
+      title: 'Earnings statement',
+      year: 'Earnings in {{year}}',
+      format: 'A CSV file that opens in Excel',
+      fileName: 'reforco-earnings-{{year}}.csv',
+    },
+    empty: {
+      title: 'No transactions yet',
+      text: 'Your pay, withdrawals and refunds will show here.',
+      find: 'Find a game',
+    },
+  },
+  pt: {
+    title: 'Carteira',
+    available: 'Disponível',
+    pending: 'Pendente',
+    pendingHint:
+      'O valor retido é teu quando o organizador confirmar, ou 48 h após o jogo se não houver problemas.',
+    withdraw: 'Levantar',
+    account: {
+      none: {
+        title: 'Adiciona a tua conta bancária',
+        text: 'Verifica a identidade e o IBAN uma vez e levanta quando quiseres.',
+      },
+      pending: {
+        title: 'Verificação em curso',
+        text: 'Avisamos-te do resultado. Se ficaste a meio, podes retomar.',
+      },
+      refused: {
+        title: 'A conta não foi verificada',
+        text: 'Confirma os teus dados e o IBAN e tenta de novo. O teu saldo está seguro.',
+      },
+      ready: 'A tua conta bancária está verificada',
+      readyEnding: 'Conta terminada em {{lastDigits}} verificada',
+      change: 'Alterar',
+    },
+    payout: {
+      available: '{{amount}} disponíveis',
+      amount: 'Valor',
+      all: 'Tudo',
+      remainder: 'Ficam {{left}}, que só podes levantar quando chegarem a {{minimum}}.',
+      takeAll: 'Levantar o total de {{amount}}',
+      missing: 'Ganha mais {{amount}} e já podes levantar.',
+      arrival: 'Costuma chegar à tua conta bancária em 1 a 2 dias úteis.',
+      arrivalEnding: 'Costuma chegar à conta terminada em {{lastDigits}} em 1 a 2 dias úteis.',
+      setUpFirst: 'Configurar a conta bancária',
+      confirm: 'Levantar {{amount}}',
+      requested: '{{amount}} a caminho do teu banco',
+    },
+    txn: {
+      hold: '{{sport}} com {{name}}',
+      release: '{{sport}} com {{name}}',
+      refund: 'Reembolso · {{sport}}',
+      withdrawal: 'Levantamento',
+      withdrawal_failed: 'Levantamento devolvido',
+    },
+    standing: {
+      held: 'Retido',
+      released: 'Libertado',
+      reversed: 'Anulado',
+      refunding: 'A caminho',
+      refunded: 'Reembolsado',
+      delayed: 'Atrasado',
+      sending: 'A caminho',
+      sent: 'Concluído',
+      failed: 'Falhou',
+      returned: 'Voltou ao saldo',
+    },
+    statement: {
+      title: 'Extrato de ganhos',
+      year: 'Ganhos de {{year}}',
+      format: 'Ficheiro CSV que abre no Excel',
+      fileName: 'reforco-ganhos-{{year}}.csv',
+    },
+    empty: {
+      title: 'Ainda sem movimentos',
+      text: 'Os teus ganhos, levantamentos e reembolsos aparecem aqui.',
+      find: 'Procurar um jogo',
+    },
+  },
+});
