@@ -37,7 +37,9 @@ export const useWalletStrings = defineStrings('wallet', {
         'It usually reaches your account ending {{lastDigits}} in 1 to 2 working days.',
       setUpFirst: 'Set up my bank account',
       confirm: 'Withdraw {{amount}}',
-      requested: '{{amount}} is on its way to your bank',
+      requested: '{{amount}} is on its way',
+      ifReturned: 'If the bank returns it, it goes back into your wallet and we tell you.',
+      done: 'Done',
     },
     txn: {
       hold: '{{sport}} with {{name}}',
@@ -105,7 +107,9 @@ export const useWalletStrings = defineStrings('wallet', {
       arrivalEnding: 'Costuma chegar à conta terminada em {{lastDigits}} em 1 a 2 dias úteis.',
       setUpFirst: 'Configurar a conta bancária',
       confirm: 'Levantar {{amount}}',
-      requested: '{{amount}} a caminho do teu banco',
+      requested: '{{amount}} a caminho',
+      ifReturned: 'Se o banco o devolver, volta para a tua carteira e avisamos-te.',
+      done: 'Concluir',
     },
     txn: {
       hold: '{{sport}} com {{name}}',

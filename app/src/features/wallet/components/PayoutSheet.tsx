@@ -35,16 +35,29 @@ export function PayoutSheet({ wallet, onClose }: PayoutSheetProps): ReactElement
   const t = useWalletStrings();
   const language = useLanguage();
   const { availableCents, payoutAccount } = wallet;
-  const { control, amountCents, dirty, busy, chooseAll, submit } = usePayoutForm(
-    availableCents,
-    onClose,
-  );
+  const { control, amountCents, requestedCents, dirty, busy, chooseAll, submit } =
+    usePayoutForm(availableCents);
   const onboarding = useOnboarding();
 
   const euros = (cents: number): string => formatEuros(cents, language);
   const minimum = formatShortEuros(limits.minPayoutCents, language);
   const missingCents = limits.minPayoutCents - availableCents;
   const leftCents = amountCents ? availableCents - amountCents : 0;
+
+  if (requestedCents) {
+    return (
+      <Sheet
+        icon="checkmark"
+        hue="green"
+        title={t('payout.requested', { amount: euros(requestedCents) })}
+        onClose={onClose}
+        footer={<Button label={t('payout.done')} size="large" onPress={onClose} />}
+      >
+        <Destination account={payoutAccount} />
+        <IconLine icon="return-down-back" text={t('payout.ifReturned')} />
+      </Sheet>
+    );
+  }
 
   // The amount is checked first, as on the server: nobody is sent to onboarding for nothing.
   const nextStep: ButtonProps =

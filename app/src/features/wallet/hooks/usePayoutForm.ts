@@ -5,15 +5,13 @@ import {
   payoutCentsSchema,
   typedAmountSchema,
 } from '@reforco/contract';
-import { useEffect } from 'react';
+import { useEffect, useState } from 'react';
 import { type Control, useWatch } from 'react-hook-form';
 import { z } from 'zod';
 import { isRefusal, useApiMutation, useSchemaForm } from '@/shared/api';
-import { showToast } from '@/shared/components/feedback';
 import { haptics } from '@/shared/components/ui';
 import { useLanguage } from '@/shared/i18n';
 import { requestPayout } from '../api/wallet-api';
-import { useWalletStrings } from '../strings';
 
 const payoutSchema = z.object({ amountCents: typedAmountSchema.pipe(payoutCentsSchema) });
 
@@ -21,6 +19,8 @@ interface PayoutForm {
   control: Control<z.input<typeof payoutSchema>, unknown, z.output<typeof payoutSchema>>;
   /** What is typed, or null while that cannot be withdrawn. */
   amountCents: number | null;
+  /** Set once the server has taken the request. */
+  requestedCents?: number;
   dirty: boolean;
   busy: boolean;
   chooseAll: () => void;
@@ -31,21 +31,20 @@ function asTyped(cents: number, language: Language): string {
   return (cents / 100).toFixed(2).replace('.', language === 'pt' ? ',' : '.');
 }
 
-export function usePayoutForm(availableCents: number, onRequested: () => void): PayoutForm {
-  const t = useWalletStrings();
+export function usePayoutForm(availableCents: number): PayoutForm {
   const language = useLanguage();
   const all = asTyped(availableCents, language);
   const form = useSchemaForm(payoutSchema, { amountCents: all });
   const { control, trigger } = form;
   const typedCents = payoutSchema.safeParse(useWatch({ control })).data?.amountCents;
 
+  const [requestedCents, setRequestedCents] = useState<number>();
   const requesting = useApiMutation(requestPayout, {
     form,
     quiet: ['balance_too_low'],
     onSuccess: ({ amountCents }) => {
       haptics.success();
-      onRequested();
-      showToast('success', t('payout.requested', { amount: formatEuros(amountCents, language) }));
+      setRequestedCents(amountCents);
     },
     onError: (error) => {
       if (isRefusal(error, 'balance_too_low'))
@@ -62,6 +61,7 @@ export function usePayoutForm(availableCents: number, onRequested: () => void): 
   return {
     control,
     amountCents: typedCents && typedCents <= availableCents ? typedCents : null,
+    requestedCents,
     dirty: form.formState.isDirty,
     busy: requesting.isPending,
     chooseAll: () => form.setValue('amountCents', all, { shouldValidate: true, shouldDirty: true }),

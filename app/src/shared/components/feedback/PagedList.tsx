@@ -33,6 +33,8 @@ interface PagedListProps<Item> {
   keyOf?: (item: Item) => string;
   /** Draws each section's items as rows of one card, rather than as cards of their own. */
   joined?: boolean;
+  /** For a header with data of its own. By default, pulling down refetches only the list. */
+  onRefresh?: () => Promise<unknown>;
 }
 
 /** A virtualised list that brings its own gutter, and loads the next page as the end comes near. */
@@ -45,8 +47,9 @@ export function PagedList<Item extends { id: string }>({
   sectionOf,
   keyOf,
   joined,
+  onRefresh = query.refetch,
 }: PagedListProps<Item>): ReactElement {
-  const refreshControl = useRefreshControl(query.refetch);
+  const refreshControl = useRefreshControl(onRefresh);
   const items = itemsOf(query.data);
 
   function renderRow({ item, index }: { item: Item; index: number }): ReactElement {
