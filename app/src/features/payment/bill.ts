@@ -15,3 +15,8 @@ export function billFor({ applications, payCents }: CallUpDetail): Bill {
 export function returningCents({ refunds }: Payment): number {
   return refunds.reduce((sum, { amountCents }) => sum + amountCents, 0);
 }
+
+/** A charge for the wrong amount paid for nothing, even once its state says that it was refunded. */
+export function hasFailed({ state, reason }: Payment): boolean {
+  return state === 'failed' || reason === 'wrong_amount';
+}

@@ -73,7 +73,7 @@ export const usePaymentStrings = defineStrings('payment', {
       },
       wrong_amount: {
         title: 'The bank charged the wrong amount',
-        text: 'Nobody was booked. Our support team has been told, and will refund that charge.',
+        text: 'Nobody was booked. Support refunds that charge, and the refund shows in your Wallet.',
       },
     },
     receipt: { title: 'Receipt', date: 'Date', method: 'Method', reference: 'Payment reference' },
@@ -162,7 +162,7 @@ export const usePaymentStrings = defineStrings('payment', {
       },
       wrong_amount: {
         title: 'O banco cobrou um valor errado',
-        text: 'Ninguém ficou confirmado. O apoio já foi avisado e vai reembolsar essa cobrança.',
+        text: 'Ninguém ficou confirmado. O apoio devolve essa cobrança e o reembolso aparece na Carteira.',
       },
     },
     receipt: {

@@ -2,7 +2,7 @@ import type { CallUpDetail } from '@reforco/contract';
 import type { ReactElement } from 'react';
 import { QueryView } from '@/shared/components/feedback';
 import type { ScreenProps } from '@/shared/navigation';
-import { billFor } from '../bill';
+import { billFor, hasFailed } from '../bill';
 import { useFollowedPayment } from '../hooks/useFollowedPayment';
 import { usePaymentForm } from '../hooks/usePaymentForm';
 import { useCallUp } from '../hooks/usePaymentQueries';
@@ -19,7 +19,7 @@ function Checkout({ callUp }: { callUp: CallUpDetail }): ReactElement {
   const form = usePaymentForm(callUp.id, bill.amountCents);
 
   if (payment?.state === 'pending') return <WaitStep callUp={callUp} payment={payment} />;
-  if (payment && payment.state !== 'failed') return <PaidStep callUp={callUp} payment={payment} />;
+  if (payment && !hasFailed(payment)) return <PaidStep callUp={callUp} payment={payment} />;
   if (!callUp.actions.includes('pay')) return <NothingToPayStep callUp={callUp} failed={payment} />;
   return <FormStep callUp={callUp} bill={bill} form={form} failed={payment} />;
 }
