@@ -64,6 +64,13 @@ CREATE TABLE "thread_reads" (
 	CONSTRAINT "thread_reads_user_id_call_up_id_pk" PRIMARY KEY("user_id","call_up_id")
 );
 --> statement-breakpoint
+CREATE TABLE "favourites" (
+	"owner_id" uuid NOT NULL,
+	"athlete_id" uuid NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "favourites_owner_id_athlete_id_pk" PRIMARY KEY("owner_id","athlete_id")
+);
+--> statement-breakpoint
 CREATE TABLE "invitations" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"call_up_id" uuid NOT NULL,
@@ -294,6 +301,7 @@ CREATE TABLE "users" (
 	"home_cell_lng" double precision,
 	"radius_km" integer DEFAULT 15 NOT NULL,
 	"sports" jsonb DEFAULT '[]'::jsonb NOT NULL,
+	"sport_bits" integer GENERATED ALWAYS AS (1 * (sports @> '[{"sport": "soccer"}]')::integer + 2 * (sports @> '[{"sport": "futsal"}]')::integer + 4 * (sports @> '[{"sport": "padel"}]')::integer + 8 * (sports @> '[{"sport": "paddle_tennis"}]')::integer + 16 * (sports @> '[{"sport": "tennis"}]')::integer + 32 * (sports @> '[{"sport": "basketball"}]')::integer + 64 * (sports @> '[{"sport": "volleyball"}]')::integer + 128 * (sports @> '[{"sport": "other"}]')::integer) STORED NOT NULL,
 	"reach_changed_at" timestamp (3) with time zone,
 	"rating_avg" double precision DEFAULT 0 NOT NULL,
 	"rating_count" integer DEFAULT 0 NOT NULL,
@@ -370,6 +378,8 @@ ALTER TABLE "messages" ADD CONSTRAINT "messages_call_up_id_call_ups_id_fk" FOREI
 ALTER TABLE "messages" ADD CONSTRAINT "messages_sender_id_users_id_fk" FOREIGN KEY ("sender_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "thread_reads" ADD CONSTRAINT "thread_reads_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "thread_reads" ADD CONSTRAINT "thread_reads_call_up_id_call_ups_id_fk" FOREIGN KEY ("call_up_id") REFERENCES "public"."call_ups"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "favourites" ADD CONSTRAINT "favourites_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "favourites" ADD CONSTRAINT "favourites_athlete_id_users_id_fk" FOREIGN KEY ("athlete_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "invitations" ADD CONSTRAINT "invitations_call_up_id_call_ups_id_fk" FOREIGN KEY ("call_up_id") REFERENCES "public"."call_ups"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "invitations" ADD CONSTRAINT "invitations_athlete_id_users_id_fk" FOREIGN KEY ("athlete_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "invitations" ADD CONSTRAINT "invitations_sender_id_users_id_fk" FOREIGN KEY ("sender_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -410,6 +420,7 @@ CREATE INDEX "call_ups_by_organizer" ON "call_ups" USING btree ("organizer_id","
 CREATE INDEX "call_ups_unfinished_by_organizer" ON "call_ups" USING btree ("organizer_id","starts_at","id") WHERE "call_ups"."state" not in ('completed', 'cancelled');--> statement-breakpoint
 CREATE UNIQUE INDEX "messages_in_order" ON "messages" USING btree ("call_up_id","place");--> statement-breakpoint
 CREATE UNIQUE INDEX "messages_sent_once" ON "messages" USING btree ("sender_id","call_up_id","client_id");--> statement-breakpoint
+CREATE INDEX "favourites_by_athlete" ON "favourites" USING btree ("athlete_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "invitations_one_per_athlete" ON "invitations" USING btree ("call_up_id","athlete_id");--> statement-breakpoint
 CREATE INDEX "invitations_by_athlete" ON "invitations" USING btree ("athlete_id","starts_at","call_up_id");--> statement-breakpoint
 CREATE INDEX "invitations_by_sender" ON "invitations" USING btree ("sender_id","created_at");--> statement-breakpoint

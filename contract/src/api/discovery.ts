@@ -18,6 +18,9 @@ const athleteSchema = personSchema.extend({
 });
 export type Athlete = z.output<typeof athleteSchema>;
 
+const athleteFilterSchema = pageQuerySchema.extend({ sport: sportSchema.optional() });
+export type AthleteFilter = z.output<typeof athleteFilterSchema>;
+
 const invitationSchema = z.object({
   id: z.string(),
   callUpId: z.string(),
@@ -31,7 +34,7 @@ export const discoveryRoutes = {
     path: '/athletes',
     summary: 'Athletes within 15 km of a point, by reputation',
     access: 'member',
-    query: pointQuerySchema.safeExtend({ ...pageQuerySchema.shape, sport: sportSchema.optional() }),
+    query: pointQuerySchema.safeExtend(athleteFilterSchema.shape),
     answer: pageOf(athleteSchema),
   },
   favourites: {
@@ -39,7 +42,7 @@ export const discoveryRoutes = {
     path: '/me/favourites',
     summary: "One's favourite athletes",
     access: 'signedIn',
-    query: pageQuerySchema,
+    query: athleteFilterSchema,
     answer: pageOf(athleteSchema),
   },
   addFavourite: {
@@ -78,6 +81,11 @@ export const discoveryRoutes = {
 } as const satisfies Routes;
 
 export const discoveryRefusals = {
+  own_favourite: {
+    status: 409,
+    en: 'You cannot add yourself to your favourites',
+    pt: 'Não podes adicionar-te aos teus favoritos',
+  },
   invitation_limit: {
     status: 429,
     en: 'You can send {limit} invitations a day. Try again tomorrow',

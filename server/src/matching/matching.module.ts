@@ -1,6 +1,7 @@
 import { Module } from '@nestjs/common';
 import { ApplicationsModule } from './applications/applications.module';
 import { ChatModule } from './chat/chat.module';
+import { DiscoveryModule } from './discovery/discovery.module';
 import { InvitationsModule } from './invitations/invitations.module';
 import { ListingModule } from './listing/listing.module';
 import { PublishingModule } from './publishing/publishing.module';
@@ -13,6 +14,7 @@ import { SharingModule } from './sharing/sharing.module';
     InvitationsModule,
     PublishingModule,
     ListingModule,
+    DiscoveryModule,
     SharingModule,
   ],
 })

@@ -1,26 +1,11 @@
-import { boxAround, type Point, type Sport, type SportProfile } from '@reforco/contract';
+import { boxAround, type Point, type Sport } from '@reforco/contract';
 import { eq, type SQL, sql } from 'drizzle-orm';
 import type { Transaction } from '../../platform/database/database';
 import { distanceKmSql } from '../../platform/database/distance';
+import { bitsOf, includesSport } from './sport-bits';
 import { athleteReach, type UserRow } from './users.tables';
 
 type Reach = Pick<UserRow, 'homeLat' | 'homeLng' | 'radiusKm' | 'sports'>;
-
-/** These are stored, so a sport keeps its bit for good. */
-const sportBits: Record<Sport, number> = {
-  soccer: 1,
-  futsal: 2,
-  padel: 4,
-  paddle_tennis: 8,
-  tennis: 16,
-  basketball: 32,
-  volleyball: 64,
-  other: 128,
-};
-
-function bitsOf(sports: SportProfile[]): number {
-  return sports.reduce((bits, { sport }) => bits | sportBits[sport], 0);
-}
 
 /** Positions and levels play no part in matching. */
 export function hasSameReach(one: Reach, other: Reach): boolean {
@@ -53,7 +38,7 @@ export async function storeReach(tx: Transaction, user: UserRow): Promise<void> 
 export function reaches(venue: Point, sport: Sport): SQL {
   return sql`(
     ${athleteReach.area} && box(point(${venue.lng}, ${venue.lat}))
-    and ${athleteReach.sportBits} & ${sportBits[sport]} <> 0
+    and ${includesSport(athleteReach.sportBits, sport)}
     and ${distanceKmSql(athleteReach, venue)} <= ${athleteReach.radiusKm}
   )`;
 }

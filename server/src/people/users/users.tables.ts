@@ -12,6 +12,7 @@ import {
   uuid,
 } from 'drizzle-orm/pg-core';
 import { instant, primaryId } from '../../platform/database/columns';
+import { bitsOfSportsColumn } from './sport-bits';
 
 const counter = () => integer().notNull().default(0);
 const topics = () => text().array().$type<NoticeTopic[]>().notNull().default([]);
@@ -41,6 +42,7 @@ export const users = pgTable('users', {
   homeCellLng: doublePrecision(),
   radiusKm: integer().notNull().default(limits.radiusKm.usual),
   sports: jsonb().$type<SportProfile[]>().notNull().default([]),
+  sportBits: integer().notNull().generatedAlwaysAs(bitsOfSportsColumn),
   /** When the home, the radius or the set of sports last changed. */
   reachChangedAt: instant(),
   ratingAvg: doublePrecision().notNull().default(0),
