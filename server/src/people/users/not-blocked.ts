@@ -1,4 +1,4 @@
-import { type SQL, sql, type SQLWrapper } from 'drizzle-orm';
+import { and, eq, type SQL, sql, type SQLWrapper } from 'drizzle-orm';
 import type { Reader } from '../../platform/database/database';
 import { blocks } from './blocks.tables';
 
@@ -19,4 +19,9 @@ export function notBlocked(one: UserId, other: UserId): SQL<boolean> {
 /** Whether either has blocked the other. */
 export async function areBlocked(reader: Reader, one: string, other: string): Promise<boolean> {
   return (await reader.$count(blocks, between(one, other))) > 0;
+}
+
+export function hasBlocked(blockerId: string, blockedId: string): SQL<boolean> {
+  const isThatBlock = and(eq(blocks.blockerId, blockerId), eq(blocks.blockedId, blockedId));
+  return sql`exists (select from ${blocks} where ${isThatBlock})`;
 }
