@@ -19,6 +19,7 @@ export function startNode(args: string[], environment: NodeJS.ProcessEnv, cwd = 
   for (const stream of [child.stdout, child.stderr]) stream.on('data', (text) => (output += text));
   return {
     pid: child.pid!,
+    signal: (signal: NodeJS.Signals) => child.kill(signal),
     exited,
     output: () => output,
     /** Resolves once `probe` does, and fails with the process's output if it ends first. */
