@@ -3,7 +3,7 @@ import { setTimeout } from 'node:timers/promises';
 /** Repeats `attempt` until it gives something truthy without throwing. */
 export async function eventually<Result>(
   attempt: () => Promise<Result> | Result,
-  timeoutMs = 20_000,
+  { timeoutMs = 20_000, pauseMs = 25 } = {},
 ) {
   const deadline = Date.now() + timeoutMs;
   let cause: unknown;
@@ -14,7 +14,7 @@ export async function eventually<Result>(
     } catch (error) {
       cause = error;
     }
-    await setTimeout(25);
+    await setTimeout(pauseMs);
   }
   throw new Error(`Never came true: ${attempt}`, { cause });
 }

@@ -24,7 +24,9 @@ export function startNode(args: string[], environment: NodeJS.ProcessEnv, cwd = 
     output: () => output,
     /** Resolves once `probe` does, and fails with the process's output if it ends first. */
     async ready(probe: () => Promise<unknown>) {
-      await eventually(async () => child.exitCode !== null || (await probe()), 90_000);
+      await eventually(async () => child.exitCode !== null || (await probe()), {
+        timeoutMs: 90_000,
+      });
       if (child.exitCode !== null) throw new Error(`The process ended early:\n${output}`);
     },
     stop(signal: NodeJS.Signals = 'SIGTERM') {
