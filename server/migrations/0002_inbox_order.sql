@@ -26,13 +26,21 @@ CREATE CONSTRAINT TRIGGER "stamp_order" AFTER INSERT ON "alerts" DEFERRABLE INIT
 CREATE CONSTRAINT TRIGGER "stamp_order" AFTER INSERT ON "wakes" DEFERRABLE INITIALLY DEFERRED
   FOR EACH ROW WHEN (NEW."seq" = 0) EXECUTE FUNCTION "stamp_inbox_order"();
 --> statement-breakpoint
--- A held poll matches alerts against the profile that it read, so it must hear when that changes.
+-- A held poll goes by the profile, blocks and sign-in that it began with, so it must hear when they
+-- change. The arguments name the columns that hold the users concerned.
 CREATE FUNCTION "outdate_polls"() RETURNS trigger LANGUAGE plpgsql AS $$
 BEGIN
-  PERFORM pg_notify('inbox', NEW."id"::text);
+  INSERT INTO "wakes" ("user_id")
+    SELECT (to_jsonb(coalesce(NEW, OLD)) ->> "name")::uuid FROM unnest(TG_ARGV) AS "name";
   RETURN NULL;
 END $$;
 --> statement-breakpoint
 CREATE TRIGGER "outdate_polls"
-  AFTER UPDATE OF "reach_changed_at", "muted_in_app", "suspended_at", "deleted_at" ON "users"
-  FOR EACH ROW EXECUTE FUNCTION "outdate_polls"();
+  AFTER UPDATE OF "reach_changed_at", "muted_in_app", "suspended_at" ON "users"
+  FOR EACH ROW EXECUTE FUNCTION "outdate_polls"('id');
+--> statement-breakpoint
+CREATE TRIGGER "outdate_polls" AFTER INSERT OR DELETE ON "blocks"
+  FOR EACH ROW EXECUTE FUNCTION "outdate_polls"('blocker_id', 'blocked_id');
+--> statement-breakpoint
+CREATE TRIGGER "outdate_polls" AFTER DELETE ON "sign_ins"
+  FOR EACH ROW EXECUTE FUNCTION "outdate_polls"('user_id');

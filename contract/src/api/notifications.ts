@@ -4,6 +4,9 @@ import type { Refusals, Routes } from '../http/route';
 import { inQuery, wholeNumber } from '../input/numbers';
 
 export const POLL_SECONDS = 15;
+/** For one user, on each server process. */
+export const MOST_WAITING_POLLS = 10;
+export const MOST_UNREAD_COUNTED = 100;
 
 export const notificationKinds = [
   'call_up_nearby',
@@ -56,11 +59,23 @@ const notificationSchema = z.object({
 export type Notification = z.output<typeof notificationSchema>;
 
 const inboxSchema = pageOf(notificationSchema).extend({
-  /** The next `after`. It also moves, with no item, when data changed that deserves no notice. */
+  /** The value to send as the next `after`. */
   latest: z.string(),
+  /** Whether anything on this user's screens changed. Not every change deserves an item. */
+  changed: z.boolean(),
+  /** Among all that came since `after`, on this page or not. */
   unreadCount: z.int(),
 });
 export type Inbox = z.output<typeof inboxSchema>;
+
+const inboxQuerySchema = pageQuerySchema.extend({
+  after: z
+    .string()
+    .regex(/^\d{1,15}$/)
+    .optional(),
+  wait: inQuery(wholeNumber({ min: 0, max: POLL_SECONDS })).default(0),
+});
+export type InboxQuery = z.output<typeof inboxQuerySchema>;
 
 export const notificationRoutes = {
   notifications: {
@@ -68,13 +83,7 @@ export const notificationRoutes = {
     path: '/notifications',
     summary: 'The inbox, newest first; with `wait`, held until there is news',
     access: 'signedIn',
-    query: pageQuerySchema.extend({
-      after: z
-        .string()
-        .regex(/^\d{1,15}$/)
-        .optional(),
-      wait: inQuery(wholeNumber({ min: 0, max: POLL_SECONDS })).default(0),
-    }),
+    query: inboxQuerySchema,
     answer: inboxSchema,
   },
   markNotificationRead: {

@@ -45,8 +45,8 @@ export class NotificationsService {
     sweeper: Sweeper,
   ) {
     sweeper.add('forget old alerts', (now) => db.delete(alerts).where(lt(alerts.expiresAt, now)));
-    sweeper.add('forget old wakes', (now) =>
-      db.delete(wakes).where(lt(wakes.createdAt, shifted(now, -WAKE_KEPT_MS))),
+    sweeper.add('forget old wakes', () =>
+      db.delete(wakes).where(lt(wakes.createdAt, shifted(new Date(), -WAKE_KEPT_MS))),
     );
   }
 
@@ -121,8 +121,7 @@ export class NotificationsService {
   /** Has these users' screens refresh, with no notice. */
   async wake(tx: Transaction, userIds: string[]): Promise<void> {
     if (userIds.length === 0) return;
-    const createdAt = this.clock.now();
-    await tx.insert(wakes).values([...new Set(userIds)].map((userId) => ({ userId, createdAt })));
+    await tx.insert(wakes).values([...new Set(userIds)].map((userId) => ({ userId })));
   }
 
   async erase(tx: Transaction, userId: string): Promise<void> {

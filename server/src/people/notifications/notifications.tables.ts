@@ -110,7 +110,7 @@ export const wakes = pgTable(
     id: primaryId(),
     seq: seq(),
     userId: uuid().notNull(),
-    createdAt: instant().notNull(),
+    createdAt: instant().notNull().defaultNow(),
   },
   (table) => [
     index('wakes_by_user').on(table.userId, table.seq),

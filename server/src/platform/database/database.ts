@@ -1,5 +1,5 @@
 import { drizzle, NodePgDatabase } from 'drizzle-orm/node-postgres';
-import { Pool } from 'pg';
+import { Pool, type PoolClient } from 'pg';
 import type { Log } from '../monitoring/log';
 
 export abstract class Database extends NodePgDatabase {}
@@ -25,13 +25,17 @@ export function createPool(url: string, connections: number, log: Log): Pool {
 
 const naming = { casing: 'snake_case' } as const;
 
+export function onConnection(client: PoolClient): Database {
+  return drizzle(client, naming);
+}
+
 export function createDatabase(pool: Pool): Database {
   const db = drizzle(pool, naming);
   // On a pool, Drizzle never gives back a connection whose `begin` failed, as when PostgreSQL restarts.
   db.transaction = async (work, config) => {
     const client = await pool.connect();
     try {
-      return await drizzle(client, naming).transaction(work, config);
+      return await onConnection(client).transaction(work, config);
     } finally {
       client.release();
     }

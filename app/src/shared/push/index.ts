@@ -1,0 +1,2 @@
+export { PushWarning } from './PushWarning';
+export { usePush } from './usePush';

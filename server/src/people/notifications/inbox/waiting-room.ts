@@ -1,0 +1,83 @@
+import { Injectable, type OnModuleDestroy } from '@nestjs/common';
+import { type Language, MOST_WAITING_POLLS } from '@reforco/contract';
+import { Refusal } from '../../../platform/http/refusal';
+import { Metrics } from '../../../platform/monitoring/metrics';
+import type { AlertRow } from '../notifications.tables';
+import { type Words, wordsFor } from '../wording';
+import { Feed, type News } from './feed';
+
+/** Worded once, however many athletes it goes to. */
+export interface FreshAlert extends AlertRow {
+  read: false;
+  words: Record<Language, Words>;
+}
+
+/** One held poll. It gathers news from the moment it enters, so none slips by while it reads. */
+export class Waiter {
+  alerts: FreshAlert[] = [];
+  addressed = false;
+  released = false;
+  private onStir?: () => void;
+
+  async stirred(): Promise<void> {
+    if (this.released || this.addressed || this.alerts.length > 0) return;
+    await new Promise<void>((resolve) => (this.onStir = resolve));
+  }
+
+  hear(alerts: FreshAlert[], addressed: boolean): void {
+    this.alerts = this.alerts.concat(alerts);
+    this.addressed ||= addressed;
+    this.onStir?.();
+  }
+
+  readonly release = (): void => {
+    this.released = true;
+    this.onStir?.();
+  };
+}
+
+/** The polls that this process holds. */
+@Injectable()
+export class WaitingRoom implements OnModuleDestroy {
+  private readonly waiters = new Map<string, Set<Waiter>>();
+  private closed = false;
+
+  constructor(feed: Feed, metrics: Metrics) {
+    feed.on('news', (news) => this.spread(news));
+    metrics.gauge('waiting_users', 'Users with a poll held open', () => this.waiters.size);
+  }
+
+  /** The limit guards this process's memory, so it is counted here and costs no query. */
+  enter(userId: string): Waiter {
+    const own = this.waiters.get(userId) ?? new Set();
+    if (own.size >= MOST_WAITING_POLLS) throw new Refusal('too_many_polls', { retryAfterSeconds: 5 });
+    const waiter = new Waiter();
+    this.waiters.set(userId, own.add(waiter));
+    if (this.closed) waiter.release();
+    return waiter;
+  }
+
+  leave(userId: string, waiter: Waiter): void {
+    const own = this.waiters.get(userId);
+    own?.delete(waiter);
+    if (own?.size === 0) this.waiters.delete(userId);
+  }
+
+  onModuleDestroy(): void {
+    this.closed = true;
+    this.waiters.forEach((own) => own.forEach((waiter) => waiter.release()));
+  }
+
+  private spread(news: News): void {
+    const addressed = new Set(news.addressed);
+    const alerts = news.alerts.map(
+      (alert): FreshAlert => ({
+        ...alert,
+        read: false,
+        words: { en: wordsFor(alert, 'en'), pt: wordsFor(alert, 'pt') },
+      }),
+    );
+    for (const userId of alerts.length > 0 ? this.waiters.keys() : addressed)
+      this.waiters.get(userId)?.forEach((waiter) => waiter.hear(alerts, addressed.has(userId)));
+  }
+}

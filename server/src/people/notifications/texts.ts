@@ -1,0 +1,147 @@
+import type { Language, NotificationKind } from '@reforco/contract';
+
+/** What each notification says, in the app and by mail. `wordsFor` fills in the braces. */
+export const texts: Record<NotificationKind, Record<Language, [title: string, body: string]>> = {
+  call_up_nearby: {
+    en: ['New call-up near you: {pay}', '{game}, {start}, {venue}.'],
+    pt: ['Convocatória perto de ti: {pay}', '{game}, {start}, {venue}.'],
+  },
+  pay_raised: {
+    en: ['A call-up now pays {pay}', '{game}, {start}, {venue}.'],
+    pt: ['Uma convocatória subiu para {pay}', '{game}, {start}, {venue}.'],
+  },
+  invited: {
+    en: ['{name} invited you to play', '{game}, {start}, {venue}. It pays {pay}.'],
+    pt: ['{name} convidou-te para jogar', '{game}, {start}, {venue}. Paga {pay}.'],
+  },
+  applied: {
+    en: ['{name} applied', '{game}, {start}. Accept or reject the application.'],
+    pt: ['{name} candidatou-se', '{game}, {start}. Aceita ou recusa a candidatura.'],
+  },
+  application_withdrawn: {
+    en: ['{name} withdrew their application', '{game}, {start}.'],
+    pt: ['{name} retirou a candidatura', '{game}, {start}.'],
+  },
+  accepted: {
+    en: ['You were accepted', '{game}, {start}. The organizer has until {payBy} to pay.'],
+    pt: ['A tua candidatura foi aceite', '{game}, {start}. O organizador paga até {payBy}.'],
+  },
+  rejected: {
+    en: ['You were not picked this time', '{game}, {start}. You are free for another game.'],
+    pt: ['A tua candidatura não foi aceite', '{game}, {start}. Ficas livre para outro jogo.'],
+  },
+  application_expired: {
+    en: ['The team is complete', '{game}, {start}. You are free for another game.'],
+    pt: ['A equipa ficou completa', '{game}, {start}. Ficas livre para outro jogo.'],
+  },
+  dropped_out: {
+    en: ['{name} dropped out', '{game}, {start}. Open the call-up to fill the spot again.'],
+    pt: ['{name} desistiu', '{game}, {start}. Abre a convocatória para preencher a vaga.'],
+  },
+  call_up_cancelled: {
+    en: ['The call-up was cancelled', '{game}, {start}, {venue}.'],
+    pt: ['A convocatória foi cancelada', '{game}, {start}, {venue}.'],
+  },
+  call_up_lapsed: {
+    en: ['Your call-up was cancelled', '{game}, {start}. It was not paid in time.'],
+    pt: ['A tua convocatória foi cancelada', '{game}, {start}. Não foi paga a tempo.'],
+  },
+  payment_succeeded: {
+    en: ['You paid {amount}', '{game}, {start}. It is held until you confirm the match.'],
+    pt: ['Pagaste {amount}', '{game}, {start}. O valor fica retido até confirmares o jogo.'],
+  },
+  payment_failed: {
+    en: ['Your payment did not go through', '{game}, {start}. Nothing was charged.'],
+    pt: ['O pagamento não foi concluído', '{game}, {start}. Nada foi cobrado.'],
+  },
+  pay_held: {
+    en: ['The game is paid: {amount} is held for you', '{game}, {start}, {venue}. Have a good game.'],
+    pt: ['O jogo está pago: {amount} retidos para ti', '{game}, {start}, {venue}. Bom jogo.'],
+  },
+  pay_released: {
+    en: ['You earned {amount}', '{game}, {start}. The money is available in your wallet.'],
+    pt: ['Ganhaste {amount}', '{game}, {start}. O valor está disponível na tua carteira.'],
+  },
+  refund_sent: {
+    en: ['{amount} was refunded', '{game}, {start}. It goes back the way that you paid.'],
+    pt: ['Reembolso de {amount} enviado', '{game}, {start}. Volta pelo meio com que pagaste.'],
+  },
+  refund_delayed: {
+    en: ['Your refund of {amount} is delayed', '{game}, {start}. We will send it again.'],
+    pt: ['O reembolso de {amount} está atrasado', '{game}, {start}. Vamos enviá-lo de novo.'],
+  },
+  dispute_opened: {
+    en: [
+      'The organizer reported a problem',
+      '{game}, {start}. Your pay stays held until support decides. Give your side.',
+    ],
+    pt: [
+      'O organizador comunicou um problema',
+      '{game}, {start}. O valor fica retido até o apoio decidir. Dá a tua versão.',
+    ],
+  },
+  dispute_answered: {
+    en: ['{name} gave their side', '{game}, {start}. Support decides next.'],
+    pt: ['{name} deu a sua versão', '{game}, {start}. Segue-se a decisão do apoio.'],
+  },
+  dispute_released: {
+    en: ['Support released the pay to the athlete', '{game}, {start}. The dispute is closed.'],
+    pt: ['O apoio decidiu pagar ao atleta', '{game}, {start}. A disputa está encerrada.'],
+  },
+  dispute_refunded: {
+    en: ['Support refunded the organizer', '{game}, {start}. The dispute is closed.'],
+    pt: ['O apoio reembolsou o organizador', '{game}, {start}. A disputa está encerrada.'],
+  },
+  payout_account_ready: {
+    en: ['Your bank account is verified', 'You can withdraw your winnings from the wallet.'],
+    pt: ['A tua conta bancária foi verificada', 'Já podes levantar os teus ganhos na carteira.'],
+  },
+  payout_account_refused: {
+    en: ['Your bank account needs attention', 'Set it up again in the wallet to withdraw.'],
+    pt: ['A tua conta bancária precisa de atenção', 'Configura-a de novo na carteira.'],
+  },
+  payout_sent: {
+    en: ['{amount} was sent to your bank', 'It can take a few working days to show.'],
+    pt: ['Enviámos {amount} para o teu banco', 'Pode demorar alguns dias úteis a aparecer.'],
+  },
+  payout_failed: {
+    en: ['Your withdrawal failed', '{amount} is back in your wallet. Check your bank account.'],
+    pt: ['O levantamento falhou', '{amount} voltaram à carteira. Confirma a tua conta bancária.'],
+  },
+  review_open: {
+    en: ['How was the game?', '{game}, {start}. You have 14 days to leave a review.'],
+    pt: ['Como correu o jogo?', '{game}, {start}. Tens 14 dias para deixar uma avaliação.'],
+  },
+  reviewed: {
+    en: ['{name} reviewed you', 'The review is on your profile.'],
+    pt: ['{name} avaliou-te', 'A avaliação está no teu perfil.'],
+  },
+  message: {
+    en: ['New message from {name}', '{game}, {start}.'],
+    pt: ['Nova mensagem de {name}', '{game}, {start}.'],
+  },
+  pay_reminder: {
+    en: ['Pay to keep your players', '{game}. It is cancelled unless you pay before {payBy}.'],
+    pt: ['Paga para garantir os atletas', '{game}. É cancelada se não pagares até {payBy}.'],
+  },
+  game_reminder: {
+    en: ['Your game is soon', '{game}, {start}, {venue}.'],
+    pt: ['O teu jogo está quase a começar', '{game}, {start}, {venue}.'],
+  },
+  confirm_reminder: {
+    en: ['Confirm the match', '{game}, {venue}. The pay is released by itself on {confirmBy}.'],
+    pt: ['Confirma o jogo', '{game}, {venue}. O valor é libertado sozinho a {confirmBy}.'],
+  },
+  content_hidden: {
+    en: ['Support removed something that you posted', 'It went against the terms of use.'],
+    pt: ['O apoio removeu algo que publicaste', 'Não respeitava os termos de utilização.'],
+  },
+  suspended: {
+    en: ['Your account is suspended', 'You can still withdraw your money. Our address is in Settings.'],
+    pt: ['A tua conta está suspensa', 'Ainda podes levantar o teu saldo. O contacto está nas definições.'],
+  },
+  reinstated: {
+    en: ['Your account is active again', 'You can publish call-ups and apply as before.'],
+    pt: ['A tua conta voltou a estar ativa', 'Já podes publicar convocatórias e candidatar-te.'],
+  },
+};
