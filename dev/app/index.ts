@@ -1,13 +1,13 @@
 import { registerRootComponent } from 'expo';
 import { type ComponentType, lazy } from 'react';
 import { createApp } from '@/app/create-app';
-import { noPush } from '@/adapters/no-push';
+import { localNotifier } from './local-notifier';
 
 const apiAddress = process.env.EXPO_PUBLIC_API_URL ?? 'http://localhost:3000';
 
 /** Each set of adapters is loaded only where it runs: the other would crash as it is imported. */
 async function loadApp(): Promise<ComponentType> {
-  const notifier = noPush;
+  const notifier = localNotifier();
   if (process.env.EXPO_OS === 'web') {
     const { browserAdapters, isWideWindow, Workbench } = await import('./browser');
     return isWideWindow() ? Workbench : createApp(apiAddress, { ...browserAdapters, notifier });

@@ -55,7 +55,10 @@ export const texts: Record<NotificationKind, Record<Language, [title: string, bo
     pt: ['O pagamento não foi concluído', '{game}, {start}. Nada foi cobrado.'],
   },
   pay_held: {
-    en: ['The game is paid: {amount} is held for you', '{game}, {start}, {venue}. Have a good game.'],
+    en: [
+      'The game is paid: {amount} is held for you',
+      '{game}, {start}, {venue}. Have a good game.',
+    ],
     pt: ['O jogo está pago: {amount} retidos para ti', '{game}, {start}, {venue}. Bom jogo.'],
   },
   pay_released: {
@@ -137,8 +140,14 @@ export const texts: Record<NotificationKind, Record<Language, [title: string, bo
     pt: ['O apoio removeu algo que publicaste', 'Não respeitava os termos de utilização.'],
   },
   suspended: {
-    en: ['Your account is suspended', 'You can still withdraw your money. Our address is in Settings.'],
-    pt: ['A tua conta está suspensa', 'Ainda podes levantar o teu saldo. O contacto está nas definições.'],
+    en: [
+      'Your account is suspended',
+      'You can still withdraw your money. Our address is in Settings.',
+    ],
+    pt: [
+      'A tua conta está suspensa',
+      'Ainda podes levantar o teu saldo. O contacto está nas definições.',
+    ],
   },
   reinstated: {
     en: ['Your account is active again', 'You can publish call-ups and apply as before.'],

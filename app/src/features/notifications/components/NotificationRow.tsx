@@ -12,7 +12,11 @@ interface NotificationRowProps {
   onOpen: (notification: Notification) => void;
 }
 
-export function NotificationRow({ notification, when, onOpen }: NotificationRowProps): ReactElement {
+export function NotificationRow({
+  notification,
+  when,
+  onOpen,
+}: NotificationRowProps): ReactElement {
   const t = useNotificationStrings();
   const { kind, title, body, read } = notification;
   const { icon, hue } = kinds[kind];

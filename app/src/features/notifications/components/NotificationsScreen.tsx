@@ -18,7 +18,9 @@ function UnreadLine({ count }: { count: number }): ReactElement {
   return (
     <View className="min-h-5 flex-row items-center justify-between gap-3 px-1">
       <Text variant="label" tone="grey">
-        {count < MOST_UNREAD_COUNTED ? t('unread', { count }) : t('manyUnread', { over: count - 1 })}
+        {count < MOST_UNREAD_COUNTED
+          ? t('unread', { count })
+          : t('manyUnread', { over: count - 1 })}
       </Text>
       {count > 0 && <TextLink label={t('markAll')} onPress={markAll.mutate} />}
     </View>

@@ -15,7 +15,9 @@ function answerWithAlerts(
   limit: number,
   language: Language,
 ): InboxAnswer | undefined {
-  const caught = alerts.filter((alert) => alert.seq > head && catchment && catches(catchment, alert));
+  const caught = alerts.filter(
+    (alert) => alert.seq > head && catchment && catches(catchment, alert),
+  );
   if (caught.length === 0) return undefined;
   const shown = alertsMuted ? [] : caught;
   return {

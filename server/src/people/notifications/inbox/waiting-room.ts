@@ -50,7 +50,8 @@ export class WaitingRoom implements OnModuleDestroy {
   /** The limit guards this process's memory, so it is counted here and costs no query. */
   enter(userId: string): Waiter {
     const own = this.waiters.get(userId) ?? new Set();
-    if (own.size >= MOST_WAITING_POLLS) throw new Refusal('too_many_polls', { retryAfterSeconds: 5 });
+    if (own.size >= MOST_WAITING_POLLS)
+      throw new Refusal('too_many_polls', { retryAfterSeconds: 5 });
     const waiter = new Waiter();
     this.waiters.set(userId, own.add(waiter));
     if (this.closed) waiter.release();
@@ -70,13 +71,11 @@ export class WaitingRoom implements OnModuleDestroy {
 
   private spread(news: News): void {
     const addressed = new Set(news.addressed);
-    const alerts = news.alerts.map(
-      (alert): FreshAlert => ({
-        ...alert,
-        read: false,
-        words: { en: wordsFor(alert, 'en'), pt: wordsFor(alert, 'pt') },
-      }),
-    );
+    const alerts = news.alerts.map((alert): FreshAlert => ({
+      ...alert,
+      read: false,
+      words: { en: wordsFor(alert, 'en'), pt: wordsFor(alert, 'pt') },
+    }));
     for (const userId of alerts.length > 0 ? this.waiters.keys() : addressed)
       this.waiters.get(userId)?.forEach((waiter) => waiter.hear(alerts, addressed.has(userId)));
   }
