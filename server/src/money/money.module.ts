@@ -3,6 +3,9 @@ import { CancellationsModule } from './cancellations/cancellations.module';
 import { CheckoutModule } from './checkout/checkout.module';
 import { DeparturesModule } from './departures/departures.module';
 import { PayoutsModule } from './payouts/payouts.module';
+import { StuckMoneyModule } from './stuck-money/stuck-money.module';
 
-@Module({ imports: [PayoutsModule, CheckoutModule, CancellationsModule, DeparturesModule] })
+@Module({
+  imports: [PayoutsModule, CheckoutModule, CancellationsModule, DeparturesModule, StuckMoneyModule],
+})
 export class MoneyModule {}

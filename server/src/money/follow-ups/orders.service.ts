@@ -26,6 +26,9 @@ interface OrderCalls {
 /** Gets each payment, refund and payout to the provider once, even if it has no idempotency keys. */
 @Injectable()
 export class OrdersService {
+  /** This process's own orders are never taken for lost, even if the clock jumps past their lease. */
+  private readonly beingSent = new Set<string>();
+
   constructor(
     private readonly db: Database,
     private readonly clock: Clock,
@@ -40,9 +43,9 @@ export class OrdersService {
   ): Promise<OrderAnswer | null> {
     const { sendingUntil, startedAt } = inquiry;
     if (sendingUntil === null) return this.send(inquiry, isNull(followUps.sendingUntil), calls);
+    const leaseIsOver = sendingUntil <= startedAt && !this.beingSent.has(inquiry.id);
     const known = await calls.lookUp();
-    const wasLost =
-      !known && order.state === 'pending' && !order.providerRef && sendingUntil <= startedAt;
+    const wasLost = !known && order.state === 'pending' && !order.providerRef && leaseIsOver;
     return wasLost ? this.send(inquiry, eq(followUps.sendingUntil, sendingUntil), calls) : known;
   }
 
@@ -52,6 +55,7 @@ export class OrdersService {
     calls: OrderCalls,
   ): Promise<OrderAnswer | null> {
     if (!(await this.lease(inquiry, LEASE_MS, nobodySentMeanwhile))) return null;
+    this.beingSent.add(inquiry.id);
     const renewal = setInterval(() => {
       this.lease(inquiry, LEASE_MS).catch((err) => this.log.warn({ err }, 'lease not renewed'));
     }, LEASE_MS / 4);
@@ -63,9 +67,11 @@ export class OrdersService {
       if (kind === 'unavailable') await this.lease(inquiry, 0);
       if (kind !== 'rejected') throw err;
       this.log.warn({ err, kind: inquiry.kind, id: inquiry.id }, 'provider rejected an order');
-      return neverTaken('provider_error');
+      // It may have been rejected as the duplicate of one that was slow to show up.
+      return (await calls.lookUp()) ?? neverTaken('provider_error');
     } finally {
       clearInterval(renewal);
+      this.beingSent.delete(inquiry.id);
     }
   }
 

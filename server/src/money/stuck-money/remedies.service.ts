@@ -1,0 +1,67 @@
+import { Injectable } from '@nestjs/common';
+import type { Remedy } from '@reforco/contract';
+import { UsersService } from '../../people/users/users.service';
+import { Clock } from '../../platform/clock';
+import { Database, type Reader, type Transaction } from '../../platform/database/database';
+import { Refusal } from '../../platform/http/refusal';
+import { FollowUpsService } from '../follow-ups/follow-ups.service';
+import { PaymentsService } from '../payments/payments.service';
+import { RefundsService } from '../refunds/refunds.service';
+import { TransfersService } from '../transfers/transfers.service';
+import { remediesFor, type StuckItem, StuckMoneyService } from './stuck-money.service';
+import { appliedRemedies } from './stuck-money.tables';
+
+@Injectable()
+export class RemediesService {
+  constructor(
+    private readonly db: Database,
+    private readonly clock: Clock,
+    private readonly users: UsersService,
+    private readonly followUps: FollowUpsService,
+    private readonly transfers: TransfersService,
+    private readonly payments: PaymentsService,
+    private readonly refunds: RefundsService,
+    private readonly stuck: StuckMoneyService,
+  ) {}
+
+  async apply(itemId: string, remedy: Remedy, adminId: string, note: string | null): Promise<void> {
+    const item = await this.openTo(remedy, itemId, this.db);
+    if (remedy === 'ask_again') return this.askAgain(item);
+    await this.db.transaction(async (tx) => {
+      await this.users.lock(tx, [item.userId]);
+      const { kind } = await this.openTo(remedy, itemId, tx);
+      await this.moveMoney(tx, item, remedy);
+      await tx
+        .insert(appliedRemedies)
+        .values({ itemId, kind, remedy, adminId, note, createdAt: this.clock.now() });
+    });
+  }
+
+  private async openTo(remedy: Remedy, itemId: string, reader: Reader): Promise<StuckItem> {
+    const item = await this.stuck.find(reader, itemId);
+    if (!item || !remediesFor(item).includes(remedy)) throw new Refusal('remedy_not_open');
+    return item;
+  }
+
+  private async askAgain({ orderKind: kind, orderId: id }: StuckItem): Promise<void> {
+    if (!(await this.followUps.askNow({ kind, id }))) throw new Refusal('provider_unavailable');
+  }
+
+  private async moveMoney(
+    tx: Transaction,
+    item: StuckItem,
+    remedy: Exclude<Remedy, 'ask_again'>,
+  ): Promise<void> {
+    if (remedy === 'refund') return this.refundWrongCharge(tx, item.id);
+    const transfer = await this.transfers.lock(tx, item);
+    return remedy === 'retry'
+      ? this.transfers.retry(tx, transfer)
+      : this.transfers.settleOutside(tx, transfer);
+  }
+
+  private async refundWrongCharge(tx: Transaction, paymentId: string): Promise<void> {
+    const payment = await this.payments.get(paymentId, tx);
+    await this.payments.change(tx, payment, { stranded: false });
+    await this.refunds.start(tx, paymentId, { amountCents: payment.chargedCents });
+  }
+}
