@@ -59,6 +59,7 @@ const config: ExpoConfig = {
     })),
     // Expo's template and libraries ask for these, and nothing here uses them.
     blockedPermissions: [
+      'android.permission.ACCESS_WIFI_STATE',
       'android.permission.READ_EXTERNAL_STORAGE',
       'android.permission.WRITE_EXTERNAL_STORAGE',
       'android.permission.SYSTEM_ALERT_WINDOW',
