@@ -17,6 +17,12 @@ export async function startAuditedWorld(settings: Record<string, string> = {}) {
     bankFaults: (faults: Json) => world.console.post('/bank/faults', faults),
     startPayment: ({ organizer, callUp }: Json) =>
       organizer.post('/payments', { callUpId: callUp.id, method: 'mbway', phone: '912345678' }),
+    /** An athlete with this much available, and a bank account to send it to. */
+    async athleteWith(payCents: number) {
+      const [athlete] = (await world.completedCallUp({ spots: 1, payCents })).athletes;
+      await world.setUpPayouts(athlete!);
+      return athlete!;
+    },
     /** A payment as its organizer sees it, once the work that is under way has finished. */
     async settled(organizer: User, { id }: Json) {
       await world.advance(0);
@@ -30,6 +36,8 @@ export async function startAuditedWorld(settings: Record<string, string> = {}) {
     },
   });
 }
+
+export const detailOf = ({ organizer, callUp }: Json) => organizer.get(`/call-ups/${callUp.id}`);
 
 export async function balancesOf(user: User) {
   const { availableCents, pendingCents } = await user.get('/wallet');
