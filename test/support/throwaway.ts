@@ -20,9 +20,9 @@ export async function dropDatabase(url: string) {
   );
 }
 
-/** From a block of this process's own, below the range that outgoing connections draw on. */
+/** From this process's own block: above those that `fetch` bars, below those of outgoing connections. */
 export function freePort() {
-  const first = 10_000 + (process.pid % 500) * 40;
+  const first = 11_000 + (process.pid % 500) * 40;
   return getPort({ host: '127.0.0.1', port: portNumbers(first, first + 39) });
 }
 
