@@ -4,7 +4,12 @@ import type { Routes } from '../http/route';
 import { applicationStates, callUpStates } from '../rules/states';
 import { callUpSchema } from './call-ups';
 
+const organizerSteps = ['choose', 'pay', 'replace', 'confirm'] as const;
+export type OrganizerStep = (typeof organizerSteps)[number];
+
 const organizedCallUpSchema = callUpSchema.extend({
+  /** What the call-up is waiting for its organizer to do. */
+  nextStep: z.enum(organizerSteps).nullable(),
   waitingApplicants: z.int(),
   unreadMessages: z.int(),
 });
@@ -20,7 +25,7 @@ export const agendaRoutes = {
   organizedCallUps: {
     method: 'GET',
     path: '/me/call-ups',
-    summary: 'The call-ups one organizes, unfinished ones first',
+    summary: 'The call-ups one organizes, those that need action first',
     access: 'signedIn',
     query: pageQuerySchema.extend({ state: z.enum(callUpStates).optional() }),
     answer: pageOf(organizedCallUpSchema),

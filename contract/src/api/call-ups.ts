@@ -75,6 +75,9 @@ const pinSchema = callUpSchema.pick({
 });
 export type Pin = z.output<typeof pinSchema>;
 
+const venueSchema = callUpSchema.pick({ venueName: true, lat: true, lng: true });
+export type Venue = z.output<typeof venueSchema>;
+
 const edgeSchema = inQuery(z.number().min(-180).max(180)).optional();
 
 const callUpFilterSchema = z.object({
@@ -137,7 +140,7 @@ export const callUpRoutes = {
     path: '/me/venues',
     summary: "The venues of one's latest call-ups",
     access: 'signedIn',
-    answer: pageOf(callUpSchema.pick({ venueName: true, lat: true, lng: true })),
+    answer: pageOf(venueSchema),
   },
   calendarEntry: {
     method: 'GET',

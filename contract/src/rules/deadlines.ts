@@ -30,6 +30,11 @@ export function endOf({ startsAt, durationMin }: Schedule): Date {
   return shifted(startsAt, durationMin * MINUTE_MS);
 }
 
+/** The last instant at which a call-up for this start can be published. */
+export function publishDeadline({ startsAt }: Start): Date {
+  return shifted(startsAt, -windowsMs.shortestNotice);
+}
+
 /** From this instant on, an unpaid call-up is cancelled. */
 export function payDeadline({ startsAt }: Start): Date {
   return shifted(startsAt, -windowsMs.payBeforeStart);

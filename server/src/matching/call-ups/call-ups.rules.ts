@@ -4,9 +4,8 @@ import {
   canMove,
   limits,
   payDeadline,
+  publishDeadline,
   type RefusalCode,
-  shifted,
-  windowsMs,
 } from '@reforco/contract';
 import type { UserRow } from '../../people/users/users.tables';
 import { Refusal } from '../../platform/http/refusal';
@@ -114,6 +113,6 @@ export function whyNotReplace(callUp: CallUpRow, viewerId: string, now: Date): O
     unlessOrganizer(callUp, viewerId) ??
     ifHidden(callUp) ??
     (spotsToReplace(callUp, now) > 0 ? undefined : 'nobody_to_replace') ??
-    (shifted(now, windowsMs.shortestNotice) <= callUp.startsAt ? undefined : 'too_late_to_replace')
+    (now <= publishDeadline(callUp) ? undefined : 'too_late_to_replace')
   );
 }

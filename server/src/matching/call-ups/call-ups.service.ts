@@ -7,8 +7,9 @@ import {
   type NewCallUp,
   priceFor,
   timeZoneAt,
+  type Venue,
 } from '@reforco/contract';
-import { and, eq, isNull } from 'drizzle-orm';
+import { and, desc, eq, isNull } from 'drizzle-orm';
 import geohash from 'ngeohash';
 import { users } from '../../people/users/users.tables';
 import { Clock } from '../../platform/clock';
@@ -16,6 +17,9 @@ import { Database, onlyRow, type Reader, type Transaction } from '../../platform
 import { found } from '../../platform/http/refusal';
 import { asOf } from './call-ups.rules';
 import { type CallUpRow, callUps } from './call-ups.tables';
+
+const RECENT_VENUES = 4;
+const CALL_UPS_SEARCHED_FOR_VENUES = 50;
 
 export type Draft = NewCallUp & { organizerId: string; replacesId?: string };
 
@@ -40,6 +44,23 @@ export class CallUpsService {
       .innerJoin(users, eq(users.id, callUps.organizerId))
       .where(and(eq(callUps.id, id), isNull(callUps.hiddenAt), isNull(users.suspendedAt)));
     return row?.callUp;
+  }
+
+  recentVenues(organizerId: string): Promise<Venue[]> {
+    const latest = this.db
+      .select()
+      .from(callUps)
+      .where(and(eq(callUps.organizerId, organizerId), isNull(callUps.hiddenAt)))
+      .orderBy(desc(callUps.startsAt))
+      .limit(CALL_UPS_SEARCHED_FOR_VENUES)
+      .as('latest');
+    const { venueName, lat, lng, createdAt } = latest;
+    const lastUses = this.db
+      .selectDistinctOn([venueName], { venueName, lat, lng, createdAt })
+      .from(latest)
+      .orderBy(venueName, desc(createdAt))
+      .as('last_uses');
+    return this.db.select().from(lastUses).orderBy(desc(lastUses.createdAt)).limit(RECENT_VENUES);
   }
 
   create(tx: Transaction, draft: Draft): Promise<CallUpRow> {

@@ -1,6 +1,6 @@
 import { Controller } from '@nestjs/common';
 import { type Call, Input } from '../../platform/http/call';
-import { Serve } from '../../platform/http/serve';
+import { type Answer, Serve } from '../../platform/http/serve';
 import { Submissions } from '../../platform/http/submissions';
 import { CallUpsService } from '../call-ups/call-ups.service';
 import type { CallUpRow } from '../call-ups/call-ups.tables';
@@ -30,6 +30,11 @@ export class PublishingController {
       this.publishing.findReplacement(tx, params.id, viewer.id),
     );
     return this.callUps.get(id);
+  }
+
+  @Serve('recentVenues')
+  async recentVenues(@Input() { viewer }: Call<'recentVenues'>): Promise<Answer<'recentVenues'>> {
+    return { items: await this.callUps.recentVenues(viewer.id), nextCursor: null };
   }
 
   @Serve('raisePay')

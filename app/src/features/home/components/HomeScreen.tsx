@@ -1,5 +1,15 @@
 import type { ComponentType, ReactElement } from 'react';
+import { TabScreen } from '@/shared/components/layout';
+import { useMode } from '@/state/mode';
+import { AthleteHome } from './athlete/AthleteHome';
+import { HomeHeader } from './HomeHeader';
+import { OrganizerHome } from './organizer/OrganizerHome';
 
-export function HomeScreen(props: { nearbyAthletes: ComponentType }): ReactElement {
-  return <props.nearbyAthletes />;
+export function HomeScreen({ nearbyAthletes }: { nearbyAthletes: ComponentType }): ReactElement {
+  const mode = useMode();
+  return (
+    <TabScreen header={<HomeHeader />} scroll={false}>
+      {mode === 'athlete' ? <AthleteHome /> : <OrganizerHome nearbyAthletes={nearbyAthletes} />}
+    </TabScreen>
+  );
 }

@@ -1,0 +1,118 @@
+import { defineStrings } from '@/shared/i18n';
+
+export const useHomeStrings = defineStrings('home', {
+  en: {
+    changeReach: 'Changes your area and radius',
+    bell: 'Notifications',
+    bellUnread: 'Notifications, {{count}} unread',
+    mode: { label: 'Mode', athlete: 'Athlete', organizer: 'Organizer' },
+    tabs: { list: 'List', map: 'Map', callUps: 'My call-ups', athletes: 'Nearby athletes' },
+    filter: {
+      all: 'All',
+      minPay: 'Min. pay',
+      minPayTitle: 'Minimum pay',
+      anyPay: 'Any pay',
+      orMore: '{{pay}} or more',
+      noMatch: 'No call-ups match these filters',
+      clear: 'Clear filters',
+    },
+    games: { title: 'Your games', all: 'Show all', fewer: 'Show fewer' },
+    showMore: 'Show more',
+    addSports: 'Add sports',
+    nothingNear: {
+      title: 'No call-ups near you yet',
+      text: 'We will tell you as soon as a team within {{radiusKm}} km needs a player in one of your sports.',
+      widen: 'Widen my radius',
+    },
+    noSport: {
+      title: 'Get paid to play',
+      text: 'Tell us what you play, and call-ups from teams near you will show here.',
+    },
+    publish: {
+      title: 'New call-up',
+      text: 'Athletes nearby hear about it at once',
+      repeat: 'Repeat your last game',
+    },
+    groups: {
+      waiting: 'Needs your attention',
+      open: 'Open',
+      filled: 'Filled',
+      paid: 'Paid',
+      in_progress: 'In progress',
+      finished: 'Finished',
+    },
+    steps: {
+      choose_one: '{{count}} applicant is waiting for your answer',
+      choose_other: '{{count}} applicants are waiting for your answer',
+      pay: 'Pay before {{deadline}}',
+      replace: 'Someone dropped out. Replace them by {{deadline}}',
+      confirm: 'Confirm the match by {{deadline}}',
+    },
+    first: {
+      title: 'Short of a player?',
+      publish: { title: 'Publish a call-up', text: 'Say where, when and how much it pays.' },
+      choose: { title: 'Choose who plays', text: 'See each applicant’s rating and matches.' },
+      pay: {
+        title: 'Only then, pay',
+        text: 'By card or MB Way. The money is held until you confirm the match.',
+      },
+    },
+  },
+  pt: {
+    changeReach: 'Altera a tua zona e o raio',
+    bell: 'Notificações',
+    bellUnread: 'Notificações, {{count}} por ler',
+    mode: { label: 'Modo', athlete: 'Atleta', organizer: 'Organizador' },
+    tabs: { list: 'Lista', map: 'Mapa', callUps: 'Convocatórias', athletes: 'Atletas por perto' },
+    filter: {
+      all: 'Todos',
+      minPay: 'Valor mín.',
+      minPayTitle: 'Valor mínimo',
+      anyPay: 'Qualquer valor',
+      orMore: '{{pay}} ou mais',
+      noMatch: 'Nenhuma convocatória com estes filtros',
+      clear: 'Limpar filtros',
+    },
+    games: { title: 'Os teus jogos', all: 'Ver todos', fewer: 'Ver menos' },
+    showMore: 'Ver mais',
+    addSports: 'Adicionar desportos',
+    nothingNear: {
+      title: 'Ainda não há convocatórias perto de ti',
+      text: 'Avisamos-te assim que uma equipa até {{radiusKm}} km precisar de alguém num dos teus desportos.',
+      widen: 'Alargar o meu raio',
+    },
+    noSport: {
+      title: 'Recebe para jogar',
+      text: 'Diz-nos o que jogas e as convocatórias das equipas perto de ti aparecem aqui.',
+    },
+    publish: {
+      title: 'Nova convocatória',
+      text: 'Os atletas por perto sabem logo',
+      repeat: 'Repetir o último jogo',
+    },
+    groups: {
+      waiting: 'À tua espera',
+      open: 'Abertas',
+      filled: 'Preenchidas',
+      paid: 'Pagas',
+      in_progress: 'Em curso',
+      finished: 'Terminadas',
+    },
+    steps: {
+      choose_one: '{{count}} candidatura à espera de resposta',
+      choose_other: '{{count}} candidaturas à espera de resposta',
+      pay: 'Falta pagar. Prazo: {{deadline}}',
+      replace: 'Alguém desistiu. Prazo para substituir: {{deadline}}',
+      confirm: 'Confirma o jogo. Prazo: {{deadline}}',
+    },
+    first: {
+      title: 'Falta-te alguém?',
+      publish: { title: 'Publica uma convocatória', text: 'Diz onde, quando e quanto pagas.' },
+      choose: { title: 'Escolhe quem joga', text: 'Vê a classificação e os jogos de cada atleta.' },
+      pay: {
+        title: 'Só depois pagas',
+        text: 'Por cartão ou MB Way. O dinheiro fica retido até confirmares o jogo.',
+      },
+    },
+  },
+});
