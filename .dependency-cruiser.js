@@ -2,7 +2,17 @@
 const serverOrder = [
   'platform',
   ...['users', 'photos', 'auth', 'notifications'].map((name) => `people/${name}`),
-  ...['places', 'call-ups', 'applications', 'chat', 'discovery'].map((name) => `matching/${name}`),
+  ...[
+    'places',
+    'call-ups',
+    'applications',
+    'invitations',
+    'publishing',
+    'listing',
+    'sharing',
+    'chat',
+    'discovery',
+  ].map((name) => `matching/${name}`),
   ...[
     'provider',
     'follow-ups',

@@ -8,7 +8,7 @@ export const outsidePortugal = problem({
   pt: 'Este local fica fora de Portugal. Escolhe um no continente, na Madeira ou nos Açores',
 });
 
-const noPlace = problem({ en: 'Choose a place', pt: 'Escolhe um local' });
+export const noPlace = problem({ en: 'Choose a place', pt: 'Escolhe um local' });
 
 export const coordinateSchema = z.number(noPlace);
 

@@ -1,7 +1,8 @@
 import { Module } from '@nestjs/common';
+import { AgendaModule } from './agenda/agenda.module';
 import { CallUpDetailModule } from './call-up-detail/call-up-detail.module';
 import { HistoryModule } from './history/history.module';
 import { PublicProfileModule } from './public-profile/public-profile.module';
 
-@Module({ imports: [CallUpDetailModule, HistoryModule, PublicProfileModule] })
+@Module({ imports: [AgendaModule, CallUpDetailModule, HistoryModule, PublicProfileModule] })
 export class ViewsModule {}

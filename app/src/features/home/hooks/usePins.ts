@@ -1,7 +1,7 @@
 import type { CallUpFilter, NearbyCallUp, Page, Pin, Point } from '@reforco/contract';
 import { useInfiniteQuery, useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { fleeting } from '@/shared/api';
-import { boxOf } from '@/shared/map/projection';
+import { boxOf } from '@/shared/map';
 import { nearbyCallUpsQuery, pinsQuery } from '../api/home-api';
 import type { List } from './useCallUpLists';
 

@@ -12,7 +12,11 @@ import { ShowMore } from './ShowMore';
 function DockedCallUps({ pins, filter }: { pins: MapPin[]; filter: CallUpFilter }): ReactElement {
   const callUps = useCallUpsAt(pins, filter);
   return (
-    <ScrollView alwaysBounceVertical={false} className="rounded-2xl" contentContainerClassName="gap-2">
+    <ScrollView
+      alwaysBounceVertical={false}
+      className="rounded-2xl"
+      contentContainerClassName="gap-2"
+    >
       <QueryView query={callUps} skeleton={<SkeletonCards count={Math.min(pins.length, 3)} />}>
         {(data) =>
           itemsOf(data).map((callUp) => (
