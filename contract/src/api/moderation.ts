@@ -45,7 +45,7 @@ const reportSchema = z.object({
 });
 
 /** Suspending the author also hides what was reported. */
-const reportActions = ['dismiss', 'hide', 'suspend'] as const;
+export const reportActions = ['dismiss', 'hide', 'suspend'] as const;
 export type ReportAction = (typeof reportActions)[number];
 
 export const supportNoteSchema = z.object({ note: optionalParagraph(limits.supportNote) });
@@ -151,6 +151,11 @@ export const moderationRefusals = {
     status: 409,
     en: 'This report names nothing that can be hidden',
     pt: 'Esta denúncia não tem conteúdo que se possa ocultar',
+  },
+  account_inactive: {
+    status: 409,
+    en: 'This account is already suspended or deleted',
+    pt: 'Esta conta já está suspensa ou foi eliminada',
   },
   not_suspended: {
     status: 409,

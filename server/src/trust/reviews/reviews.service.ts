@@ -8,11 +8,11 @@ import { type BookingRow, bookings } from '../../money/bookings/bookings.tables'
 import { NotificationsService } from '../../people/notifications/notifications.service';
 import { UsersService } from '../../people/users/users.service';
 import { Clock } from '../../platform/clock';
-import { onlyRow, type Transaction } from '../../platform/database/database';
-import { Refusal } from '../../platform/http/refusal';
+import { onlyRow, type Reader, type Transaction } from '../../platform/database/database';
+import { found, Refusal } from '../../platform/http/refusal';
 import { countsFor } from './reviews.queries';
 import { whyNotReview } from './reviews.rules';
-import { reviews } from './reviews.tables';
+import { type ReviewRow, reviews } from './reviews.tables';
 
 @Injectable()
 export class ReviewsService {
@@ -22,6 +22,10 @@ export class ReviewsService {
     private readonly callUps: CallUpsService,
     private readonly notifications: NotificationsService,
   ) {}
+
+  get(id: string, reader: Reader): Promise<ReviewRow> {
+    return reader.select().from(reviews).where(eq(reviews.id, id)).then(found);
+  }
 
   /** Gives the review's id. A block is no objection, or blocking would be a way to dodge a review. */
   async write(
@@ -51,14 +55,10 @@ export class ReviewsService {
     return review.id;
   }
 
-  /** The caller has locked the person reviewed. */
   async hide(tx: Transaction, id: string): Promise<void> {
-    const { targetId } = await tx
-      .update(reviews)
-      .set({ hiddenAt: this.clock.now() })
-      .where(eq(reviews.id, id))
-      .returning()
-      .then(onlyRow);
+    const { targetId } = await this.get(id, tx);
+    await this.users.lock(tx, [targetId]);
+    await tx.update(reviews).set({ hiddenAt: this.clock.now() }).where(eq(reviews.id, id));
     await this.recomputeRating(tx, targetId);
   }
 
@@ -81,6 +81,7 @@ export class ReviewsService {
     return booking;
   }
 
+  /** The caller has locked the person, so that two reviews at once both count. */
   private async recomputeRating(tx: Transaction, targetId: string): Promise<void> {
     const rating = await tx
       .select({
