@@ -1,5 +1,11 @@
 import { Injectable } from '@nestjs/common';
-import { type CaseEvent, type Language, type PageQuery, shareOf, verdicts } from '@reforco/contract';
+import {
+  type CaseEvent,
+  type Language,
+  type PageQuery,
+  shareOf,
+  verdicts,
+} from '@reforco/contract';
 import { and, eq } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
 import { applications } from '../../matching/applications/applications.tables';

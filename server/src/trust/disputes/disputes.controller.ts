@@ -15,7 +15,9 @@ export class DisputesController {
   ) {}
 
   @Serve('openDispute')
-  async open(@Input() { viewer, params, body, submission }: Call<'openDispute'>): Promise<DisputeRow> {
+  async open(
+    @Input() { viewer, params, body, submission }: Call<'openDispute'>,
+  ): Promise<DisputeRow> {
     const id = await this.submissions.createOnce(submission, (tx) =>
       this.disputes.open(tx, params.id, viewer.id, body.reason),
     );
@@ -28,7 +30,9 @@ export class DisputesController {
   }
 
   @Serve('openDisputes')
-  waiting(@Input() { viewer, query, language }: Call<'openDisputes'>): Promise<Answer<'openDisputes'>> {
+  waiting(
+    @Input() { viewer, query, language }: Call<'openDisputes'>,
+  ): Promise<Answer<'openDisputes'>> {
     return this.cases.waiting(viewer.id, query, language);
   }
 

@@ -28,7 +28,12 @@ export class DisputesService {
   }
 
   /** Gives the dispute's id. */
-  async open(tx: Transaction, bookingId: string, openedBy: string, reason: string): Promise<string> {
+  async open(
+    tx: Transaction,
+    bookingId: string,
+    openedBy: string,
+    reason: string,
+  ): Promise<string> {
     const { callUp, booking } = await this.bookings.lock(tx, bookingId);
     await this.bookings.freeze(tx, { callUp, booking }, openedBy);
     const { id } = await tx
@@ -36,7 +41,7 @@ export class DisputesService {
       .values({ bookingId, openedBy, reason, createdAt: this.clock.now() })
       .returning({ id: disputes.id })
       .then(onlyRow);
-    await this.chat.setDisputed(tx, callUp.id, true);
+    await this.chat.openToSupport(tx, callUp.id, true);
     await this.notifications.notify(tx, [booking.athleteId], 'dispute_opened', {
       callUp,
       personId: openedBy,
@@ -65,7 +70,7 @@ export class DisputesService {
       await this.bookings.settleOnVerdict(tx, locked, verdict);
       const all = await this.bookings.ofCallUp(tx, locked.callUp.id);
       const stillDisputed = all.some(({ state }) => state === 'disputed');
-      await this.chat.setDisputed(tx, locked.callUp.id, stillDisputed);
+      await this.chat.openToSupport(tx, locked.callUp.id, stillDisputed);
       return this.change(tx, id, {
         state: verdict === 'release' ? 'resolved_release' : 'resolved_refund',
         verdict,
@@ -78,7 +83,10 @@ export class DisputesService {
 
   /** Erases a deleted person's statements. The verdicts stay, with the money that they moved. */
   async erase(tx: Transaction, userId: string): Promise<void> {
-    const ownBookings = tx.select({ id: bookings.id }).from(bookings).where(eq(bookings.athleteId, userId));
+    const ownBookings = tx
+      .select({ id: bookings.id })
+      .from(bookings)
+      .where(eq(bookings.athleteId, userId));
     await tx.update(disputes).set({ reason: '' }).where(eq(disputes.openedBy, userId));
     await tx
       .update(disputes)
@@ -86,7 +94,10 @@ export class DisputesService {
       .where(and(inArray(disputes.bookingId, ownBookings), isNotNull(disputes.answer)));
   }
 
-  private async lock(tx: Transaction, id: string): Promise<LockedBooking & { dispute: DisputeRow }> {
+  private async lock(
+    tx: Transaction,
+    id: string,
+  ): Promise<LockedBooking & { dispute: DisputeRow }> {
     const { bookingId } = await this.get(id, tx);
     const locked = await this.bookings.lock(tx, bookingId);
     return { ...locked, dispute: await this.get(id, tx) };
@@ -101,7 +112,11 @@ export class DisputesService {
     const { athleteId, payCents } = booking;
     const isRelease = verdict === 'release';
     const kind = isRelease ? 'dispute_released' : 'dispute_refunded';
-    await this.notifications.notify(tx, [athleteId], kind, { callUp, personId: organizerId, amountCents: payCents });
+    await this.notifications.notify(tx, [athleteId], kind, {
+      callUp,
+      personId: organizerId,
+      amountCents: payCents,
+    });
     await this.notifications.notify(tx, [organizerId], kind, {
       callUp,
       personId: athleteId,

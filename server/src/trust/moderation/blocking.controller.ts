@@ -12,7 +12,9 @@ export class BlockingController {
   ) {}
 
   @Serve('blockedPeople')
-  list(@Input() { viewer, query, language }: Call<'blockedPeople'>): Promise<Answer<'blockedPeople'>> {
+  list(
+    @Input() { viewer, query, language }: Call<'blockedPeople'>,
+  ): Promise<Answer<'blockedPeople'>> {
     return this.blocks.blockedBy(viewer.id, query, language);
   }
 

@@ -48,7 +48,8 @@ export class BlockingService {
     return this.db.transaction(async (tx) => {
       const { callUp, application } = await this.applications.lock(tx, applicationId);
       if (application.state !== 'applied') return;
-      if (application.athleteId === blockerId) await this.applications.leave(tx, callUp, application);
+      if (application.athleteId === blockerId)
+        await this.applications.leave(tx, callUp, application);
       else await this.applications.turnDown(tx, callUp, application);
     });
   }

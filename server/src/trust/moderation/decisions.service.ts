@@ -2,10 +2,9 @@ import { Injectable } from '@nestjs/common';
 import type { Language, ReportDecision } from '@reforco/contract';
 import { enforce } from '../../matching/call-ups/call-ups.rules';
 import { NotificationsService } from '../../people/notifications/notifications.service';
-import { Clock } from '../../platform/clock';
-import { Database, type Transaction } from '../../platform/database/database';
-import { type LogEntry, moderationLog, type ReportRow } from './moderation.tables';
-import { readReport } from './reports.queries';
+import { Database } from '../../platform/database/database';
+import { type LogEntry, ModerationLog } from './moderation-log';
+import { readReport, type ReportFile } from './reports.queries';
 import { whyNotModerate } from './reports.rules';
 import { ReportsService } from './reports.service';
 import { SubjectsService } from './subjects.service';
@@ -16,7 +15,7 @@ import { SuspensionsService } from './suspensions.service';
 export class DecisionsService {
   constructor(
     private readonly db: Database,
-    private readonly clock: Clock,
+    private readonly log: ModerationLog,
     private readonly reports: ReportsService,
     private readonly subjects: SubjectsService,
     private readonly suspensions: SuspensionsService,
@@ -31,27 +30,35 @@ export class DecisionsService {
   ): Promise<void> {
     const report = await readReport(this.db, reportId, language);
     enforce(whyNotModerate(report, action, adminId));
-    const entry = { adminId, userId: report.reportedId, reportId, note };
+    await this[action](report, { adminId, userId: report.reportedId, reportId, note });
+  }
 
-    // Hiding and suspending each start at the top of the lock order, so they cannot share a transaction.
-    if (action === 'suspend' && report.stillShows)
-      await this.db.transaction((tx) => this.hide(tx, report, entry));
-
-    await this.db.transaction(async (tx) => {
-      if (action === 'dismiss') await this.log(tx, 'dismiss', entry);
-      if (action === 'hide') await this.hide(tx, report, entry);
-      if (action === 'suspend') await this.suspensions.suspend(tx, entry);
-      await this.reports.close(tx, report, { upheld: action !== 'dismiss' });
+  private dismiss(report: ReportFile, entry: LogEntry): Promise<void> {
+    return this.db.transaction(async (tx) => {
+      await this.reports.close(tx, report, { upheld: false });
+      await this.log.add(tx, 'dismiss', entry);
     });
   }
 
-  private async hide(tx: Transaction, report: ReportRow, entry: LogEntry): Promise<void> {
-    await this.subjects.hide(tx, report);
-    await this.log(tx, 'hide', entry);
-    await this.notifications.notify(tx, [report.reportedId], 'content_hidden');
+  private hide(report: ReportFile, entry: LogEntry): Promise<void> {
+    return this.db.transaction(async (tx) => {
+      await this.subjects.hide(tx, report);
+      await this.reports.close(tx, report, { upheld: true });
+      await this.log.add(tx, 'hide', entry);
+      await this.notifications.notify(tx, [report.reportedId], 'content_hidden');
+    });
   }
 
-  private async log(tx: Transaction, action: 'dismiss' | 'hide', entry: LogEntry): Promise<void> {
-    await tx.insert(moderationLog).values({ ...entry, action, createdAt: this.clock.now() });
+  /** Hiding and suspending each start at the top of the lock order, hence two transactions. */
+  private async suspend(report: ReportFile, entry: LogEntry): Promise<void> {
+    if (report.stillShows)
+      await this.db.transaction(async (tx) => {
+        await this.subjects.hide(tx, report);
+        await this.log.add(tx, 'hide', entry);
+      });
+    await this.db.transaction(async (tx) => {
+      await this.suspensions.suspend(tx, entry);
+      await this.reports.close(tx, report, { upheld: true });
+    });
   }
 }

@@ -18,12 +18,16 @@ export class ModerationController {
 
   @Serve('report')
   async report(@Input() { viewer, body, submission }: Call<'report'>): Promise<ReportRow> {
-    const id = await this.submissions.createOnce(submission, (tx) => this.reports.file(tx, viewer.id, body));
+    const id = await this.submissions.createOnce(submission, (tx) =>
+      this.reports.file(tx, viewer.id, body),
+    );
     return this.reports.get(id);
   }
 
   @Serve('openReports')
-  waiting(@Input() { viewer, query, language }: Call<'openReports'>): Promise<Answer<'openReports'>> {
+  waiting(
+    @Input() { viewer, query, language }: Call<'openReports'>,
+  ): Promise<Answer<'openReports'>> {
     return this.reports.waiting(viewer.id, query, language);
   }
 
@@ -39,6 +43,10 @@ export class ModerationController {
 
   @Serve('reinstate')
   reinstate(@Input() { viewer, params, body }: Call<'reinstate'>): Promise<void> {
-    return this.suspensions.reinstate({ adminId: viewer.id, userId: params.userId, note: body.note });
+    return this.suspensions.reinstate({
+      adminId: viewer.id,
+      userId: params.userId,
+      note: body.note,
+    });
   }
 }

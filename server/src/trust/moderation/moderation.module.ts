@@ -10,15 +10,32 @@ import { ReviewsModule } from '../reviews/reviews.module';
 import { BlockingController } from './blocking.controller';
 import { BlockingService } from './blocking.service';
 import { DecisionsService } from './decisions.service';
+import { ModerationLog } from './moderation-log';
 import { ModerationController } from './moderation.controller';
 import { ReportsService } from './reports.service';
 import { SubjectsService } from './subjects.service';
 import { SuspensionsService } from './suspensions.service';
 
 @Module({
-  imports: [UsersModule, BlocksModule, NotificationsModule, CallUpsModule, ApplicationsModule, ChatModule, DeparturesModule, ReviewsModule],
+  imports: [
+    UsersModule,
+    BlocksModule,
+    NotificationsModule,
+    CallUpsModule,
+    ApplicationsModule,
+    ChatModule,
+    DeparturesModule,
+    ReviewsModule,
+  ],
   controllers: [BlockingController, ModerationController],
-  providers: [BlockingService, DecisionsService, ReportsService, SubjectsService, SuspensionsService],
+  providers: [
+    BlockingService,
+    DecisionsService,
+    ModerationLog,
+    ReportsService,
+    SubjectsService,
+    SuspensionsService,
+  ],
   exports: [ReportsService],
 })
 export class ModerationModule {}

@@ -25,7 +25,9 @@ export const reports = pgTable(
   },
   (table) => [
     index('reports_open').on(table.createdAt, table.id).where(isNull(table.closedAt)),
-    uniqueIndex('reports_one_open_each').on(table.subjectId, table.reporterId).where(isNull(table.closedAt)),
+    uniqueIndex('reports_one_open_each')
+      .on(table.subjectId, table.reporterId)
+      .where(isNull(table.closedAt)),
     index('reports_by_reporter').on(table.reporterId),
     index('reports_by_reported').on(table.reportedId),
   ],
@@ -51,5 +53,3 @@ export const moderationLog = pgTable(
       .where(sql`${table.action} = 'suspend'`),
   ],
 );
-
-export type LogEntry = Omit<typeof moderationLog.$inferInsert, 'id' | 'action' | 'createdAt'>;

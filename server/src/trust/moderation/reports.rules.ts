@@ -2,7 +2,11 @@ import type { ReportAction } from '@reforco/contract';
 import type { Objection } from '../../matching/call-ups/call-ups.rules';
 import type { ReportFile } from './reports.queries';
 
-export function whyNotModerate(report: ReportFile, action: ReportAction, adminId: string): Objection {
+export function whyNotModerate(
+  report: ReportFile,
+  action: ReportAction,
+  adminId: string,
+): Objection {
   const parties = [report.reporterId, report.reportedId, report.reviewedId];
   if (parties.includes(adminId)) return 'own_case';
   if (report.closedAt) return 'report_closed';

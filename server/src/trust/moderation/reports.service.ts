@@ -1,5 +1,11 @@
 import { Injectable } from '@nestjs/common';
-import { callUpTitle, type Language, type NewReport, type PageQuery, reportActions } from '@reforco/contract';
+import {
+  callUpTitle,
+  type Language,
+  type NewReport,
+  type PageQuery,
+  reportActions,
+} from '@reforco/contract';
 import { and, eq, isNull, ne, or } from 'drizzle-orm';
 import { UsersService } from '../../people/users/users.service';
 import { Clock } from '../../platform/clock';
@@ -31,7 +37,8 @@ export class ReportsService {
     const reportedId = await this.subjects.authorOf(tx, sent, reporterId);
     if (reportedId === reporterId) throw new Refusal('not_oneself');
     const pair = await this.users.lock(tx, [reporterId, reportedId]);
-    if (pair.some(({ id, deletedAt }) => id === reporterId && deletedAt)) throw new Refusal('signed_out');
+    if (pair.some(({ id, deletedAt }) => id === reporterId && deletedAt))
+      throw new Refusal('signed_out');
     const { id } = await tx
       .insert(reports)
       .values({ ...sent, reporterId, reportedId, createdAt: this.clock.now() })
@@ -45,12 +52,18 @@ export class ReportsService {
     return id;
   }
 
-  async waiting(adminId: string, page: PageQuery, language: Language): Promise<Answer<'openReports'>> {
+  async waiting(
+    adminId: string,
+    page: PageQuery,
+    language: Language,
+  ): Promise<Answer<'openReports'>> {
     const { items, nextCursor } = await readOpenReports(this.db, page, language);
     return {
       items: items.map((report) => ({
         ...report,
-        content: report.callUp ? `${callUpTitle(report.callUp, language)}\n${report.content}` : report.content,
+        content: report.callUp
+          ? `${callUpTitle(report.callUp, language)}\n${report.content}`
+          : report.content,
         actions: reportActions.filter((action) => !whyNotModerate(report, action, adminId)),
       })),
       nextCursor,
@@ -62,7 +75,9 @@ export class ReportsService {
     const closed = await tx
       .update(reports)
       .set({ closedAt: this.clock.now() })
-      .where(and(isOpen, upheld ? eq(reports.subjectId, report.subjectId) : eq(reports.id, report.id)))
+      .where(
+        and(isOpen, upheld ? eq(reports.subjectId, report.subjectId) : eq(reports.id, report.id)),
+      )
       .returning({ id: reports.id });
     if (!closed.some(({ id }) => id === report.id)) throw new Refusal('report_closed');
   }
@@ -70,7 +85,10 @@ export class ReportsService {
   /** A deleted person's reviews stay, so reports of those stay open. */
   async erase(tx: Transaction, userId: string): Promise<void> {
     const isAgainstThem = eq(reports.reportedId, userId);
-    await tx.update(reports).set({ details: null }).where(or(eq(reports.reporterId, userId), isAgainstThem));
+    await tx
+      .update(reports)
+      .set({ details: null })
+      .where(or(eq(reports.reporterId, userId), isAgainstThem));
     await tx
       .update(reports)
       .set({ closedAt: this.clock.now() })

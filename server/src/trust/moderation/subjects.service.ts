@@ -23,7 +23,11 @@ export class SubjectsService {
     private readonly reviews: ReviewsService,
   ) {}
 
-  async authorOf(tx: Transaction, { subject, subjectId }: Subject, reporterId: string): Promise<string> {
+  async authorOf(
+    tx: Transaction,
+    { subject, subjectId }: Subject,
+    reporterId: string,
+  ): Promise<string> {
     switch (subject) {
       case 'user':
         return (await this.users.get(subjectId, tx)).id;

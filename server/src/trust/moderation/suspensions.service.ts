@@ -7,12 +7,12 @@ import { NotificationsService } from '../../people/notifications/notifications.s
 import { personColumns } from '../../people/users/person';
 import { UsersService } from '../../people/users/users.service';
 import { users } from '../../people/users/users.tables';
-import { Clock } from '../../platform/clock';
 import { Database, type Transaction } from '../../platform/database/database';
 import { timeOrder, toPage } from '../../platform/database/paging';
 import { found, Refusal } from '../../platform/http/refusal';
 import type { Answer } from '../../platform/http/serve';
-import { type LogEntry, moderationLog } from './moderation.tables';
+import { type LogEntry, ModerationLog } from './moderation-log';
+import { moderationLog } from './moderation.tables';
 
 const latestFirst = timeOrder(moderationLog.createdAt, moderationLog.userId, 'desc');
 
@@ -20,7 +20,7 @@ const latestFirst = timeOrder(moderationLog.createdAt, moderationLog.userId, 'de
 export class SuspensionsService {
   constructor(
     private readonly db: Database,
-    private readonly clock: Clock,
+    private readonly log: ModerationLog,
     private readonly users: UsersService,
     private readonly departures: DeparturesService,
     private readonly notifications: NotificationsService,
@@ -43,7 +43,7 @@ export class SuspensionsService {
     const user = await this.departures.standDown(tx, entry.userId);
     if (unlessActive(user)) throw new Refusal('account_inactive');
     await this.users.suspend(tx, user.id);
-    await tx.insert(moderationLog).values({ ...entry, action: 'suspend', createdAt: this.clock.now() });
+    await this.log.add(tx, 'suspend', entry);
     await this.notifications.notify(tx, [user.id], 'suspended');
   }
 
@@ -52,7 +52,7 @@ export class SuspensionsService {
       const user = await this.users.lock(tx, [entry.userId]).then(found);
       if (!user.suspendedAt) throw new Refusal('not_suspended');
       await this.users.reinstate(tx, user.id);
-      await tx.insert(moderationLog).values({ ...entry, action: 'reinstate', createdAt: this.clock.now() });
+      await this.log.add(tx, 'reinstate', entry);
       await this.notifications.notify(tx, [user.id], 'reinstated');
     });
   }

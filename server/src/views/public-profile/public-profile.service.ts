@@ -1,6 +1,7 @@
 import { Injectable } from '@nestjs/common';
 import type { Language, PageQuery } from '@reforco/contract';
-import { and, eq, isNotNull, not, sql } from 'drizzle-orm';
+import { and, eq, isNotNull, not } from 'drizzle-orm';
+import { isFavourite } from '../../matching/discovery/is-favourite';
 import { hasBlocked } from '../../people/users/not-blocked';
 import { personColumns } from '../../people/users/person';
 import { users } from '../../people/users/users.tables';
@@ -48,7 +49,7 @@ export class PublicProfileService {
         ...personColumns(language),
         sports: users.sports,
         createdAt: users.createdAt,
-        favourite: sql<boolean>`false`,
+        favourite: isFavourite(viewer.id, id),
         blocked: hasBlocked(viewer.id, id),
       })
       .from(users)

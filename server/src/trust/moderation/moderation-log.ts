@@ -1,0 +1,17 @@
+import { Injectable } from '@nestjs/common';
+import { Clock } from '../../platform/clock';
+import type { Transaction } from '../../platform/database/database';
+import { moderationLog } from './moderation.tables';
+
+type LogRow = typeof moderationLog.$inferInsert;
+
+export type LogEntry = Pick<LogRow, 'adminId' | 'userId' | 'reportId' | 'note'>;
+
+@Injectable()
+export class ModerationLog {
+  constructor(private readonly clock: Clock) {}
+
+  async add(tx: Transaction, action: LogRow['action'], entry: LogEntry): Promise<void> {
+    await tx.insert(moderationLog).values({ ...entry, action, createdAt: this.clock.now() });
+  }
+}

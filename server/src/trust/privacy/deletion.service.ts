@@ -1,0 +1,55 @@
+import { Inject, Injectable } from '@nestjs/common';
+import { and, eq, inArray } from 'drizzle-orm';
+import { callUps } from '../../matching/call-ups/call-ups.tables';
+import { DeparturesService } from '../../money/departures/departures.service';
+import { Database, type Transaction } from '../../platform/database/database';
+import type { Viewer } from '../../platform/http/call';
+import { Refusal } from '../../platform/http/refusal';
+import type { Answer } from '../../platform/http/serve';
+import { Outbox } from '../../platform/mail/outbox';
+import { SETTINGS, type Settings } from '../../platform/settings';
+import { deletionLetter } from './deletion-letter';
+import { ErasureService } from './erasure.service';
+
+@Injectable()
+export class DeletionService {
+  constructor(
+    @Inject(SETTINGS) private readonly settings: Settings,
+    private readonly db: Database,
+    private readonly outbox: Outbox,
+    private readonly departures: DeparturesService,
+    private readonly erasure: ErasureService,
+  ) {}
+
+  outlook(userId: string): Promise<Answer<'deletionOutlook'>> {
+    return this.departures.outlook(this.db, userId);
+  }
+
+  delete(viewer: Viewer, giveUpCents: number): Promise<void> {
+    return this.db.transaction(async (tx) => {
+      await this.lockFinishedCallUps(tx, viewer.id);
+      const user = await this.departures.closeAccount(tx, viewer.id, giveUpCents);
+      if (!user.email) throw new Refusal('signed_out');
+      // Only now, so that nobody signs in again just to learn that their money is in the way.
+      if (!viewer.signedInRecently) throw new Refusal('recent_sign_in_required');
+      await this.erasure.erase(tx, user);
+      await this.outbox.discardAllTo(tx, user.email);
+      const letter = deletionLetter(user.language, giveUpCents, this.settings.CONTACT_EMAIL);
+      await this.outbox.queue(tx, { to: user.email, ...letter });
+    });
+  }
+
+  /** Their notes will be erased, and call-ups come before users in the lock order. */
+  private async lockFinishedCallUps(tx: Transaction, organizerId: string): Promise<void> {
+    await tx
+      .select({ id: callUps.id })
+      .from(callUps)
+      .where(
+        and(
+          eq(callUps.organizerId, organizerId),
+          inArray(callUps.state, ['completed', 'cancelled']),
+        ),
+      )
+      .for('no key update');
+  }
+}
