@@ -63,7 +63,11 @@ export class DeparturesService {
   }
 
   /** For a deletion. Refuses while any money is left, beyond a remainder that the user gives up. */
-  async closeAccount(tx: Transaction, userId: string, giveUpCents: number): Promise<UserRow> {
+  async closeAccount(
+    tx: Transaction,
+    userId: string,
+    giveUpCents: number,
+  ): Promise<UserRow & { givenUpCents: number }> {
     const { user, organized, candidacies } = await this.lockPlans(tx, userId);
     const outlook = await this.outlook(tx, userId);
     requireNothingLeft(outlook, giveUpCents);
@@ -75,7 +79,7 @@ export class DeparturesService {
     for (const callUp of organized) await this.roster.cancel(tx, callUp, 'organizer');
     for (const { callUp, application } of candidacies)
       await this.applications.leave(tx, callUp, application);
-    return user;
+    return { ...user, givenUpCents: outlook.remainderCents };
   }
 
   /** For a suspension. Paid games go on, and losing a spot this way leaves no mark. */

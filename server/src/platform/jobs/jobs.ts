@@ -56,6 +56,14 @@ export class Jobs implements OnApplicationBootstrap, OnModuleDestroy {
     };
   }
 
+  /** Removes the waiting jobs whose key starts this way. One that is running is not tried again. */
+  async discard(tx: Transaction, name: string, keyStart: string): Promise<void> {
+    await tx.execute(
+      sql`select graphile_worker.remove_job(key) from graphile_worker.jobs
+        where starts_with(key, ${`${name}:${keyStart}`})`,
+    );
+  }
+
   async onApplicationBootstrap(): Promise<void> {
     this.runner = await run({
       pgPool: this.pool,

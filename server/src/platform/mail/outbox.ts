@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { Injectable } from '@nestjs/common';
 import type { Transaction } from '../database/database';
 import { type Enqueue, Jobs } from '../jobs/jobs';
@@ -9,6 +10,7 @@ export interface AddressedLetter extends Letter {
   headers?: Record<string, string>;
 }
 
+const JOB = 'send_mail';
 const AFTER_MONEY_JOBS = 10;
 
 @Injectable()
@@ -17,10 +19,10 @@ export class Outbox {
 
   constructor(
     private readonly mailer: Mailer,
-    jobs: Jobs,
+    private readonly jobs: Jobs,
   ) {
     this.enqueue = jobs.define(
-      'send_mail',
+      JOB,
       (letter: AddressedLetter) => this.sendNow(letter),
       AFTER_MONEY_JOBS,
     );
@@ -28,7 +30,11 @@ export class Outbox {
 
   /** Sent once the transaction commits, and tried again while the mail server is down. */
   queue(tx: Transaction, letter: AddressedLetter): Promise<void> {
-    return this.enqueue(tx, letter);
+    return this.enqueue(tx, letter, `${letter.to} ${randomUUID()}`);
+  }
+
+  discardAllTo(tx: Transaction, email: string): Promise<void> {
+    return this.jobs.discard(tx, JOB, `${email} `);
   }
 
   /** For a secret, which must not rest in the queue. Throws if the mail server does not take it. */

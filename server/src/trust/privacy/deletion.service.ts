@@ -34,7 +34,7 @@ export class DeletionService {
       if (!viewer.signedInRecently) throw new Refusal('recent_sign_in_required');
       await this.erasure.erase(tx, user);
       await this.outbox.discardAllTo(tx, user.email);
-      const letter = deletionLetter(user.language, giveUpCents, this.settings.CONTACT_EMAIL);
+      const letter = deletionLetter(user.language, user.givenUpCents, this.settings.CONTACT_EMAIL);
       await this.outbox.queue(tx, { to: user.email, ...letter });
     });
   }
