@@ -80,6 +80,16 @@ CREATE TABLE "invitations" (
 	"created_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "venues" (
+	"name_key" text NOT NULL,
+	"town" text NOT NULL,
+	"name" text NOT NULL,
+	"lat" double precision NOT NULL,
+	"lng" double precision NOT NULL,
+	"words" "tsvector" NOT NULL,
+	CONSTRAINT "venues_name_key_town_pk" PRIMARY KEY("name_key","town")
+);
+--> statement-breakpoint
 CREATE TABLE "bookings" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"state" text DEFAULT 'held' NOT NULL,
@@ -462,6 +472,7 @@ CREATE INDEX "favourites_by_athlete" ON "favourites" USING btree ("athlete_id");
 CREATE UNIQUE INDEX "invitations_one_per_athlete" ON "invitations" USING btree ("call_up_id","athlete_id");--> statement-breakpoint
 CREATE INDEX "invitations_by_athlete" ON "invitations" USING btree ("athlete_id","starts_at","call_up_id");--> statement-breakpoint
 CREATE INDEX "invitations_by_sender" ON "invitations" USING btree ("sender_id","created_at");--> statement-breakpoint
+CREATE INDEX "venues_by_words" ON "venues" USING gin ("words") WITH (fastupdate=false);--> statement-breakpoint
 CREATE UNIQUE INDEX "bookings_one_per_athlete" ON "bookings" USING btree ("call_up_id","athlete_id");--> statement-breakpoint
 CREATE INDEX "bookings_by_athlete" ON "bookings" USING btree ("athlete_id","state");--> statement-breakpoint
 CREATE INDEX "bookings_awaiting_release" ON "bookings" USING btree ("confirm_by") WHERE "bookings"."state" = 'held';--> statement-breakpoint

@@ -10,6 +10,8 @@ const placeSchema = z.object({
   lng: z.number(),
   /** A town's centre rather than the address itself, so a venue still needs its pin. */
   approximate: z.boolean(),
+  /** The town, municipality or district that tells it from its namesakes. */
+  area: z.string().optional(),
 });
 export type Place = z.output<typeof placeSchema>;
 

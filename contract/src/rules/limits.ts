@@ -20,6 +20,7 @@ export const limits = {
   statement: { min: 1, max: 1000 },
   supportNote: { min: 0, max: 1000 },
   addressQuery: { min: 0, max: 200 },
+  shortestAddress: 2,
   pageSize: { min: 1, max: 100, usual: 30 },
   minPayoutCents: 1000,
   mbWayDailyCents: 100_000,

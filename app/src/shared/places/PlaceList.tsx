@@ -25,7 +25,7 @@ export function PlaceList({
           icon={place.approximate ? 'business-outline' : 'location-outline'}
           hue={place.approximate ? 'grey' : 'lime'}
           title={place.name}
-          detail={place.approximate ? approximateNote : null}
+          detail={[place.area, place.approximate && approximateNote].filter(Boolean).join(' · ')}
           onPress={() => onPick(place)}
         />
       ))}

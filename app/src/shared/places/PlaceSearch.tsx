@@ -46,7 +46,7 @@ export function PlaceSearch({
     setPinning({ from });
   }
 
-  function pick({ approximate, ...place }: Place): void {
+  function pick({ approximate, area, ...place }: Place): void {
     if (!approximate || !asksForPin) return onChange(place);
     // A full address tells the athletes more than the town that was found in it.
     startPinning({ ...place, name: typed.length > place.name.length ? typed : place.name });

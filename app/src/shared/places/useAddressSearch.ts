@@ -1,4 +1,4 @@
-import type { Place } from '@reforco/contract';
+import { limits, type Place } from '@reforco/contract';
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 import { errorMessage, useOnline } from '@/shared/api';
@@ -6,7 +6,6 @@ import { geocodeQuery } from './api';
 import { usePlaceStrings } from './strings';
 
 const TYPING_PAUSE_MS = 250;
-const SHORTEST_QUERY = 2;
 
 interface AddressSearch {
   places: Place[];
@@ -25,7 +24,7 @@ export function useAddressSearch(text: string): AddressSearch {
     return () => clearTimeout(pause);
   }, [typed]);
 
-  const enabled = Math.min(typed.length, asked.length) >= SHORTEST_QUERY;
+  const enabled = Math.min(typed.length, asked.length) >= limits.shortestAddress;
   const { data, error, isFetching } = useQuery({
     ...geocodeQuery(asked),
     enabled,

@@ -8,6 +8,7 @@ import { Sweeper } from '../../platform/jobs/sweeper';
 import { isUnpaid } from '../call-ups/call-ups.rules';
 import { CallUpsService } from '../call-ups/call-ups.service';
 import { type CallUpRow, callUps } from '../call-ups/call-ups.tables';
+import { VenuesService } from '../places/venues.service';
 import { liveStates } from './applications.rules';
 import { type ApplicationRow, applications } from './applications.tables';
 
@@ -17,6 +18,7 @@ export class RosterService {
   constructor(
     private readonly db: Database,
     private readonly clock: Clock,
+    private readonly venues: VenuesService,
     private readonly callUps: CallUpsService,
     private readonly notifications: NotificationsService,
     sweeper: Sweeper,
@@ -94,6 +96,7 @@ export class RosterService {
   async hide(tx: Transaction, callUp: CallUpRow): Promise<CallUpRow> {
     const hidden = await this.callUps.change(tx, callUp, { hiddenAt: this.clock.now(), notes: '' });
     await this.notifications.withdrawAlerts(tx, callUp.id);
+    await this.venues.forget(tx, callUp);
     return this.wakeParties(tx, hidden);
   }
 

@@ -17,6 +17,7 @@ import {
 import { CallUpsService, type Draft } from '../call-ups/call-ups.service';
 import type { CallUpRow } from '../call-ups/call-ups.tables';
 import { InvitationsService } from '../invitations/invitations.service';
+import { VenuesService } from '../places/venues.service';
 
 function replacementFor(original: CallUpRow, spots: number): Draft {
   const { sport, position, venueName, lat, lng, startsAt, durationMin, payCents, notes } = original;
@@ -31,6 +32,7 @@ export class PublishingService {
     private readonly db: Database,
     private readonly clock: Clock,
     private readonly users: UsersService,
+    private readonly venues: VenuesService,
     private readonly callUps: CallUpsService,
     private readonly roster: RosterService,
     private readonly invitations: InvitationsService,
@@ -40,7 +42,9 @@ export class PublishingService {
   /** Gives the call-up's id. */
   async publish(tx: Transaction, organizerId: string, details: NewCallUp): Promise<string> {
     checked(z.object({ startsAt: allowedStartSchema(this.clock.now()) }), details);
-    return (await this.announce(tx, { ...details, organizerId })).id;
+    const { id } = await this.announce(tx, { ...details, organizerId });
+    await this.venues.remember(tx, details);
+    return id;
   }
 
   /** Gives the id of a new call-up for the spots that drop-outs have emptied. */
