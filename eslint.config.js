@@ -2,13 +2,13 @@ import expo from 'eslint-config-expo/flat.js';
 import { defineConfig, globalIgnores } from 'eslint/config';
 import typescript from 'typescript-eslint';
 
-const phoneCode = ['app/**', 'dev/app/**'];
+const reactCode = ['app/**', 'dev/app/**', 'dev/console/page/**'];
 const tests = ['**/*.test.*', 'test/**', 'app/test/**'];
 
 export default defineConfig(
   globalIgnores(['**/dist', '**/.expo', '**/.cache', '**/test-results', '**/expo-env.d.ts']),
   {
-    files: phoneCode,
+    files: reactCode,
     extends: [expo],
     // tsc and dependency-cruiser already resolve every import.
     rules: Object.fromEntries(

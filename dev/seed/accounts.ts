@@ -1,23 +1,12 @@
-import type { Profile } from '@reforco/contract';
 import type { Server } from '@reforco/server/create-server';
 import { UsersService } from '@reforco/server/people/users/users.service';
 import { Database } from '@reforco/server/platform/database/database';
-
-export const SUPPORT_EMAIL = 'support@reforco.test';
-
-const supportProfile: Profile = {
-  displayName: 'Apoio Reforço',
-  homeLat: 38.7223,
-  homeLng: -9.1393,
-  radiusKm: 15,
-  sports: [],
-};
+import { type SeededPerson, support } from './people';
 
 /** Gives the account's id. A profile that exists is left as its user made it. */
 export async function ensureAccount(
   server: Server,
-  email: string,
-  profile: Profile,
+  { email, profile }: SeededPerson,
 ): Promise<string> {
   const users = server.get(UsersService);
   const user = await server.get(Database).transaction((tx) => users.findOrCreate(tx, email, 'pt'));
@@ -26,7 +15,7 @@ export async function ensureAccount(
 }
 
 export async function seedSupport(server: Server): Promise<void> {
-  const id = await ensureAccount(server, SUPPORT_EMAIL, supportProfile);
+  const id = await ensureAccount(server, support);
   await server
     .get(Database)
     .transaction((tx) => server.get(UsersService).setStanding(tx, id, { admin: true }));

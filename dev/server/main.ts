@@ -1,40 +1,25 @@
-import type { ChildProcess } from 'node:child_process';
+import { once } from 'node:events';
 import { runCommand } from '@reforco/server/platform/command';
 import { readSettings } from '@reforco/server/platform/settings';
 import { startExpo } from './expo';
-import { type ReceivedMail, signInCodeIn } from './mailbox';
 import { claimDatabase } from './own-database';
 import { checkPorts } from './ports';
-import { consoleUrl, devSchema, type DevSettings } from './settings';
-import { startStack } from './stack';
+import { devSchema } from './settings';
+import { printCode, printWelcome } from './terminal';
 
 const withApp = process.argv.includes('--app');
 const firstParent = process.ppid;
 
-function printAddresses(settings: DevSettings): void {
-  const { DEV_HOST, DEV_APP_PORT, PUBLIC_URL } = settings;
-  if (withApp) console.log(`App      http://${DEV_HOST ?? 'localhost'}:${DEV_APP_PORT}`);
-  if (withApp && DEV_HOST) console.log(`Phone    exp://${DEV_HOST}:${DEV_APP_PORT}`);
-  console.log(`Console  ${consoleUrl(settings)}\nAPI      ${PUBLIC_URL}`);
-}
-
-function printCode(mail: ReceivedMail): void {
-  const code = signInCodeIn(mail);
-  if (code) console.log(`Code for ${mail.to}: ${code}`);
-}
-
-/** Gives the exit code. */
-function timeToStop(expo?: ChildProcess): Promise<number> {
-  return new Promise((resolve) => {
-    for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP']) process.on(signal, () => resolve(0));
-    expo?.on('exit', (code) => resolve(code ?? 0));
-    // npm passes a signal on to its shell alone, which may die without passing it on to us.
-    setInterval(() => process.ppid !== firstParent && resolve(0), 100);
-  });
+function watchForStop(): AbortController {
+  const stop = new AbortController();
+  for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP']) process.on(signal, () => stop.abort());
+  // npm passes a signal on to its shell alone, which may die without passing it on to us.
+  setInterval(() => process.ppid !== firstParent && stop.abort(), 100);
+  return stop;
 }
 
 await runCommand(async () => {
-  const { DATABASE_URL, DEV_HOST, PORT, DEV_CONSOLE_PORT, DEV_APP_PORT, DEV_BANK_PORT } =
+  const { DATABASE_URL, DEV_SEED, DEV_HOST, PORT, DEV_CONSOLE_PORT, DEV_APP_PORT, DEV_BANK_PORT } =
     readSettings(devSchema, process.env);
   await checkPorts({
     PORT,
@@ -43,14 +28,22 @@ await runCommand(async () => {
     ...(DEV_HOST && { DEV_BANK_PORT }),
   });
   await claimDatabase(DATABASE_URL);
+
+  // The server takes seconds to load, so the checks above go first.
+  console.log('Starting…');
+  const [{ seed }, { startStack }] = await Promise.all([import('../seed/seed'), import('./stack')]);
+  // From here a stop waits for the seed, so that it is never left half done.
+  const stop = watchForStop();
+  const stopped = once(stop.signal, 'abort');
+  if (DEV_SEED) await seed(DATABASE_URL);
+  if (stop.signal.aborted) process.exit();
+
   const stack = await startStack(process.env);
   stack.mailbox.on('mail', printCode);
-  const expo = withApp ? startExpo(stack.settings) : undefined;
-  process.on('exit', () => expo?.kill());
-  printAddresses(stack.settings);
+  if (withApp) await startExpo(stack.settings, stop);
+  if (!stop.signal.aborted) printWelcome(stack.settings, withApp);
 
-  const exitCode = await timeToStop(expo);
-  expo?.kill();
+  await stopped;
   await stack.stop();
-  process.exit(exitCode);
+  process.exit();
 });

@@ -86,6 +86,13 @@ export class Records {
     return this.select(kind, 'true');
   }
 
+  async newestFirst(): Promise<BankRecord[]> {
+    const { rows } = await this.pool.query<{ record: BankRecord }>(
+      'select record from bank.records order by serial desc',
+    );
+    return rows.map(({ record }) => record);
+  }
+
   /** Oldest first. */
   private async select<Kind extends BankRecord['kind']>(
     kind: Kind,
