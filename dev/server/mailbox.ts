@@ -18,16 +18,16 @@ export function signInCodeIn({ text }: ReceivedMail): string | undefined {
 /** A real SMTP server on loopback that keeps what it is sent. */
 export class Mailbox extends EventEmitter<{ mail: [ReceivedMail] }> {
   private readonly received: ReceivedMail[] = [];
-
-  private readonly smtp = new SMTPServer({
-    disabledCommands: ['AUTH', 'STARTTLS'],
-    disableReverseLookup: true,
-    closeTimeout: 100,
-    onData: (stream, session, done) => void this.keep(stream, session).then(() => done(), done),
-  });
+  private smtp?: SMTPServer;
 
   /** Gives the address to send to. */
   async open(port = 0): Promise<string> {
+    this.smtp = new SMTPServer({
+      disabledCommands: ['AUTH', 'STARTTLS'],
+      disableReverseLookup: true,
+      closeTimeout: 100,
+      onData: (stream, session, done) => void this.keep(stream, session).then(() => done(), done),
+    });
     const socket = this.smtp.listen(port, '127.0.0.1');
     await once(socket, 'listening');
     // A sender that hangs up is no reason to stop.
@@ -41,7 +41,7 @@ export class Mailbox extends EventEmitter<{ mail: [ReceivedMail] }> {
   }
 
   close(): Promise<void> {
-    return new Promise((resolve) => this.smtp.close(resolve));
+    return new Promise((resolve) => this.smtp?.close(resolve));
   }
 
   private async keep(stream: SMTPServerDataStream, { envelope }: SMTPServerSession): Promise<void> {
