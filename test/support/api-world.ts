@@ -1,12 +1,13 @@
+import type { DevClock } from '@reforco/dev/server/movable-clock';
 import { startStack } from '@reforco/dev/server/stack';
 import { afterAll, vi } from 'vitest';
 import { dropDatabase, throwawayEnvironment } from './throwaway';
 import { World } from './world';
 
 /** A server in this process, on a database of its own, for as long as the test file runs. */
-export async function startWorld(settings: Record<string, string> = {}) {
+export async function startWorld(settings: Record<string, string> = {}, clock?: DevClock) {
   const environment = { ...(await throwawayEnvironment()), ...settings };
-  const stack = await startStack(environment);
+  const stack = await startStack(environment, clock && (async () => clock));
   afterAll(async () => {
     await stack.stop();
     await dropDatabase(environment.DATABASE_URL);

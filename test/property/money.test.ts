@@ -1,0 +1,68 @@
+import { expect, test } from 'vitest';
+import { z } from 'zod';
+import { bankMoves } from './bank-moves';
+import { peopleMoves } from './people-moves';
+import {
+  expectAuditToHold,
+  expectBooksToEqualStatement,
+  expectEveryCentWithItsOwner,
+} from './reconcile';
+import { catchUp, play, startRound, windDown } from './round';
+import { startSeason } from './season';
+
+const { MONEY_STEPS, MONEY_SEED } = z
+  .object({
+    MONEY_STEPS: z.coerce.number().int().positive().default(1500),
+    MONEY_SEED: z.string().default('1'),
+  })
+  .parse(process.env);
+
+const STEPS_PER_ROUND = 500;
+
+/** Each round has new people. One in three has its actions race, so only its choices' odds repeat. */
+const rounds = Array.from({ length: Math.ceil(MONEY_STEPS / STEPS_PER_ROUND) }, (_, place) => ({
+  seed: `${MONEY_SEED}.${place + 1}`,
+  steps: Math.min(STEPS_PER_ROUND, MONEY_STEPS - place * STEPS_PER_ROUND),
+  atOnce: place % 3 === 2 ? 4 : 1,
+}));
+
+const season = await startSeason();
+
+test.for(rounds)(
+  'no cent is lost in $steps steps, $atOnce at a time, from seed $seed',
+  async ({ seed, steps, atOnce }) => {
+    const round = await startRound(season, seed);
+    await play(round, steps, atOnce);
+    await expectAuditToHold(season);
+
+    await catchUp(round);
+    await expectBooksToEqualStatement(season);
+
+    await windDown(round);
+    await expectAuditToHold(season);
+    await expectBooksToEqualStatement(season);
+    await expectEveryCentWithItsOwner(season);
+  },
+);
+
+test('those steps took every path, and never deadlocked', async () => {
+  const [{ deadlocks, ...outcomes }] = await season.sql(`select
+    (select deadlocks::int from pg_stat_database where datname = current_database()),
+    (select count(*)::int from call_ups where cancel_reason = 'unpaid') as "left unpaid",
+    (select count(*)::int from payments where state = 'partially_refunded') as "partly refunded",
+    (select count(*)::int from payments where fee_cents % cardinality(athlete_ids) > 0 and refunded_cents > 0) as "uneven fee refunded",
+    (select count(*)::int from bookings where state = 'released' and id in (select booking_id from wallet_txns
+      where type = 'release' and created_at >= confirm_by) and id not in (select booking_id from disputes)) as "auto-release"`);
+  const reached = { ...season.tally, ...outcomes };
+  if (process.env.MONEY_STEPS) console.table(reached);
+
+  const paths = [
+    ...[...peopleMoves, ...bankMoves].map(({ name }) => name),
+    ...Object.keys(outcomes),
+  ];
+  expect(
+    paths.filter((path) => !reached[path]),
+    'paths not taken',
+  ).toEqual([]);
+  expect(deadlocks).toBe(0);
+});

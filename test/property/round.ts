@@ -1,0 +1,78 @@
+import { verdicts } from '@reforco/contract';
+import { bankMoves, decide, payOutside, refundWrongCharge, soundBank } from './bank-moves';
+import { Dice } from './dice';
+import { type ListName, listQuery } from './lists';
+import type { Round } from './move';
+import { judge, peopleMoves, strayMoves } from './people-moves';
+import type { Season } from './season';
+
+const PEOPLE = 10;
+const DAY_MINUTES = 24 * 60;
+const clockMoves = [0.1, 0.5, 4, 29, 30, 60, 90, 240, DAY_MINUTES, 3 * DAY_MINUTES];
+
+const weightedMoves = [...peopleMoves, ...strayMoves, ...bankMoves].flatMap((move) =>
+  Array.from({ length: move.weight }, () => move),
+);
+
+const list = ({ sql, cast, clock }: Round, name: ListName) =>
+  sql(listQuery(name), cast, clock.now());
+
+function count({ tally }: Round, name: string) {
+  tally[name] = (tally[name] ?? 0) + 1;
+}
+
+export async function startRound(season: Season, seed: string): Promise<Round> {
+  await season.bank.setFaults(soundBank);
+  const people = await Promise.all(Array.from({ length: PEOPLE }, season.signUp));
+  return { ...season, dice: new Dice(seed), cast: people.map(({ id }) => id) };
+}
+
+/** Draws moves until one has something to act on. */
+async function chooseAction(round: Round): Promise<() => Promise<void>> {
+  const { name, on, when = Boolean, act } = round.dice.pick(weightedMoves);
+  const targets = (await list(round, on)).filter(when);
+  if (targets.length === 0) return chooseAction(round);
+  const target = round.dice.pick(targets);
+  return async () => count(round, (await act(round, target)) ? name : 'refused');
+}
+
+/** A step is one action or one move of the clock. The clock moves alone, even where actions race. */
+export async function play(round: Round, steps: number, atOnce: number) {
+  for (let left = steps; left > 0;) {
+    const actions = [];
+    let movesClock = false;
+    for (; left > 0 && actions.length < atOnce && !movesClock; left--) {
+      movesClock = round.dice.oneIn(20);
+      if (!movesClock) actions.push(await chooseAction(round));
+    }
+    await Promise.all(actions.map((act) => act()));
+    await round.settled();
+    if (!movesClock) continue;
+    await round.wait(round.dice.pick(clockMoves));
+    count(round, 'move the clock');
+  }
+}
+
+/** Gives the server the time to learn, by asking, whatever a fault kept from it. */
+export async function catchUp(round: Round) {
+  await round.bank.setFaults(soundBank);
+  await round.wait(DAY_MINUTES);
+}
+
+/** Lets every match end, and has support and the bank finish what waits for them. */
+export async function windDown(round: Round) {
+  const { dice } = round;
+  await round.bank.setFaults({ payments: 'succeed', payouts: 'succeed' });
+  for (const { id } of await list(round, 'awaitedAtBank'))
+    await decide(round, 'payment', id, { outcome: dice.pick(['succeeded', 'failed']) });
+  await round.wait(5 * DAY_MINUTES);
+  for (const booking of await list(round, 'bookings'))
+    if (booking.state === 'disputed') await judge(round, booking, dice.pick(verdicts));
+  for (const payment of await list(round, 'wrongCharges')) await refundWrongCharge(round, payment);
+  for (const transfer of await list(round, 'transfers')) {
+    if (transfer.stranded) await payOutside(round, transfer);
+    if (transfer.at_bank === 'pending')
+      await decide(round, transfer.kind, transfer.order_id, { outcome: 'succeeded' });
+  }
+  await round.wait(31 * DAY_MINUTES);
+}
