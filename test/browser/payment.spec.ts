@@ -1,0 +1,130 @@
+import type { Page } from '@playwright/test';
+import type { Json } from '../support/client';
+import { expect, expectAccessible, test } from './support/fixtures';
+
+const pathOf = ({ callUp }: Json) => `/c/${callUp.id}?push=denied`;
+const detailOf = ({ organizer, callUp }: Json) => organizer.get(`/call-ups/${callUp.id}`);
+const button = (page: Page, name: string) => page.getByRole('button', { name, exact: true });
+const heading = (page: Page, name: string) => page.getByRole('heading', { name, exact: true });
+const shown = (page: Page, text: string | RegExp) => page.getByText(text).filter({ visible: true });
+
+async function goToPayment(page: Page) {
+  await page.getByRole('button', { name: 'Confirm and pay' }).click();
+}
+
+async function askMbWay(page: Page, number: string) {
+  await page.getByLabel('Mobile number').fill(number);
+  await button(page, 'Pay €33.00').click();
+}
+
+test("check 6: an approved MB Way payment holds each athlete's €15", async ({ world, open }) => {
+  const game = await world.filledCallUp();
+  const wallet = await open(game.athletes[0], { path: '/wallet' });
+  const pending = wallet.getByRole('group', { name: 'Pending' });
+  await expect(pending).toContainText('€0.00');
+
+  const page = await open(game.organizer, { path: pathOf(game) });
+  await goToPayment(page);
+  await askMbWay(page, '212345678');
+  await expect(shown(page, 'A mobile number starts with 9')).toBeVisible();
+  await askMbWay(page, '91234567');
+  await expect(shown(page, 'A mobile number has 9 digits')).toBeVisible();
+  expect((await detailOf(game)).payment).toBeNull();
+  await expectAccessible(page);
+
+  await askMbWay(page, '00351 912-345-678');
+  await expect(shown(page, 'We sent a request to +351 912 345 678')).toBeVisible();
+  await expect(page.getByRole('timer')).toHaveText(/^3:\d\d$/);
+  await world.bankDecides('payments', (await detailOf(game)).payment.id);
+  await expect(heading(page, 'Payment received')).toBeVisible();
+
+  expect((await detailOf(game)).payment.state).toBe('succeeded');
+  await expect(pending).toContainText('€15.00');
+  expect((await game.athletes[1].get('/wallet')).pendingCents).toBe(1500);
+  await button(page, 'Back to the call-up').click();
+  await expect(shown(page, /^Paid$/).first()).toBeVisible();
+});
+
+test('check 7: a declined MB Way payment books nobody, and can be tried again', async ({
+  world,
+  open,
+}) => {
+  const game = await world.filledCallUp();
+  const page = await open(game.organizer, { path: pathOf(game) });
+  await goToPayment(page);
+  await askMbWay(page, '912345678');
+  await expect(heading(page, 'Approve in MB Way')).toBeVisible();
+  const { payment: first } = await detailOf(game);
+  await world.bankDecides('payments', first.id, 'failed');
+
+  const error = shown(page, 'The payment was declined');
+  await expect(error).toBeVisible();
+  expect(await detailOf(game)).toMatchObject({ state: 'filled', bookings: [] });
+
+  await button(page, 'Try again · €33.00').click();
+  await expect(heading(page, 'Approve in MB Way')).toBeVisible();
+  await expect(error).toBeHidden();
+  await world.bankDecides('payments', (await detailOf(game)).payment.id);
+  await expect(heading(page, 'Payment received')).toBeVisible();
+  await expect(error).toBeHidden();
+  expect(await detailOf(game)).toMatchObject({ state: 'paid', payment: { state: 'succeeded' } });
+  expect((await game.organizer.get(`/payments/${first.id}`)).state).toBe('failed');
+});
+
+test("over €1,000 the card is suggested, and is paid on the provider's page", async ({
+  world,
+  open,
+}) => {
+  const game = await world.filledCallUp({ spots: 5, payCents: 20_000 });
+  const page = await open(game.organizer, { path: pathOf(game) });
+  await goToPayment(page);
+  await expect(page.getByRole('radio', { name: 'Card' })).toBeChecked();
+  await page.getByRole('radio', { name: 'MB Way' }).click();
+  await expect(shown(page, 'MB Way usually allows €1,000 a day')).toBeVisible();
+  await button(page, 'Pay by card instead').click();
+
+  await page.context().setOffline(true);
+  await expect(button(page, 'Pay €1,100.00')).toBeDisabled();
+  await expect(shown(page, 'You are offline')).toBeVisible();
+  await page.context().setOffline(false);
+
+  const opening = page.waitForEvent('popup');
+  await button(page, 'Pay €1,100.00').click();
+  await expect(heading(page, 'Finish on the card page')).toBeVisible();
+  await (await opening).getByRole('button', { name: /^(Pay|Pagar) / }).click();
+  await button(page, 'View receipt').click();
+  await expect(shown(page, /^Card$/)).toBeVisible();
+
+  await game.athletes[0].post(`/applications/${game.applications[0].id}/withdraw`);
+  await expect(page.getByRole('group', { name: 'Refunds' })).toContainText(
+    /Refund sent.*your card.*€220\.00/,
+  );
+  await expectAccessible(page);
+});
+
+test('a pending payment resumes after the app is closed, and outlasts its four minutes', async ({
+  world,
+  open,
+}) => {
+  const game = await world.filledCallUp();
+  const before = await open(game.organizer, { path: pathOf(game) });
+  await goToPayment(before);
+  await askMbWay(before, '912345678');
+  await expect(heading(before, 'Approve in MB Way')).toBeVisible();
+  await before.close();
+  await world.advance(2);
+
+  const page = await open(game.organizer, { path: pathOf(game) });
+  await button(page, 'Resume payment').click();
+  await expect(page.getByRole('timer')).toHaveText(/^1:\d\d$/);
+  await world.advance(2);
+  await expect(heading(page, 'Still pending')).toBeVisible();
+  await expect(page.getByRole('button', { name: /^(Pay|Try again)/ })).toHaveCount(0);
+  const { payment } = await detailOf(game);
+  expect(payment.state).toBe('pending');
+
+  await world.advanceTo(game.callUp.startsAt, -29);
+  await world.bankDecides('payments', payment.id);
+  await expect(heading(page, 'The call-up was cancelled')).toBeVisible();
+  await expect(shown(page, '€33.00 goes back to the way you paid')).toBeVisible();
+});
