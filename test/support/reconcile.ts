@@ -12,11 +12,19 @@ export async function auditDatabase(url: string) {
 
 const sum = (lines: Json[], field: string) => lines.reduce((total, line) => total + line[field], 0);
 
-/** Once nothing is on its way: the audit holds, and our books equal the bank's own to the cent. */
+const wasPaidOutside =
+  "exists (select from ledger_entries where posting_key = 'paid_outside:' || transfers.id)";
+
+/**
+ * Once nothing is on its way: the audit holds, and our books equal the bank's own to the cent.
+ * Gives the bank's lines for the money that moved.
+ */
 export async function expectBooksToHold(world: World) {
   expect(await auditDatabase(world.addresses.DATABASE_URL)).toEqual([]);
 
   const statement = await world.console.get('/bank/statement');
+  const ids = [...statement.payments, ...statement.payouts].map(({ id }) => id);
+  expect(ids.length - new Set(ids).size, 'orders that the bank got twice').toBe(0);
   const [payments, payouts] = [statement.payments, statement.payouts].map((lines: Json[]) =>
     lines
       .filter(({ state }) => state === 'succeeded')
@@ -24,11 +32,14 @@ export async function expectBooksToHold(world: World) {
   ) as [Json[], Json[]];
   expect(
     await world.sql(`select id, 'succeeded' as state, charged_cents as "amountCents",
-      refunded_cents as "refundedCents" from payments where paid_at is not null order by id`),
+      refunded_cents - (select coalesce(sum(amount_cents), 0)::int from transfers
+        where payment_id = payments.id and ${wasPaidOutside}) as "refundedCents"
+      from payments where paid_at is not null order by id`),
   ).toEqual(payments);
   expect(
     await world.sql(`select order_id as id, 'succeeded' as state, amount_cents as "amountCents"
-      from transfers where kind = 'payout' and state = 'done' order by order_id`),
+      from transfers where kind = 'payout' and state = 'done' and not ${wasPaidOutside}
+      order by order_id`),
   ).toEqual(payouts);
   expect(
     await world.sql(`select -coalesce(sum(amount_cents), 0)::int as cents
@@ -39,4 +50,5 @@ export async function expectBooksToHold(world: World) {
         sum(payments, 'amountCents') - sum(payments, 'refundedCents') - sum(payouts, 'amountCents'),
     },
   ]);
+  return { payments, payouts };
 }
