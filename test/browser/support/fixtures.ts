@@ -32,7 +32,7 @@ export const test = base.extend<
         ...environment,
         DEV_APP_PORT: String(appPort),
       });
-      await server.ready(() => world.now());
+      await server.ready(() => world.anonymous.get('/health'));
       const site = await serveApp(appPort, world.anonymous.baseUrl);
       await use({ world, appUrl: `http://localhost:${appPort}` });
       await server.stop();
