@@ -1,6 +1,7 @@
 import type { Adapters } from '@/shared/adapters';
 import { fileToUpload } from './file-to-upload';
 import { googleMapSurface } from './GoogleMapSurface';
+import { openInMaps } from './maps-app';
 import { noPush } from './no-push';
 import { secureTokenStore } from './secure-token-store';
 import { saveFile, shareLink } from './sharing';
@@ -14,4 +15,5 @@ export const phoneAdapters: Adapters = {
   fileToUpload,
   saveFile,
   shareLink,
+  openInMaps,
 };

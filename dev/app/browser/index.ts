@@ -1,6 +1,7 @@
 import type { Adapters } from '@/shared/adapters';
 import { OfflineMap } from '../map/OfflineMap';
 import { DateInput } from './DateInput';
+import { openMapsSite } from './maps-site';
 import { copyLink, downloadFile } from './sharing';
 import { tabTokenStore } from './tab-token-store';
 
@@ -13,4 +14,5 @@ export const browserAdapters: Omit<Adapters, 'notifier'> = {
   fileToUpload: async (uri) => (await fetch(uri)).blob(),
   saveFile: downloadFile,
   shareLink: copyLink,
+  openInMaps: openMapsSite,
 };

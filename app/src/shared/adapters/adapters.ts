@@ -33,6 +33,12 @@ export interface SharedLink {
   message: string;
 }
 
+export interface Destination {
+  name: string;
+  lat: number;
+  lng: number;
+}
+
 /** What the app needs of the device. The entry point hands them in. */
 export interface Adapters {
   tokenStore: TokenStore;
@@ -44,6 +50,7 @@ export interface Adapters {
   fileToUpload: (uri: string, mediaType: string) => Promise<Blob>;
   saveFile: (file: DownloadedFile) => Promise<void>;
   shareLink: (link: SharedLink) => Promise<void>;
+  openInMaps: (destination: Destination) => Promise<void>;
 }
 
 export const AdaptersContext = createContext<Adapters | null>(null);

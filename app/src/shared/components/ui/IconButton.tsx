@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import type { Color } from '@/shared/theme';
 import { Icon, type IconName } from './Icon';
+import { Text } from './Text';
 import { Touchable } from './Touchable';
 import type { Action } from './types';
 
@@ -18,6 +19,8 @@ interface IconButtonProps extends Action {
   tone?: Color;
   /** Marks something unread. Say so in the label too. */
   dot?: boolean;
+  /** The same, as a number. */
+  count?: number;
   disabled?: boolean;
   className?: string;
 }
@@ -29,6 +32,7 @@ export function IconButton({
   variant = 'plain',
   tone,
   dot,
+  count = 0,
   disabled,
   className,
 }: IconButtonProps): ReactElement {
@@ -48,6 +52,13 @@ export function IconButton({
       <Icon name={icon} size={look.size} tone={tone ?? look.tone} />
       {dot && (
         <View className="absolute right-2 top-2 size-3 rounded-full border-2 border-page bg-green" />
+      )}
+      {count > 0 && (
+        <View className="absolute right-0.5 top-0.5 min-w-5 items-center rounded-full border-2 border-page bg-green px-1 py-px">
+          <Text variant="tiny" weight="bold" tone="ink" maxFontSizeMultiplier={1.3}>
+            {count > 9 ? '9+' : count}
+          </Text>
+        </View>
       )}
     </Touchable>
   );

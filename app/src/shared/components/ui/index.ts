@@ -10,6 +10,7 @@ export { Divider } from './Divider';
 export { Field } from './Field';
 export { FieldButton, FieldValue } from './FieldButton';
 export { FigureTile } from './FigureTile';
+export { formatTenths } from './format-tenths';
 export { FormTextField } from './FormTextField';
 export { haptics } from './haptics';
 export { Icon, type IconName } from './Icon';
