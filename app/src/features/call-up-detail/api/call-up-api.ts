@@ -1,0 +1,46 @@
+import type { Application, Booking, CallUp, Dispute } from '@reforco/contract';
+import { api, type RouteQuery, routeQuery } from '@/shared/api';
+
+export function callUpQuery(id: string): RouteQuery<'callUp'> {
+  return routeQuery('callUp', { params: { id } });
+}
+
+export function applyTo(id: string, message: string | null): Promise<Application> {
+  return api('apply', { params: { id }, body: { message } });
+}
+
+export function acceptApplication(id: string): Promise<Application> {
+  return api('acceptApplication', { params: { id } });
+}
+
+export function rejectApplication(id: string): Promise<Application> {
+  return api('rejectApplication', { params: { id } });
+}
+
+export function leave(id: string, seenState: Application['state']): Promise<Application> {
+  return api('withdrawApplication', { params: { id }, body: { seenState } });
+}
+
+export function cancelCallUp(id: string, seenRefundCents: number): Promise<CallUp> {
+  return api('cancelCallUp', { params: { id }, body: { seenRefundCents } });
+}
+
+export function raisePay(id: string, payCents: number): Promise<CallUp> {
+  return api('raisePay', { params: { id }, body: { payCents } });
+}
+
+export function findReplacement(id: string): Promise<CallUp> {
+  return api('findReplacement', { params: { id } });
+}
+
+export function confirmBooking(id: string): Promise<Booking> {
+  return api('confirmBooking', { params: { id } });
+}
+
+export function openDispute(bookingId: string, reason: string): Promise<Dispute> {
+  return api('openDispute', { params: { id: bookingId }, body: { reason } });
+}
+
+export function answerDispute(id: string, answer: string): Promise<Dispute> {
+  return api('answerDispute', { params: { id }, body: { answer } });
+}

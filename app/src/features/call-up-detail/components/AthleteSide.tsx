@@ -1,0 +1,39 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { useCommonStrings } from '@/shared/components/strings';
+import { IconLine, PersonCard, SectionHeading } from '@/shared/components/ui';
+import { useAppNavigation } from '@/shared/navigation';
+import { useCallUpStrings } from '../strings/screen';
+import { BookingRecord } from './BookingRecord';
+import type { SectionProps } from './props';
+import { Quote } from './Quote';
+
+/** Whom an athlete is dealing with, and what has passed between them. */
+export function AthleteSide({ callUp }: SectionProps): ReactElement {
+  const t = useCallUpStrings();
+  const common = useCommonStrings();
+  const navigation = useAppNavigation();
+  const { organizer } = callUp;
+  const message = callUp.applications[0]?.message;
+  const [booking] = callUp.bookings;
+  const marks = organizer.lateCancellations + organizer.unpaidCallUps;
+  return (
+    <View className="gap-3">
+      <SectionHeading title={t('organizer')} />
+      <PersonCard
+        person={organizer}
+        as="organizer"
+        onPress={() => navigation.push('PublicProfile', { userId: organizer.id })}
+      >
+        {marks === 0 && !organizer.deleted && (
+          <IconLine
+            icon="shield-checkmark-outline"
+            text={common('reputation.asOrganizer', { record: common('reputation.cleanRecord') })}
+          />
+        )}
+        {booking && <BookingRecord booking={booking} />}
+        {message && !booking ? <Quote label={t('yourMessage')} text={message} /> : null}
+      </PersonCard>
+    </View>
+  );
+}

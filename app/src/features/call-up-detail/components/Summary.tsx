@@ -1,0 +1,117 @@
+import { payDeadline } from '@reforco/contract';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { useMe } from '@/shared/api';
+import {
+  Card,
+  Divider,
+  formatTenths,
+  IconButton,
+  IconLine,
+  ProgressBar,
+  ReputationLine,
+  StatusPill,
+  Text,
+} from '@/shared/components/ui';
+import { useLanguage } from '@/shared/i18n';
+import { useHasMap, VenuePreview } from '@/shared/map';
+import { useTimeFormat } from '@/shared/time';
+import { useEuros } from '../hooks/useEuros';
+import { useHandOffs } from '../hooks/useHandOffs';
+import { isOver, isUnpaid, standingOf } from '../standing';
+import { useCallUpStrings } from '../strings/screen';
+import type { SectionProps } from './props';
+
+function Venue({ callUp, withDistance }: SectionProps & { withDistance: boolean }): ReactElement {
+  const t = useCallUpStrings();
+  const language = useLanguage();
+  const hasMap = useHasMap();
+  const { openInMaps } = useHandOffs(callUp);
+  return (
+    <>
+      {hasMap && <VenuePreview point={callUp} height={104} />}
+      <View className="flex-row items-center gap-3">
+        <View className="flex-1 gap-0.5">
+          <Text variant="supporting" weight="semibold" selectable>
+            {callUp.venueName}
+          </Text>
+          {withDistance ? (
+            callUp.distanceKm !== null && (
+              <Text variant="caption" tone="grey">
+                {t('fromHome', { km: formatTenths(callUp.distanceKm, language) })}
+              </Text>
+            )
+          ) : (
+            <View className="flex-row flex-wrap gap-x-2">
+              <Text variant="caption" tone="grey" className="shrink">
+                {t('you', { name: callUp.organizer.displayName })}
+              </Text>
+              <ReputationLine person={callUp.organizer} as="organizer" />
+            </View>
+          )}
+        </View>
+        <IconButton icon="navigate" variant="raised" label={t('openInMaps')} onPress={openInMaps} />
+      </View>
+    </>
+  );
+}
+
+function Spots({ callUp: { spots, spotsFilled } }: SectionProps): ReactElement {
+  const t = useCallUpStrings();
+  return (
+    <View className="gap-2">
+      <View accessible className="flex-row justify-between gap-3">
+        <Text variant="label" weight="regular" tone="grey">
+          {t('spotsFilled')}
+        </Text>
+        <Text variant="label" weight="bold" tabular>
+          {spotsFilled} / {spots}
+        </Text>
+      </View>
+      <ProgressBar label={t('spotsFilled')} value={spotsFilled} max={spots} />
+    </View>
+  );
+}
+
+export function Summary({ callUp }: SectionProps): ReactElement {
+  const t = useCallUpStrings();
+  const euros = useEuros();
+  const time = useTimeFormat();
+  const isOrganizer = useMe().id === callUp.organizerId;
+  const ownApplication = isOrganizer ? undefined : callUp.applications[0];
+  return (
+    <Card
+      feature
+      hue={isOver(callUp) ? undefined : 'lime'}
+      role="group"
+      aria-label={t('title')}
+      className="gap-3"
+    >
+      <View className="flex-row flex-wrap items-center justify-between gap-2">
+        <StatusPill state={callUp.state} />
+        {isOrganizer && isUnpaid(callUp) && (
+          <Text variant="label" tone="yellow" className="shrink">
+            {t('payBefore', { deadline: time.deadline(payDeadline(callUp), callUp.timeZone) })}
+          </Text>
+        )}
+        {ownApplication && callUp.state !== 'cancelled' && (
+          <StatusPill state={standingOf(ownApplication)} />
+        )}
+      </View>
+      <View accessible className="flex-row flex-wrap items-baseline gap-x-2">
+        <Text variant="hero">{euros(callUp.payCents)}</Text>
+        <Text variant="supporting" tone="grey">
+          {t('perPlayer')}
+        </Text>
+      </View>
+      <Venue callUp={callUp} withDistance={!isOrganizer} />
+      {callUp.state !== 'cancelled' && <Spots callUp={callUp} />}
+      {callUp.notes ? (
+        <>
+          <Divider />
+          <IconLine icon="document-text-outline" text={callUp.notes} />
+        </>
+      ) : null}
+    </Card>
+  );
+}

@@ -1,0 +1,27 @@
+import type { Applicant, BookedAthlete, BookingAction, CallUpDetail } from '@reforco/contract';
+import type { ShownState } from '@/shared/components/ui';
+
+export function isUnpaid({ state }: CallUpDetail): boolean {
+  return state === 'open' || state === 'filled';
+}
+
+export function isOver({ state }: CallUpDetail): boolean {
+  return state === 'completed' || state === 'cancelled';
+}
+
+export function standingOf({ state, droppedOut }: Applicant): ShownState {
+  return droppedOut ? 'dropped_out' : state;
+}
+
+export function hasWaitingApplicants({ applications }: CallUpDetail): boolean {
+  return applications.some(({ actions }) => actions.includes('accept'));
+}
+
+/** The bookings on which the viewer can take an action. */
+export function awaiting(action: BookingAction, { bookings }: CallUpDetail): BookedAthlete[] {
+  return bookings.filter(({ actions }) => actions.includes(action));
+}
+
+export function payOf(bookings: BookedAthlete[]): number {
+  return bookings.reduce((sum, { payCents }) => sum + payCents, 0);
+}
