@@ -7,6 +7,7 @@ import { bookingSchema } from './bookings';
 import { callUpSchema } from './call-ups';
 import { disputeSchema } from './disputes';
 import { paymentSchema } from './payments';
+import { reviewSchema } from './reviews';
 import { personSchema } from './users';
 
 export const callUpActions = [
@@ -37,6 +38,7 @@ const refusalSchema = apiErrorSchema.pick({ code: true, message: true });
 
 const applicantSchema = applicationSchema.extend({
   athlete: personSchema,
+  latestReview: reviewSchema.pick({ stars: true, comment: true }).nullable(),
   /** Withdrawn after being accepted. */
   droppedOut: z.boolean(),
   actions: z.array(z.enum(applicationActions)),
@@ -63,7 +65,12 @@ const callUpDetailSchema = callUpSchema.extend({
   actions: z.array(z.enum(callUpActions)),
   /** For the closed actions that a viewer would look for. */
   whyNot: z
-    .object({ apply: refusalSchema, raise: refusalSchema, replace: refusalSchema })
+    .object({
+      apply: refusalSchema,
+      pay: refusalSchema,
+      raise: refusalSchema,
+      replace: refusalSchema,
+    })
     .partial(),
   invited: z.boolean(),
   /** From the viewer's own home. */

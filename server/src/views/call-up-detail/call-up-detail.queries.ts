@@ -1,5 +1,5 @@
 import type { Language, Person } from '@reforco/contract';
-import { and, desc, eq, exists, isNotNull, or, sql } from 'drizzle-orm';
+import { and, desc, eq, exists, isNotNull, isNull, or, sql } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
 import { type ApplicationRow, applications } from '../../matching/applications/applications.tables';
 import { type CallUpRow, callUps } from '../../matching/call-ups/call-ups.tables';
@@ -11,7 +11,7 @@ import { type UserRow, users } from '../../people/users/users.tables';
 import type { Reader } from '../../platform/database/database';
 import { found } from '../../platform/http/refusal';
 import { type DisputeRow, disputes } from '../../trust/disputes/disputes.tables';
-import { reviews } from '../../trust/reviews/reviews.tables';
+import { type ReviewRow, reviews } from '../../trust/reviews/reviews.tables';
 
 /** Past this many, later applicants come into view as earlier ones are turned down. */
 const MOST_PARTICIPANTS = 200;
@@ -33,6 +33,7 @@ export interface Viewing {
 export interface Participant {
   application: ApplicationRow;
   athlete: Person;
+  latestReview: Pick<ReviewRow, 'stars' | 'comment'> | null;
   booking: BookingRow | null;
   dispute: DisputeRow | null;
   starsGiven: number | null;
@@ -85,16 +86,25 @@ export async function readParticipants(
 ): Promise<Participant[]> {
   const isOrganizer = viewer.id === callUp.organizerId;
   const isOnTeam = sql`(${eq(applications.state, 'accepted')} or ${isNotNull(bookings.id)})`;
+  const latestReview = db
+    .select({ stars: reviews.stars, comment: reviews.comment })
+    .from(reviews)
+    .where(and(eq(reviews.targetId, users.id), isNull(reviews.hiddenAt)))
+    .orderBy(desc(reviews.createdAt), desc(reviews.id))
+    .limit(1)
+    .as('latest_review');
   const participants = await db
     .select({
       application: applications,
       athlete: personColumns(language),
+      latestReview: { stars: latestReview.stars, comment: latestReview.comment },
       booking: bookings,
       dispute: disputes,
       starsGiven: reviews.stars,
     })
     .from(applications)
     .innerJoin(users, eq(users.id, applications.athleteId))
+    .leftJoinLateral(latestReview, sql`true`)
     .leftJoin(bookings, and(eq(bookings.callUpId, callUp.id), eq(bookings.athleteId, users.id)))
     .leftJoin(disputes, eq(disputes.bookingId, bookings.id))
     .leftJoin(

@@ -9,6 +9,8 @@ import {
   pathOf,
 } from '@reforco/contract';
 import { asOf, type Objection, spotsToReplace } from '../../matching/call-ups/call-ups.rules';
+import { ChatService } from '../../matching/chat/chat.service';
+import { PaymentsService } from '../../money/payments/payments.service';
 import { Clock } from '../../platform/clock';
 import { Database } from '../../platform/database/database';
 import { Refusal } from '../../platform/http/refusal';
@@ -51,11 +53,12 @@ function applicationsOf(
   occasion: Occasion,
   language: Language,
 ): Detail['applications'] {
-  return participants.map(({ application, athlete }) => {
+  return participants.map(({ application, athlete, latestReview }) => {
     const objections = applicationObjections(application, occasion);
     return {
       ...application,
       athlete,
+      latestReview,
       droppedOut: application.state === 'withdrawn' && application.droppedOutAt !== null,
       actions: openAmong(applicationActions, objections),
       whyNot: { accept: explained(objections.accept, language) },
@@ -78,6 +81,8 @@ export class CallUpDetailService {
     @Inject(SETTINGS) private readonly settings: Settings,
     private readonly db: Database,
     private readonly clock: Clock,
+    private readonly chat: ChatService,
+    private readonly payments: PaymentsService,
   ) {}
 
   async read(id: string, viewerId: string, language: Language): Promise<Detail> {
@@ -89,7 +94,10 @@ export class CallUpDetailService {
     const now = this.clock.now();
     const occasion = { callUp, viewer, now };
     const objections = callUpObjections(participants, occasion);
-    const [payment, unreadMessages] = [null, 0] as const;
+    const [payment, unreadMessages] = await Promise.all([
+      viewerId === organizer.id ? this.payments.latestOf(this.db, id, language) : null,
+      objections.chat ? 0 : this.chat.unreadCount(id, viewerId),
+    ]);
     return {
       ...asOf(callUp, now),
       organizer,
@@ -99,6 +107,7 @@ export class CallUpDetailService {
       actions: openAmong(callUpActions, objections),
       whyNot: {
         apply: explained(objections.apply, language),
+        pay: explained(objections.pay, language),
         raise: explained(objections.raise, language),
         replace: explained(objections.replace, language),
       },

@@ -19,6 +19,7 @@ import {
   whyNotRaise,
   whyNotReplace,
 } from '../../matching/call-ups/call-ups.rules';
+import { whyNotChat } from '../../matching/chat/chat.rules';
 import { whyNotDecide } from '../../money/bookings/bookings.rules';
 import type { BookingRow } from '../../money/bookings/bookings.tables';
 import { whyNotAnswer } from '../../trust/disputes/disputes.rules';
@@ -88,7 +89,7 @@ export function callUpObjections(
     invite: inactive ?? whyNotInvite(callUp, viewer.id, now),
     replace: inactive ?? whyNotReplace(callUp, viewer.id, now),
     repeat: inactive ?? unlessOrganizer(callUp, viewer.id),
-    chat: 'not_in_chat',
+    chat: whyNotChat(callUp, own, viewer.id),
     review: mayReview ? undefined : 'not_reviewable',
     share: ifHidden(callUp) ?? unlessIn(['open'], callUp, now),
     calendar: whyNoCalendar(callUp, own, viewer.id, now),
