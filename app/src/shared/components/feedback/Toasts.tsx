@@ -1,4 +1,4 @@
-import { type ReactElement, useEffect, useEffectEvent } from 'react';
+import { type ReactElement, useEffect } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
@@ -6,7 +6,7 @@ import { type Hue, ring, textTone } from '@/shared/theme';
 import { Icon, type IconName } from '../ui/Icon';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
-import { showToast, type ToastKind } from './show-toast';
+import { handOverToast, type ToastKind } from './show-toast';
 
 const looks: Record<ToastKind, { hue: Hue; icon: IconName }> = {
   success: { hue: 'green', icon: 'checkmark-circle' },
@@ -26,12 +26,6 @@ function ToastCard({
   onPress,
   hide,
 }: ToastCardProps): ReactElement | null {
-  // A sheet draws its own toasts. If it closes while one is showing, the screen beneath takes over.
-  const handOver = useEffectEvent(() => {
-    if (isVisible) showToast(kind, text1, { detail: text2, onPress });
-  });
-  useEffect(() => () => handOver(), []);
-
   useEffect(() => {
     if (isVisible) AccessibilityInfo.announceForAccessibility(text1);
   }, [isVisible, text1]);
@@ -75,5 +69,6 @@ const HEADER_HEIGHT = 64;
 
 export function Toasts(): ReactElement {
   const { top } = useSafeAreaInsets();
+  useEffect(() => handOverToast, []);
   return <Toast config={config} topOffset={top + HEADER_HEIGHT} />;
 }
