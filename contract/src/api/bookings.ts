@@ -23,6 +23,11 @@ export function shareOf({ payCents, feeCents }: BookedAmounts): number {
   return payCents + feeCents;
 }
 
+/** An organizer's record counts only the games that somebody was keeping free. */
+export function letsSomeoneDown({ spotsFilled }: { spotsFilled: number }): boolean {
+  return spotsFilled > 0;
+}
+
 export interface CancelTerms {
   isLate: boolean;
   refundCents: number;

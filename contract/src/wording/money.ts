@@ -20,3 +20,8 @@ export function formatEuros(cents: number, language: Language): string {
 export function formatShortEuros(cents: number, language: Language): string {
   return (cents % 100 === 0 ? withoutCents : withCents)[language].format(cents / 100);
 }
+
+/** `12.50` or `12,50`, to fill a field with. */
+export function amountAsTyped(cents: number, language: Language): string {
+  return (cents / 100).toFixed(2).replace('.', language === 'pt' ? ',' : '.');
+}

@@ -3,6 +3,7 @@ import {
   type ApplicationState,
   cancelTerms,
   formatEuros,
+  letsSomeoneDown,
   shifted,
   windowsMs,
 } from '@reforco/contract';
@@ -21,11 +22,6 @@ import { Refusal } from '../../platform/http/refusal';
 import { Sweeper } from '../../platform/jobs/sweeper';
 import { athletesOf } from '../bookings/bookings.rules';
 import { BookingsService } from '../bookings/bookings.service';
-
-/** An organizer's record counts only the games that somebody was keeping free. */
-function letsSomeoneDown({ spotsFilled }: CallUpRow): boolean {
-  return spotsFilled > 0;
-}
 
 /** The ways in which a game, or one athlete's part in it, ends before the start. */
 @Injectable()

@@ -96,7 +96,11 @@ export function Applicants({ callUp, start }: ActingSectionProps): ReactElement 
         <ApplicantCard key={application.id} application={application} start={start} />
       ))}
       {shown.length < applications.length && (
-        <Button label={t('showMore')} variant="secondary" onPress={() => setMost(most + AT_A_TIME)} />
+        <Button
+          label={t('showMore')}
+          variant="secondary"
+          onPress={() => setMost(most + AT_A_TIME)}
+        />
       )}
     </View>
   );

@@ -45,13 +45,19 @@ function BookingCard({ booking, callUp, start }: BookingCardProps): ReactElement
     >
       <IconLine
         icon={icon}
-        text={t(`booking.${place}`, { pay: euros(booking.payCents), share: euros(shareOf(booking)) })}
+        text={t(`booking.${place}`, {
+          pay: euros(booking.payCents),
+          share: euros(shareOf(booking)),
+        })}
       />
       <BookingRecord booking={booking} />
       {actions.includes('confirm') && (
         <Decision
           no={{ label: t('do.dispute'), onPress: () => start({ kind: 'dispute', booking }) }}
-          yes={{ label: t('do.confirm'), onPress: () => start({ kind: 'confirm', bookings: [booking] }) }}
+          yes={{
+            label: t('do.confirm'),
+            onPress: () => start({ kind: 'confirm', bookings: [booking] }),
+          }}
         />
       )}
       {actions.includes('review') && (
@@ -60,7 +66,9 @@ function BookingCard({ booking, callUp, start }: BookingCardProps): ReactElement
           icon="star-outline"
           variant="tinted"
           size="small"
-          onPress={() => navigation.navigate('Review', { callUpId: callUp.id, targetId: athlete.id })}
+          onPress={() =>
+            navigation.navigate('Review', { callUpId: callUp.id, targetId: athlete.id })
+          }
         />
       )}
     </PersonCard>

@@ -44,12 +44,12 @@ function Unavailable(): ReactElement {
   );
 }
 
-function CallUp({ id }: { id: string }): ReactElement {
+export function CallUpScreen({ route }: ScreenProps<'CallUp'>): ReactElement {
   const t = useCallUpStrings();
   const language = useLanguage();
   const time = useTimeFormat();
   const me = useMe();
-  const query = useCallUp(id);
+  const query = useCallUp(route.params.id);
   const [task, setTask] = useState<Task | null>(null);
 
   if (isRefusal(query.error, 'not_found')) return <Unavailable />;
@@ -85,9 +85,4 @@ function CallUp({ id }: { id: string }): ReactElement {
       {data && task && <TaskSheet task={task} callUp={data} onClose={() => setTask(null)} />}
     </>
   );
-}
-
-/** An alert can point this route at another call-up. The key keeps an open sheet from carrying over. */
-export function CallUpScreen({ route }: ScreenProps<'CallUp'>): ReactElement {
-  return <CallUp key={route.params.id} id={route.params.id} />;
 }

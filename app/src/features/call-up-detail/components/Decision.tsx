@@ -19,7 +19,13 @@ export function Decision({ no, yes, whyNotYes }: DecisionProps): ReactElement {
     <View className="gap-1.5">
       <View className="flex-row flex-wrap gap-2">
         <Button {...no} variant="secondary" size="small" disabled={!online} className="grow" />
-        <Button {...yes} variant="tinted" size="small" disabled={Boolean(reason)} className="grow" />
+        <Button
+          {...yes}
+          variant="tinted"
+          size="small"
+          disabled={Boolean(reason)}
+          className="grow"
+        />
       </View>
       {reason ? (
         <Text variant="caption" tone="grey" className="text-center">

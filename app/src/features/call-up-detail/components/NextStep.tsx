@@ -1,4 +1,10 @@
-import { confirmDeadline, payDeadline, reviewDeadline, shifted, windowsMs } from '@reforco/contract';
+import {
+  confirmDeadline,
+  payDeadline,
+  reviewDeadline,
+  shifted,
+  windowsMs,
+} from '@reforco/contract';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useMe } from '@/shared/api';
@@ -74,11 +80,14 @@ export function NextStep({ callUp }: SectionProps): ReactElement {
 
   function link(): Action | undefined {
     if (step === 'released' || step === 'reviewOrganizer')
-      return { label: t('do.wallet'), onPress: () => navigation.popTo('Tabs', { screen: 'Wallet' }) };
+      return {
+        label: t('do.wallet'),
+        onPress: () => navigation.popTo('Tabs', { screen: 'Wallet' }),
+      };
     if (step !== 'replacing' || !replacementId) return undefined;
     return {
       label: t('do.replacement'),
-      onPress: () => navigation.push('CallUp', { id: replacementId }),
+      onPress: () => navigation.navigate('CallUp', { id: replacementId }, { pop: true }),
     };
   }
 

@@ -29,7 +29,11 @@ export function useHandOffs(callUp: CallUpDetail): HandOffs {
     },
     addToCalendar() {
       if (download.isPending) return;
-      download.mutate({ route: 'calendarEntry', request: { params: { id } }, fileName: 'reforco.ics' });
+      download.mutate({
+        route: 'calendarEntry',
+        request: { params: { id } },
+        fileName: 'reforco.ics',
+      });
     },
   };
 }

@@ -1,6 +1,6 @@
 import {
+  amountAsTyped,
   formatEuros,
-  type Language,
   limits,
   payoutCentsSchema,
   typedAmountSchema,
@@ -27,13 +27,9 @@ interface PayoutForm {
   submit: () => void;
 }
 
-function asTyped(cents: number, language: Language): string {
-  return (cents / 100).toFixed(2).replace('.', language === 'pt' ? ',' : '.');
-}
-
 export function usePayoutForm(availableCents: number): PayoutForm {
   const language = useLanguage();
-  const all = asTyped(availableCents, language);
+  const all = amountAsTyped(availableCents, language);
   const form = useSchemaForm(payoutSchema, { amountCents: all });
   const { control, trigger } = form;
   const typedCents = payoutSchema.safeParse(useWatch({ control })).data?.amountCents;

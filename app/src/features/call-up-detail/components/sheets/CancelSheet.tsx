@@ -1,8 +1,14 @@
-import { type CallUpDetail, type CancelTerms, cancelTerms, SECOND_MS } from '@reforco/contract';
+import {
+  type CallUpDetail,
+  type CancelTerms,
+  cancelTerms,
+  letsSomeoneDown,
+  SECOND_MS,
+} from '@reforco/contract';
 import type { ReactElement } from 'react';
 import { useNow } from '@/shared/api';
 import { ConfirmSheet } from '@/shared/components/layout';
-import { PriceBreakdown } from '@/shared/components/ui';
+import { Notice, PriceBreakdown } from '@/shared/components/ui';
 import { cancelCallUp } from '../../api/call-up-api';
 import { useEuros } from '../../hooks/useEuros';
 import { useTaskAction } from '../../hooks/useTaskAction';
@@ -45,6 +51,7 @@ export function CancelSheet({ callUp, onClose }: TaskSheetProps): ReactElement {
       onConfirm={() => run(terms)}
       onClose={onClose}
     >
+      {terms.isLate && letsSomeoneDown(callUp) && <Notice hue="yellow" text={t('cancel.mark')} />}
       {situation === 'late' && (
         <PriceBreakdown
           lines={[

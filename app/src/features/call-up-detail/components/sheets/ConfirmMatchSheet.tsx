@@ -26,11 +26,16 @@ export function ConfirmMatchSheet({
   const totalCents = payOf(bookings);
   const pay = euros(totalCents);
   const end = endOf(callUp);
-  const lines = bookings.map(({ athlete, payCents }) => ({ label: nameOf(athlete), cents: payCents }));
+  const lines = bookings.map(({ athlete, payCents }) => ({
+    label: nameOf(athlete),
+    cents: payCents,
+  }));
 
   // A second try, after a failure half-way, skips those that went through.
   async function confirmEach(): Promise<void> {
-    const released = callUp.bookings.filter(({ state }) => state === 'released').map(({ id }) => id);
+    const released = callUp.bookings
+      .filter(({ state }) => state === 'released')
+      .map(({ id }) => id);
     for (const { id } of bookings) if (!released.includes(id)) await confirmBooking(id);
   }
 
@@ -52,7 +57,10 @@ export function ConfirmMatchSheet({
       onClose={onClose}
     >
       {time.now < end && (
-        <Notice hue="yellow" text={t('confirm.early', { end: time.deadline(end, callUp.timeZone) })} />
+        <Notice
+          hue="yellow"
+          text={t('confirm.early', { end: time.deadline(end, callUp.timeZone) })}
+        />
       )}
       {lines.length > 1 && <PriceBreakdown lines={lines} totalCents={totalCents} />}
     </ConfirmSheet>

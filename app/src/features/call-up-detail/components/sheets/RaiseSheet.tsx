@@ -1,4 +1,5 @@
 import {
+  amountAsTyped,
   feePercent,
   formatShortEuros,
   limits,

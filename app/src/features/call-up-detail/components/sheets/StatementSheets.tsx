@@ -1,4 +1,10 @@
-import { type BookedAthlete, type Dispute, limits, newDisputeSchema, shareOf } from '@reforco/contract';
+import {
+  type BookedAthlete,
+  type Dispute,
+  limits,
+  newDisputeSchema,
+  shareOf,
+} from '@reforco/contract';
 import type { ReactElement, ReactNode } from 'react';
 import { useSchemaForm } from '@/shared/api';
 import { Sheet } from '@/shared/components/layout';
@@ -31,7 +37,11 @@ function StatementSheet({
 }: StatementSheetProps): ReactElement {
   const t = useSheetStrings();
   const form = useSchemaForm(newDisputeSchema, { reason: '' });
-  const { run, busy } = useTaskAction(send, { form, doneText: t('toSupport.done'), onDone: onClose });
+  const { run, busy } = useTaskAction(send, {
+    form,
+    doneText: t('toSupport.done'),
+    onDone: onClose,
+  });
   return (
     <Sheet
       title={t(`${side}.title`)}
