@@ -1,6 +1,7 @@
 import L from 'leaflet';
 import { colors } from '@/shared/theme';
 import coast from './coast.json';
+import { showPlaceNames } from './place-names';
 
 const land = coast.rings.map((ring) => [
   ring.split(' ').map((pair) => pair.split(',').map(Number) as L.LatLngTuple),
@@ -25,6 +26,7 @@ export function createMap(frame: HTMLElement, still: boolean): L.Map {
     fillOpacity: 0.8,
     interactive: false,
   }).addTo(map);
+  showPlaceNames(map);
 
   const credit = L.control.attribution({ prefix: '© OpenStreetMap contributors, GeoNames' });
   Object.assign(credit.addTo(map).getContainer()?.style ?? {}, {

@@ -52,6 +52,18 @@ export function townsBeginning(typed: string): Town[] {
   ];
 }
 
+const namesForAzores = ['azores', 'faial', 'pico', 'sao jorge', 'sao miguel', 'terceira'];
+
+const districts = new Map([
+  ...towns.map(({ district }) => [keyOf(wordsOf(district)), district] as const),
+  ...namesForAzores.map((name) => [name, 'Açores'] as const),
+  ['algarve', 'Faro'],
+]);
+
+export function districtNamed(typed: string): string | undefined {
+  return districts.get(typed);
+}
+
 export function nearestTown(point: Point): Town {
   const measured = towns.map((town) => ({ town, km: distanceKm(point, town) }));
   return measured.reduce((nearest, next) => (next.km < nearest.km ? next : nearest)).town;

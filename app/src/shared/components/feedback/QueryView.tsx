@@ -11,14 +11,18 @@ interface QueryViewProps<Data> {
   children: (data: Data) => ReactNode;
 }
 
-/** Draws a query. A saved copy outlasts a failure to refresh it, but not the server's refusal. */
+/** A saved copy outlasts a failure to refresh it, but not the server's refusal. */
+export function shownData<Data>({ data, error }: UseQueryResult<Data, unknown>): Data | undefined {
+  return error instanceof ApiError && !error.isTransient ? undefined : data;
+}
+
 export function QueryView<Data>({ query, skeleton, children }: QueryViewProps<Data>): ReactNode {
   const online = useOnline();
   useReportSavedAt(query);
-  const { data, error } = query;
-  const refused = error instanceof ApiError && !error.isTransient;
+  const data = shownData(query);
+  const { error } = query;
 
-  if (data !== undefined && !refused) return children(data);
+  if (data !== undefined) return children(data);
   if (error || !online) return <FailedState error={error} onRetry={() => void query.refetch()} />;
   return skeleton ?? <SkeletonCards />;
 }

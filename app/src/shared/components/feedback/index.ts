@@ -1,7 +1,7 @@
 export { EmptyState } from './EmptyState';
 export { FailedState } from './FailedState';
 export { PagedList } from './PagedList';
-export { QueryView } from './QueryView';
+export { QueryView, shownData } from './QueryView';
 export { showToast } from './show-toast';
 export { Skeleton, SkeletonCards } from './Skeleton';
 export { Toasts } from './Toasts';

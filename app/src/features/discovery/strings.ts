@@ -1,0 +1,79 @@
+import { defineStrings } from '@/shared/i18n';
+
+export const useDiscoveryStrings = defineStrings('discovery', {
+  en: {
+    nearby: {
+      around: 'Athletes within {{km}} km of',
+      home: 'My home',
+      choose: 'Search around',
+      place: 'Place',
+      allSports: 'All',
+      emptyTitle: 'No athletes here yet',
+      emptyText: 'Nobody within {{km}} km fits. Try another sport or another place.',
+      elsewhere: 'Choose another place',
+    },
+    favourites: {
+      title: 'Favourites',
+      emptyTitle: 'No favourites yet',
+      emptyText:
+        'Tap the heart on an athlete to keep them here, ready to invite to your next game.',
+      noneInSport: 'None of your favourites plays this sport',
+    },
+    find: {
+      title: 'Invite athletes',
+      source: 'Athletes to show',
+      nearVenue: 'Near the venue',
+      emptyText:
+        'Nobody within {{km}} km of the venue plays this sport yet. Share the call-up’s link instead.',
+      closed: 'This call-up takes no more applications, so nobody can be invited.',
+    },
+    invite: {
+      action: 'Invite',
+      named: 'Invite {{name}}',
+      subtitle: 'Choose the call-up. They still have to apply.',
+      sent: 'Invitation sent to {{name}}',
+      next: 'We will tell you if they apply.',
+      emptyTitle: 'No call-up to invite to',
+      emptyText: 'You have no open call-up in a sport that {{name}} plays.',
+      create: 'New call-up',
+    },
+  },
+  pt: {
+    nearby: {
+      around: 'Atletas até {{km}} km de',
+      home: 'A minha casa',
+      choose: 'Procurar perto de',
+      place: 'Local',
+      allSports: 'Todos',
+      emptyTitle: 'Ainda não há atletas aqui',
+      emptyText:
+        'Não encontrámos ninguém num raio de {{km}} km. Experimenta outro desporto ou outro local.',
+      elsewhere: 'Escolher outro local',
+    },
+    favourites: {
+      title: 'Favoritos',
+      emptyTitle: 'Ainda não tens favoritos',
+      emptyText:
+        'Toca no coração de um atleta para o teres aqui, pronto a convidar para o próximo jogo.',
+      noneInSport: 'Nenhum dos teus favoritos pratica este desporto',
+    },
+    find: {
+      title: 'Convidar atletas',
+      source: 'Atletas a mostrar',
+      nearVenue: 'Perto do local',
+      emptyText:
+        'Ainda ninguém pratica este desporto a menos de {{km}} km do local. Partilha a ligação da convocatória.',
+      closed: 'Esta convocatória já não aceita candidaturas, por isso não podes convidar ninguém.',
+    },
+    invite: {
+      action: 'Convidar',
+      named: 'Convidar {{name}}',
+      subtitle: 'Escolhe a convocatória. O convite não dispensa a candidatura.',
+      sent: 'Convite enviado a {{name}}',
+      next: 'Avisamos-te se houver candidatura.',
+      emptyTitle: 'Sem convocatória para convidar',
+      emptyText: 'Não tens nenhuma convocatória aberta num desporto que {{name}} pratique.',
+      create: 'Nova convocatória',
+    },
+  },
+});
