@@ -154,7 +154,15 @@ describe('after her deletion', () => {
   test("only past games, the books and other people's inboxes still refer to her account", async () => {
     const mayRefer = [
       ...['users', 'call_ups', 'applications', 'messages', 'reviews', 'disputes', 'reports'],
-      ...['payments', 'bookings', 'transfers', 'follow_ups', 'ledger_entries', 'wallet_txns', 'wallets'],
+      ...[
+        'payments',
+        'bookings',
+        'transfers',
+        'follow_ups',
+        'ledger_entries',
+        'wallet_txns',
+        'wallets',
+      ],
       ...['notices', 'alerts', 'wakes'],
     ];
     expect((await tablesHolding(her.id)).filter((name) => !mayRefer.includes(name))).toEqual([]);

@@ -1,6 +1,6 @@
 import { Injectable } from '@nestjs/common';
 import { DAY_MS, limits, type Page, type PageQuery, shifted } from '@reforco/contract';
-import { and, eq, gt, isNull } from 'drizzle-orm';
+import { and, eq, gt, isNull, or } from 'drizzle-orm';
 import { NotificationsService } from '../../people/notifications/notifications.service';
 import { areBlocked, notBlocked } from '../../people/users/not-blocked';
 import { UsersService } from '../../people/users/users.service';
@@ -86,8 +86,10 @@ export class InvitationsService {
     return toPage(rows, limit, ({ createdAt, id }) => [createdAt, id]);
   }
 
-  async erase(tx: Transaction, athleteId: string): Promise<void> {
-    await tx.delete(invitations).where(eq(invitations.athleteId, athleteId));
+  async erase(tx: Transaction, userId: string): Promise<void> {
+    await tx
+      .delete(invitations)
+      .where(or(eq(invitations.athleteId, userId), eq(invitations.senderId, userId)));
   }
 
   private async requireWithinDailyLimit(tx: Transaction, senderId: string): Promise<void> {
