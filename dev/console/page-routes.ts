@@ -25,7 +25,11 @@ const colours = Object.entries(palette).map(([name, colour]) => `--${name}: ${co
 /** Takes a fraction of a second, so each load has the page's latest source. */
 async function bundlePage(): Promise<string> {
   const { build } = await import('rolldown');
-  const { output } = await build({ input: resolve('./page/main.tsx'), write: false });
+  const { output } = await build({
+    input: resolve('./page/main.tsx'),
+    write: false,
+    checks: { moduleLevelDirective: false },
+  });
   return output[0].code;
 }
 

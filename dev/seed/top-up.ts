@@ -18,7 +18,8 @@ async function isOpen(cast: Cast, { organizer, venue, wanted }: Game): Promise<b
 
 /** Publishes each open game again once the last one of its kind has been filled or has passed. */
 export async function topUpOpenGames(cast: Cast, now: Date): Promise<void> {
-  for (const game of openGames) {
+  // The first of the list is published last, so that it tops the console and people's alerts.
+  for (const game of openGames.toReversed()) {
     if (await isOpen(cast, game)) continue;
     const isTooSoon = startOf(game, now) < shifted(now, SOONEST_START_MS);
     const startsAt = startOf(game, isTooSoon ? shifted(now, DAY_MS) : now);

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 
 const WIDEST_PHONE = 600;
 
-const consoleAddress = process.env.EXPO_PUBLIC_DEV_CONSOLE_URL;
+const consoleAddress = process.env.EXPO_PUBLIC_DEV_CONSOLE_URL ?? 'http://localhost:3001';
 
 export function isWideWindow(): boolean {
   return window.innerWidth > WIDEST_PHONE;
@@ -18,14 +18,12 @@ export function Workbench(): ReactElement {
         src={window.location.href}
         className={`${panel} w-[392px] shrink-0`}
       />
-      {consoleAddress && (
-        <iframe
-          title="Dev console"
-          src={consoleAddress}
-          allow="clipboard-write"
-          className={`${panel} hidden min-w-0 max-w-4xl flex-1 md:block`}
-        />
-      )}
+      <iframe
+        title="Dev console"
+        src={consoleAddress}
+        allow="clipboard-write"
+        className={`${panel} hidden min-w-0 max-w-4xl flex-1 md:block`}
+      />
     </main>
   );
 }

@@ -1,5 +1,5 @@
 import { formatStart, MINUTE_MS } from '@reforco/contract';
-import { type Command, post } from './server';
+import { ask, type Command, post } from './server';
 
 export const CLOCK_ZONE = 'Europe/Lisbon';
 
@@ -11,6 +11,13 @@ export function advanceClock(ms: number): Command {
   return async () => {
     const { now } = await post<{ now: string }>('/clock', { advanceMinutes: ms / MINUTE_MS });
     return `It is now ${formatStart({ startsAt: now, timeZone: CLOCK_ZONE }, 'en')}`;
+  };
+}
+
+export function skipTo(instant: Date): Command {
+  return async () => {
+    const { now } = await ask<{ now: string }>('/clock');
+    return advanceClock(Math.max(0, instant.getTime() - Date.parse(now)))();
   };
 }
 

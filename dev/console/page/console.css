@@ -209,6 +209,7 @@ button[aria-pressed='false'] {
 select {
   flex: none;
   width: 190px;
+  border-right: 8px solid transparent;
 }
 
 dialog {

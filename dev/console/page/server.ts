@@ -12,7 +12,7 @@ const REFRESH_MS = 700;
 /** Does something, and gives the sentence that says what came of it. */
 export type Command = () => Promise<string>;
 
-async function ask<Answer>(path: string, init?: RequestInit): Promise<Answer> {
+export async function ask<Answer>(path: string, init?: RequestInit): Promise<Answer> {
   const response = await fetch(path, init);
   const answer = await response.json();
   if (!response.ok) throw new Error(answer.message);

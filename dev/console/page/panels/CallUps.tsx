@@ -2,7 +2,7 @@ import { callUpTitle, confirmDeadline, endOf, formatStart, palette } from '@refo
 import type { ReactElement, ReactNode } from 'react';
 import { stateLooks } from '@/shared/components/ui/state-looks';
 import type { ListedCallUp, Overview } from '../../overview';
-import { advanceClock, sendApplicants } from '../commands';
+import { sendApplicants, skipTo } from '../commands';
 import { CommandButton } from '../parts/CommandButton';
 import { Panel } from '../parts/Panel';
 import { Row } from '../parts/Row';
@@ -21,11 +21,7 @@ function NextStep({ callUp, now }: { callUp: ListedCallUp; now: string }): React
     { label: 'Skip to auto-release', to: confirmDeadline(callUp) },
   ].find(({ to }) => to > new Date(now));
   if (callUp.state === 'filled' || !skip) return null;
-  return (
-    <CommandButton does={advanceClock(skip.to.getTime() - Date.parse(now))}>
-      {skip.label}
-    </CommandButton>
-  );
+  return <CommandButton does={skipTo(skip.to)}>{skip.label}</CommandButton>;
 }
 
 export function CallUps({ callUps, now }: Overview): ReactElement {
