@@ -7,6 +7,7 @@ interface Choices {
   mode?: Role;
   language?: Language;
   passkeyOfferAnswered?: boolean;
+  pushWarningSeen?: boolean;
 }
 
 /** How each user of this phone likes the app, by user id. They find it so at their next sign-in. */
