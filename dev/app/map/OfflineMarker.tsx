@@ -17,6 +17,8 @@ export function OfflineMarker({ map, marker }: { map: L.Map; marker: MapMarker }
       zIndexOffset: onTop ? 1000 : 0,
       keyboard: false,
     }).addTo(map);
+    // A click that no marker listens for counts as one on the bare map.
+    placed.on('click', L.DomEvent.stopPropagation);
     return () => void placed.remove();
   }, [map, holder, lat, lng, onTop]);
 
