@@ -21,7 +21,7 @@ export const useHomeStrings = defineStrings('home', {
     addSports: 'Add sports',
     nothingNear: {
       title: 'No call-ups near you yet',
-      text: 'We will tell you as soon as a team within {{radiusKm}} km needs a player in one of your sports.',
+      text: 'We will tell you as soon as a team within {{radiusKm}}\u00A0km needs a player in one of your sports.',
       widen: 'Widen my radius',
     },
     noSport: {
@@ -77,8 +77,8 @@ export const useHomeStrings = defineStrings('home', {
     showMore: 'Ver mais',
     addSports: 'Adicionar desportos',
     nothingNear: {
-      title: 'Ainda não há convocatórias perto de ti',
-      text: 'Avisamos-te assim que uma equipa até {{radiusKm}} km precisar de alguém num dos teus desportos.',
+      title: 'Ainda sem convocatórias perto de ti',
+      text: 'Avisamos-te assim que uma equipa até {{radiusKm}}\u00A0km precisar de alguém num dos teus desportos.',
       widen: 'Alargar o meu raio',
     },
     noSport: {

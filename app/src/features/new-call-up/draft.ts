@@ -1,8 +1,8 @@
 import {
   allowedStartSchema,
+  amountAsTyped,
   anyPosition,
   type CallUp,
-  formatShortEuros,
   type Language,
   newCallUpSchema,
   noPlace,
@@ -83,7 +83,7 @@ export function repeatOf(callUp: CallUp, now: Date, language: Language): Draft {
     startsAt: sameTimeNextWeek(callUp, now),
     durationMin,
     spots,
-    payCents: formatShortEuros(callUp.payCents, language).replace('€', '').trim(),
+    payCents: amountAsTyped(callUp.payCents, language),
     notes,
   };
 }

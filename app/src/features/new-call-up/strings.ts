@@ -37,7 +37,7 @@ export const useNewCallUpStrings = defineStrings('newCallUp', {
   },
   pt: {
     title: 'Nova convocatória',
-    subtitle: 'Ao publicares, avisamos os atletas por perto',
+    subtitle: 'Avisamos logo os atletas por perto',
     repeating: 'O mesmo jogo, no mesmo dia da semana',
     sport: 'Desporto',
     position: 'Posição',

@@ -18,7 +18,7 @@ import { found } from '../../platform/http/refusal';
 import { asOf } from './call-ups.rules';
 import { type CallUpRow, callUps } from './call-ups.tables';
 
-const RECENT_VENUES = 4;
+const RECENT_VENUES = 3;
 const CALL_UPS_SEARCHED_FOR_VENUES = 50;
 
 export type Draft = NewCallUp & { organizerId: string; replacesId?: string };

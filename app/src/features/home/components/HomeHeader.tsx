@@ -41,7 +41,7 @@ function Bell(): ReactElement {
     <IconButton
       icon="notifications-outline"
       label={count > 0 ? t('bellUnread', { count }) : t('bell')}
-      dot={count > 0}
+      count={count}
       className="-mr-2"
       onPress={() => navigation.navigate('Notifications')}
     />

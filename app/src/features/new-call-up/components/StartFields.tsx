@@ -33,8 +33,8 @@ export function StartFields({ control }: DraftProps): ReactElement {
         hint={zone ? t('start.zone', { zone }) : undefined}
         error={error}
       >
-        <View className="flex-row gap-3">
-          <View className="flex-[5]">
+        <View className="flex-row flex-wrap gap-3">
+          <View className="grow basis-44">
             <DatePicker
               mode="date"
               label={t('start.date')}
@@ -50,7 +50,7 @@ export function StartFields({ control }: DraftProps): ReactElement {
               />
             </DatePicker>
           </View>
-          <View className="min-w-[136px] flex-[4]">
+          <View className="grow basis-[138px]">
             <DatePicker
               mode="time"
               label={t('start.time')}
