@@ -32,7 +32,7 @@ export async function payOutside({ support, entitlements }: Round, transfer: Jso
 const payments: Move[] = [
   {
     name: 'approve',
-    weight: 22,
+    weight: 30,
     on: 'awaitedAtBank',
     when: ({ game_state }) => game_state !== 'cancelled',
     act: approve,

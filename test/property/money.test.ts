@@ -1,26 +1,24 @@
 import { expect, test } from 'vitest';
 import { z } from 'zod';
 import { auditDatabase, expectBooksToHold } from '../support/reconcile';
-import { bankMoves } from './bank-moves';
 import { expectEveryCentWithItsOwner } from './ownership';
-import { peopleMoves } from './people-moves';
-import { catchUp, play, startRound, windDown } from './round';
+import { catchUp, paths, play, startRound, windDown } from './round';
 import { startSeason } from './season';
 
 const { MONEY_STEPS, MONEY_SEED } = z
   .object({
-    MONEY_STEPS: z.coerce.number().int().positive().default(1500),
+    MONEY_STEPS: z.coerce.number().int().positive().default(1000),
     MONEY_SEED: z.string().default('1'),
   })
   .parse(process.env);
 
 const STEPS_PER_ROUND = 500;
 
-/** Each round has new people. In every third the actions race, so it never repeats exactly. */
+/** Each round has new people. In every second one the actions race, so it never repeats exactly. */
 const rounds = Array.from({ length: Math.ceil(MONEY_STEPS / STEPS_PER_ROUND) }, (_, place) => ({
   seed: `${MONEY_SEED}.${place + 1}`,
   steps: Math.min(STEPS_PER_ROUND, MONEY_STEPS - place * STEPS_PER_ROUND),
-  atOnce: place % 3 === 2 ? 4 : 1,
+  atOnce: place % 2 ? 4 : 1,
 }));
 
 const season = await startSeason();
@@ -51,12 +49,9 @@ test('those steps took every path, and never deadlocked', async () => {
   const reached = { ...season.tally, ...outcomes };
   if (process.env.MONEY_STEPS) console.table(reached);
 
-  const paths = [
-    ...[...peopleMoves, ...bankMoves].map(({ name }) => name),
-    ...Object.keys(outcomes),
-  ];
+  const expected = [...paths.map(({ name }) => name), ...Object.keys(outcomes)];
   expect(
-    paths.filter((path) => !reached[path]),
+    expected.filter((path) => !reached[path]),
     'paths not taken',
   ).toEqual([]);
   expect(deadlocks).toBe(0);

@@ -7,6 +7,8 @@ export interface Round extends Season {
   dice: Dice;
   /** The ids of this round's people, the deleted too. */
   cast: string[];
+  /** The names of the moves that have succeeded in this round. */
+  taken: Set<string>;
 }
 
 export interface Move {

@@ -11,7 +11,16 @@ const isUnpaid = (state: string) => state === 'open' || state === 'filled';
 async function publish(round: Round) {
   const { dice, clock, world } = round;
   const organizer = anyone(round);
-  const minutesAhead = dice.pick([60, 90, 240, DAY_MINUTES - 1, DAY_MINUTES, 2 * DAY_MINUTES]);
+  const minutesAhead = dice.pick([
+    60,
+    90,
+    120,
+    150,
+    240,
+    DAY_MINUTES - 1,
+    DAY_MINUTES,
+    2 * DAY_MINUTES,
+  ]);
   const callUp = await world.newCallUp({
     venueName: round.nextName(),
     startsAt: shifted(clock.now(), minutesAhead * MINUTE_MS),
@@ -83,7 +92,7 @@ async function deleteAccount(round: Round, { id, available_cents }: Json) {
 }
 
 const roster: Move[] = [
-  { name: 'publish', weight: 14, on: 'once', act: publish },
+  { name: 'publish', weight: 12, on: 'once', act: publish },
   {
     name: 'raise the pay',
     weight: 1,
@@ -136,7 +145,7 @@ const isDecidable = ({ state, game_state }: Json) =>
 const matches: Move[] = [
   {
     name: 'pay',
-    weight: 20,
+    weight: 28,
     on: 'games',
     when: (game) => isUnpaid(game.state) && game.spots_filled && !game.roster_frozen,
     act: pay,
@@ -162,8 +171,8 @@ const matches: Move[] = [
     when: (game) => game.state === 'paid' && game.minutes_ahead < DAY_MINUTES,
     act: cancel,
   },
-  { name: 'confirm', weight: 6, on: 'bookings', when: isDecidable, act: confirm },
-  { name: 'dispute', weight: 7, on: 'bookings', when: isDecidable, act: dispute },
+  { name: 'confirm', weight: 14, on: 'bookings', when: isDecidable, act: confirm },
+  { name: 'dispute', weight: 16, on: 'bookings', when: isDecidable, act: dispute },
   ...verdicts.map((verdict): Move => ({
     name: `verdict ${verdict}`,
     weight: 3,

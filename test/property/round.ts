@@ -1,39 +1,54 @@
 import { verdicts } from '@reforco/contract';
+import type { Json } from '../support/client';
 import { bankMoves, decide, payOutside, refundWrongCharge, soundBank } from './bank-moves';
 import { Dice } from './dice';
 import { type ListName, listQuery } from './lists';
-import type { Round } from './move';
+import type { Move, Round } from './move';
 import { judge, peopleMoves, strayMoves } from './people-moves';
 import type { Season } from './season';
 
 const PEOPLE = 10;
 const DAY_MINUTES = 24 * 60;
-const clockMoves = [0.1, 0.5, 4, 29, 30, 60, 90, 240, DAY_MINUTES, 3 * DAY_MINUTES];
+const clockMoves = [0.1, 0.5, 4, 29, 30, 30, 60, 60, 90, 90, 240, DAY_MINUTES, 3 * DAY_MINUTES];
 
-const weightedMoves = [...peopleMoves, ...strayMoves, ...bankMoves].flatMap((move) =>
-  Array.from({ length: move.weight }, () => move),
+/** The moves that a run has to get through at least once. */
+export const paths = [...peopleMoves, ...bankMoves];
+
+const weightedMoves = [...paths, ...strayMoves].flatMap((move) =>
+  Array<Move>(move.weight).fill(move),
 );
 
 const list = ({ sql, cast, clock }: Round, name: ListName) =>
   sql(listQuery(name), cast, clock.now());
 
-function count({ tally }: Round, name: string) {
+function count({ tally, taken }: Round, name: string) {
+  taken.add(name);
   tally[name] = (tally[name] ?? 0) + 1;
 }
 
 export async function startRound(season: Season, seed: string): Promise<Round> {
   await season.bank.setFaults(soundBank);
   const people = await Promise.all(Array.from({ length: PEOPLE }, season.signUp));
-  return { ...season, dice: new Dice(seed), cast: people.map(({ id }) => id) };
+  return { ...season, dice: new Dice(seed), taken: new Set(), cast: people.map(({ id }) => id) };
 }
 
-/** Draws moves until one has something to act on. */
-async function chooseAction(round: Round): Promise<() => Promise<void>> {
-  const { name, on, when = Boolean, act } = round.dice.pick(weightedMoves);
-  const targets = (await list(round, on)).filter(when);
-  if (targets.length === 0) return chooseAction(round);
-  const target = round.dice.pick(targets);
-  return async () => count(round, (await act(round, target)) ? name : 'refused');
+/** Draws moves until one has something to act on, favouring the paths not yet taken. */
+async function chooseAction(round: Round) {
+  const { dice, taken } = round;
+  const untaken = paths.filter(({ name }) => !taken.has(name));
+  const lists: Partial<Record<ListName, Json[]>> = {};
+  for (;;) {
+    const {
+      name,
+      on,
+      when = Boolean,
+      act,
+    } = dice.pick(untaken.length && dice.oneIn(5) ? untaken : weightedMoves);
+    const targets = (lists[on] ??= await list(round, on)).filter(when);
+    if (targets.length === 0) continue;
+    const target = dice.pick(targets);
+    return async () => count(round, (await act(round, target)) ? name : 'refused');
+  }
 }
 
 /** A step is one action or one move of the clock. The clock moves alone, even where actions race. */

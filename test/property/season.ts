@@ -1,6 +1,7 @@
 import { setTimeout } from 'node:timers/promises';
 import { MINUTE_MS, noticeTopics } from '@reforco/contract';
 import { Sweeper } from '@reforco/server/platform/jobs/sweeper';
+import { vi } from 'vitest';
 import { startWorld } from '../support/api-world';
 import type { Json, User } from '../support/client';
 import { Entitlements } from './entitlements';
@@ -13,6 +14,8 @@ function steppedClock() {
 
 /** A server, its bank and its people, with what the test has noted about them. */
 export async function startSeason() {
+  // Nothing here outlives a crash of PostgreSQL, so no step need wait for the disk.
+  vi.stubEnv('PGOPTIONS', '-c synchronous_commit=off');
   const world = await startWorld({}, steppedClock());
   const { bank, clock, pool, server } = world.stack;
   const people = new Map<string, User>();
