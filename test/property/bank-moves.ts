@@ -121,7 +121,7 @@ const faults = Object.entries(faultsSchema.omit({ idempotencyKeys: true }).shape
       .filter((fault) => fault !== noFaults[part as keyof Faults])
       .map((fault): Move => ({
         name: `fault: ${part} ${fault}`,
-        weight: 1,
+        weight: 0.5,
         on: 'once',
         act: ({ bank }) => bank.setFaults({ [part]: fault }),
       })),
@@ -133,5 +133,5 @@ export const bankMoves: Move[] = [
   ...accounts,
   ...remedies,
   ...faults,
-  { name: 'bank recovers', weight: 6, on: 'once', act: ({ bank }) => bank.setFaults(soundBank) },
+  { name: 'bank recovers', weight: 4, on: 'once', act: ({ bank }) => bank.setFaults(soundBank) },
 ];

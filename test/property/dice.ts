@@ -18,4 +18,10 @@ export class Dice {
   pick<const Item>(items: readonly Item[]) {
     return items[this.between(0, items.length - 1)]!;
   }
+
+  byWeight<Item extends { weight: number }>(items: readonly Item[]) {
+    const total = items.reduce((sum, { weight }) => sum + weight, 0);
+    let left = (total * this.between(0, 999_999)) / 1_000_000;
+    return items.find(({ weight }) => (left -= weight) < 0)!;
+  }
 }

@@ -3,20 +3,18 @@ import type { Json } from '../support/client';
 import { bankMoves, decide, payOutside, refundWrongCharge, soundBank } from './bank-moves';
 import { Dice } from './dice';
 import { type ListName, listQuery } from './lists';
-import type { Move, Round } from './move';
+import type { Round } from './move';
 import { judge, peopleMoves, strayMoves } from './people-moves';
 import type { Season } from './season';
 
 const PEOPLE = 10;
 const DAY_MINUTES = 24 * 60;
-const clockMoves = [0.1, 0.5, 4, 29, 30, 30, 60, 60, 90, 90, 240, DAY_MINUTES, 3 * DAY_MINUTES];
+const clockMoves = [0.1, 0.5, 4, 29, 30, 60, 90, 240, DAY_MINUTES, 3 * DAY_MINUTES];
 
 /** The moves that a run has to get through at least once. */
 export const paths = [...peopleMoves, ...bankMoves];
 
-const weightedMoves = [...paths, ...strayMoves].flatMap((move) =>
-  Array<Move>(move.weight).fill(move),
-);
+const moves = [...paths, ...strayMoves];
 
 const list = ({ sql, cast, clock }: Round, name: ListName) =>
   sql(listQuery(name), cast, clock.now());
@@ -43,12 +41,19 @@ async function chooseAction(round: Round) {
       on,
       when = Boolean,
       act,
-    } = dice.pick(untaken.length && dice.oneIn(5) ? untaken : weightedMoves);
+    } = untaken.length && dice.oneIn(5) ? dice.pick(untaken) : dice.byWeight(moves);
     const targets = (lists[on] ??= await list(round, on)).filter(when);
     if (targets.length === 0) continue;
     const target = dice.pick(targets);
     return async () => count(round, (await act(round, target)) ? name : 'refused');
   }
+}
+
+/** Often to the very instant at which the next paid match starts. */
+async function chooseWait(round: Round) {
+  const paid = (await list(round, 'games')).filter(({ state }) => state === 'paid');
+  const untilStart = Math.min(...paid.map((game) => game.minutes_ahead));
+  return untilStart <= 240 && round.dice.oneIn(2) ? untilStart : round.dice.pick(clockMoves);
 }
 
 /** A step is one action or one move of the clock. The clock moves alone, even where actions race. */
@@ -63,7 +68,7 @@ export async function play(round: Round, steps: number, atOnce: number) {
     await Promise.all(actions.map((act) => act()));
     await round.settled();
     if (!movesClock) continue;
-    await round.wait(round.dice.pick(clockMoves));
+    await round.wait(await chooseWait(round));
     count(round, 'move the clock');
   }
 }
