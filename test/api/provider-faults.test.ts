@@ -113,6 +113,20 @@ test('a payout that is rejected as a duplicate is not credited back', async () =
   expect((await transactionsOf(earner))[0]).toBe('withdrawal done 1500');
 });
 
+test('an order that was lost on its way is sent again, once it has had time to show up', async () => {
+  const game = await world.filledCallUp({ spots: 1 });
+  vi.spyOn(provider, 'createPayment').mockRejectedValueOnce(new Error('Connection reset'));
+
+  const payment = await world.atExactly(await world.now(), async () => {
+    await world.startPayment(game);
+    return world.startPayment(game);
+  });
+  expect(await world.atBank('payments', payment)).toEqual([]);
+
+  await world.advance(1);
+  expect(await world.atBank('payments', payment)).toHaveLength(1);
+});
+
 test('a charge that turns up after its payment had failed is refunded, sparing the next try', async () => {
   const game = await world.filledCallUp({ spots: 1 });
   await world.bankFaults({ payments: 'reject' });

@@ -27,6 +27,18 @@ describe('the payout account', () => {
     expect(await noticesOf(user)).toEqual(['payout_account_refused', 'payout_account_ready']);
   });
 
+  test('needs a recent sign-in', async () => {
+    const user = await world.signUp();
+    await world.sql(
+      "update sign_ins set proved_at = now() - interval '1 hour' where user_id = $1",
+      [user.id],
+    );
+
+    expect((await user.refused('POST', '/wallet/payout-account')).code).toBe(
+      'recent_sign_in_required',
+    );
+  });
+
   test('is not started while the provider is down, and is found ready with no callback', async () => {
     const user = await world.signUp();
     await world.bankFaults({ service: 'down' });
