@@ -196,6 +196,10 @@ describe('with money in it', () => {
       { starsGiven: 4, actions: [] },
       { starsGiven: null, actions: ['review'], dispute: { answer: 'Estive lá' } },
     ]);
+    expect((await view(organizer, callUp)).applications).toMatchObject([
+      { latestReview: { stars: 4, comment: null } },
+      { latestReview: null },
+    ]);
     expect(await actionsOf(played, callUp)).toContain('review');
     await world.advance(14 * 24 * 60);
     expect(await actionsOf(played, callUp)).not.toContain('review');

@@ -4,7 +4,8 @@ import { fireEvent, render, screen } from '@testing-library/react-native';
 import { File } from 'expo-file-system';
 import * as SecureStore from 'expo-secure-store';
 import { shareAsync } from 'expo-sharing';
-import { Platform, Share } from 'react-native';
+import { Linking, Platform, Share } from 'react-native';
+import { openInMaps } from './maps-app';
 import { secureTokenStore } from './secure-token-store';
 import { saveFile, shareLink } from './sharing';
 import { SystemDatePicker } from './SystemDatePicker';
@@ -83,4 +84,14 @@ describe('the date picker', () => {
     expect(shown.value.getHours()).toBe(21);
     expect(onChange.mock.calls).toEqual([['01:30']]);
   });
+});
+
+test("a venue opens in the phone's maps app, and its name stays a label", async () => {
+  const open = jest.spyOn(Linking, 'openURL').mockResolvedValue(true);
+  await openInMaps({ name: 'Sol & Mar (n.2)', lat: 38.7, lng: -9.1 });
+  expect(open).toHaveBeenCalledWith(
+    Platform.OS === 'ios'
+      ? 'https://maps.apple.com/?ll=38.7,-9.1&q=Sol%20%26%20Mar%20n.2'
+      : 'geo:38.7,-9.1?q=38.7,-9.1(Sol%20%26%20Mar%20n.2)',
+  );
 });

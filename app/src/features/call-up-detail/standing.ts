@@ -9,8 +9,9 @@ export function isOver({ state }: CallUpDetail): boolean {
   return state === 'completed' || state === 'cancelled';
 }
 
-export function standingOf({ state, droppedOut }: Applicant): ShownState {
-  return droppedOut ? 'dropped_out' : state;
+/** An athlete's place in a call-up, in one word. */
+export function standingOf({ state, droppedOut }: Applicant, booking?: BookedAthlete): ShownState {
+  return droppedOut ? 'dropped_out' : (booking?.state ?? state);
 }
 
 export function hasWaitingApplicants({ applications }: CallUpDetail): boolean {

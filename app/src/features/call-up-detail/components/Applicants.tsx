@@ -33,6 +33,8 @@ function ApplicantCard({ application, start }: ApplicantCardProps): ReactElement
   const standing = reply.onItsWay ?? standingOf(application);
   const mayReject = actions.includes('reject');
   const isUndecided = standing === 'applied' && mayReject;
+  // A card that folded up at once would slide the next one's buttons under a double tap.
+  const isUnfolded = isUndecided || reply.wasSent;
 
   const outcome = (
     <View className="flex-row items-center">
@@ -56,12 +58,12 @@ function ApplicantCard({ application, start }: ApplicantCardProps): ReactElement
       trailing={!isUndecided && outcome}
       onPress={() => navigation.push('PublicProfile', { userId: athlete.id })}
     >
-      {message && (isUndecided || standing === 'accepted') ? (
+      {message && (isUnfolded || standing === 'accepted') ? (
         <Text variant="supporting" tone="grey">
           “{message}”
         </Text>
       ) : null}
-      {isUndecided && latestReview && (
+      {isUnfolded && latestReview && (
         <Quote
           label={t('latestReview')}
           stars={latestReview.stars}

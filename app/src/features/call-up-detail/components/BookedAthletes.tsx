@@ -35,21 +35,27 @@ function BookingCard({ booking, callUp, start }: BookingCardProps): ReactElement
   const navigation = useAppNavigation();
   const { athlete, actions, state } = booking;
   const [place, icon] = whereTheMoneyIs[state];
-  const application = callUp.applications.find(({ athleteId }) => athleteId === athlete.id);
+  const droppedOut = callUp.applications.some(
+    (one) => one.athleteId === athlete.id && one.droppedOut,
+  );
+  // A cancellation has terms of its own, and one refund for all, which shows under the payment.
+  const wasCalledOff = callUp.state === 'cancelled' && !droppedOut;
   return (
     <PersonCard
       person={athlete}
       as="athlete"
-      trailing={<StatusPill state={application?.droppedOut ? 'dropped_out' : state} />}
+      trailing={<StatusPill state={droppedOut ? 'dropped_out' : state} />}
       onPress={() => navigation.push('PublicProfile', { userId: athlete.id })}
     >
-      <IconLine
-        icon={icon}
-        text={t(`booking.${place}`, {
-          pay: euros(booking.payCents),
-          share: euros(shareOf(booking)),
-        })}
-      />
+      {!wasCalledOff && (
+        <IconLine
+          icon={icon}
+          text={t(`booking.${place}`, {
+            pay: euros(booking.payCents),
+            share: euros(shareOf(booking)),
+          })}
+        />
+      )}
       <BookingRecord booking={booking} />
       {actions.includes('confirm') && (
         <Decision

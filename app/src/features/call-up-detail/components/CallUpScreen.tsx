@@ -1,7 +1,13 @@
 import { callUpTitle } from '@reforco/contract';
 import { type ReactElement, useState } from 'react';
 import { isRefusal, useMe } from '@/shared/api';
-import { EmptyState, QueryView, Skeleton, SkeletonCards } from '@/shared/components/feedback';
+import {
+  EmptyState,
+  QueryView,
+  shownData,
+  Skeleton,
+  SkeletonCards,
+} from '@/shared/components/feedback';
 import { BackScreen } from '@/shared/components/layout';
 import { useLanguage } from '@/shared/i18n';
 import type { ScreenProps } from '@/shared/navigation';
@@ -53,7 +59,7 @@ export function CallUpScreen({ route }: ScreenProps<'CallUp'>): ReactElement {
   const [task, setTask] = useState<Task | null>(null);
 
   if (isRefusal(query.error, 'not_found')) return <Unavailable />;
-  const { data } = query;
+  const data = shownData(query);
   return (
     <>
       <BackScreen

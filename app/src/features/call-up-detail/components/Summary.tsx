@@ -1,11 +1,12 @@
 import { payDeadline } from '@reforco/contract';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { useMe } from '@/shared/api';
 import {
   Card,
   Divider,
   formatTenths,
+  Icon,
   IconButton,
   IconLine,
   ProgressBar,
@@ -22,37 +23,46 @@ import { isOver, isUnpaid, standingOf } from '../standing';
 import { useCallUpStrings } from '../strings/screen';
 import type { SectionProps } from './props';
 
-function Venue({ callUp, withDistance }: SectionProps & { withDistance: boolean }): ReactElement {
+function Venue({ callUp, children }: SectionProps & { children: ReactNode }): ReactElement {
   const t = useCallUpStrings();
-  const language = useLanguage();
   const hasMap = useHasMap();
   const { openInMaps } = useHandOffs(callUp);
   return (
     <>
       {hasMap && <VenuePreview point={callUp} height={104} />}
       <View className="flex-row items-center gap-3">
-        <View className="flex-1 gap-0.5">
-          <Text variant="supporting" weight="semibold" selectable>
-            {callUp.venueName}
-          </Text>
-          {withDistance ? (
-            callUp.distanceKm !== null && (
-              <Text variant="caption" tone="grey">
-                {t('fromHome', { km: formatTenths(callUp.distanceKm, language) })}
-              </Text>
-            )
-          ) : (
-            <View className="flex-row flex-wrap gap-x-2">
-              <Text variant="caption" tone="grey" className="shrink">
-                {t('you', { name: callUp.organizer.displayName })}
-              </Text>
-              <ReputationLine person={callUp.organizer} as="organizer" />
-            </View>
-          )}
+        <View className="flex-1 gap-1">
+          <IconLine icon="location-outline" tone="white" text={callUp.venueName} />
+          {children}
         </View>
         <IconButton icon="navigate" variant="raised" label={t('openInMaps')} onPress={openInMaps} />
       </View>
     </>
+  );
+}
+
+function Distance({ callUp: { distanceKm } }: SectionProps): ReactElement | null {
+  const t = useCallUpStrings();
+  const language = useLanguage();
+  if (distanceKm === null) return null;
+  return (
+    <IconLine
+      icon="home-outline"
+      text={t('fromHome', { km: formatTenths(distanceKm, language) })}
+    />
+  );
+}
+
+function OwnRating({ callUp: { organizer } }: SectionProps): ReactElement {
+  const t = useCallUpStrings();
+  return (
+    <View className="flex-row flex-wrap items-center gap-x-2">
+      <Icon name="person-outline" size={16} />
+      <Text variant="supporting" tone="grey">
+        {t('byYou')}
+      </Text>
+      <ReputationLine person={organizer} as="organizer" />
+    </View>
   );
 }
 
@@ -95,7 +105,7 @@ export function Summary({ callUp }: SectionProps): ReactElement {
           </Text>
         )}
         {ownApplication && callUp.state !== 'cancelled' && (
-          <StatusPill state={standingOf(ownApplication)} />
+          <StatusPill state={standingOf(ownApplication, callUp.bookings[0])} />
         )}
       </View>
       <View accessible className="flex-row flex-wrap items-baseline gap-x-2">
@@ -104,7 +114,9 @@ export function Summary({ callUp }: SectionProps): ReactElement {
           {t('perPlayer')}
         </Text>
       </View>
-      <Venue callUp={callUp} withDistance={!isOrganizer} />
+      <Venue callUp={callUp}>
+        {isOrganizer ? <OwnRating callUp={callUp} /> : <Distance callUp={callUp} />}
+      </Venue>
       {callUp.state !== 'cancelled' && <Spots callUp={callUp} />}
       {callUp.notes ? (
         <>

@@ -5,7 +5,7 @@ import {
   priceFor,
 } from '@reforco/contract';
 import { useMe } from '@/shared/api';
-import { type Action, type IconName, usePersonName } from '@/shared/components/ui';
+import type { Action, IconName } from '@/shared/components/ui';
 import { useAppNavigation } from '@/shared/navigation';
 import { useTimeFormat } from '@/shared/time';
 import { awaiting, payOf } from '../standing';
@@ -30,7 +30,6 @@ export function useCommands(callUp: CallUpDetail, start: StartTask): Commands {
   const t = useCallUpStrings();
   const euros = useEuros();
   const time = useTimeFormat();
-  const nameOf = usePersonName();
   const { navigate } = useAppNavigation();
   const { addToCalendar } = useHandOffs(callUp);
   const isOrganizer = useMe().id === callUp.organizerId;
@@ -39,7 +38,8 @@ export function useCommands(callUp: CallUpDetail, start: StartTask): Commands {
   const [application] = callUp.applications;
   const unconfirmed = awaiting('confirm', callUp);
   const dispute = awaiting('answer', callUp)[0]?.dispute;
-  const reviewed = isOrganizer ? awaiting('review', callUp)[0]?.athlete : callUp.organizer;
+  const unreviewed = awaiting('review', callUp);
+  const reviewed = isOrganizer ? unreviewed[0]?.athlete : callUp.organizer;
   const total = euros(priceFor(callUp.payCents, callUp.spotsFilled).totalCents);
   const payLabel = callUp.spotsFilled > 0 ? 'do.pay' : 'do.payLater';
   const refundBy = fullRefundDeadline(callUp);
@@ -105,7 +105,7 @@ export function useCommands(callUp: CallUpDetail, start: StartTask): Commands {
       ? { label: t('do.answer'), onPress: () => start({ kind: 'answer', dispute }) }
       : undefined,
     review: reviewed && {
-      label: t('do.reviewPerson', { name: nameOf(reviewed) }),
+      label: t(isOrganizer ? 'do.rateAthlete' : 'do.rateOrganizer', { count: unreviewed.length }),
       icon: 'star',
       onPress: () => navigate('Review', { callUpId, targetId: reviewed.id }),
     },

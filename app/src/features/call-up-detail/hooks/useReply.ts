@@ -9,6 +9,7 @@ interface Replying {
   send: (reply: Reply) => void;
   /** Shown from the tap until the server's own state takes over, or the request fails. */
   onItsWay: Reply | undefined;
+  wasSent: boolean;
 }
 
 /** The organizer's reply to one application. */
@@ -20,5 +21,6 @@ export function useReply(applicationId: string): Replying {
       replying.mutate(reply);
     },
     onItsWay: replying.isPending ? replying.variables : undefined,
+    wasSent: !replying.isIdle,
   };
 }

@@ -1,7 +1,10 @@
 import { clsx } from 'clsx';
 import type { ReactElement, ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { Text } from '../ui/Text';
+
+/** Below this, a usual title would take two lines between the buttons. */
+const NARROW_PHONE = 360;
 
 export interface Titled {
   title: string;
@@ -14,11 +17,12 @@ interface TitleBarProps extends Titled {
 }
 
 export function TitleBar({ title, subtitle, leading, trailing }: TitleBarProps): ReactElement {
+  const isNarrow = useWindowDimensions().width < NARROW_PHONE;
   return (
     <View className="min-h-16 flex-row items-center border-b border-raised px-1.5 py-2">
       {leading}
       <View className={clsx('flex-1 gap-0.5 pr-1', !leading && 'pl-2.5')}>
-        <Text role="heading" variant="barTitle" numberOfLines={2}>
+        <Text role="heading" variant={isNarrow ? 'cardTitle' : 'barTitle'} numberOfLines={2}>
           {title}
         </Text>
         {subtitle ? (

@@ -26,7 +26,7 @@ export function Chip({ label, selected, onPress, icon, count, role }: ChipProps)
       <View
         className={clsx(
           'min-h-[34px] flex-row items-center justify-center gap-1.5 rounded-full border px-3',
-          selected ? 'border-lime bg-lime' : 'border-raised bg-card',
+          selected ? 'border-lime bg-lime' : 'border-raised bg-white/5',
         )}
       >
         {icon && <Icon name={icon} size={14} tone={tone} />}

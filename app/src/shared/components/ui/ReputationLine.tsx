@@ -14,7 +14,7 @@ export function ReputationLine({ person, as }: { person: Person | Me; as: Role }
   const matches = t('reputation.matches', { count: person.matchesPlayed });
   const marks = as === 'athlete' ? noShows : organizerMarks;
   return (
-    <View className="gap-0.5">
+    <View className="max-w-full gap-0.5">
       <View className="flex-row items-center gap-1">
         <Icon name={rating ? 'star' : 'star-outline'} size={12} tone={rating ? 'yellow' : 'grey'} />
         <Text variant="caption" tone="grey" className="shrink">

@@ -52,9 +52,9 @@ export function RaiseSheet({ callUp, onClose }: TaskSheetProps): ReactElement {
     doneText: t('raise.done'),
     onDone: onClose,
   });
-  const suggestions = usualRaisesCents
-    .map((raiseCents) => oldCents + raiseCents)
-    .filter((cents) => cents <= limits.payCents.max);
+  const suggestions = new Set(
+    usualRaisesCents.map((cents) => Math.min(oldCents + cents, limits.payCents.max)),
+  );
 
   function choose(cents: number): void {
     form.setValue('payCents', amountAsTyped(cents, language), { shouldValidate: true });
@@ -86,7 +86,7 @@ export function RaiseSheet({ callUp, onClose }: TaskSheetProps): ReactElement {
         inputMode="decimal"
       />
       <ChipRow wrap>
-        {suggestions.map((cents) => (
+        {[...suggestions].map((cents) => (
           <Chip
             key={cents}
             role="radio"
