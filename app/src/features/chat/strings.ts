@@ -1,0 +1,48 @@
+import { defineStrings } from '@/shared/i18n';
+
+export const useChatStrings = defineStrings('chat', {
+  en: {
+    title: 'Chat',
+    messages: 'Messages',
+    empty: 'No messages yet',
+    whoReads: 'For the organizer and the accepted athletes. Support reads it only in a dispute.',
+    loading: 'Loading earlier messages',
+    toNewest: 'Go to the newest message',
+    field: 'Message',
+    placeholder: 'Write to the team',
+    send: 'Send',
+    tooLong: 'Use at most {{max}} characters: that is {{count}} too many',
+    sending: 'Sending',
+    waiting: 'Waiting to send',
+    failed: 'Not sent. Tap to see why',
+    menu: {
+      profile: 'View profile',
+      report: 'Report this message',
+      unsent: 'Not sent',
+      retry: 'Send again',
+      discard: 'Delete message',
+    },
+  },
+  pt: {
+    title: 'Conversa',
+    messages: 'Mensagens',
+    empty: 'Ainda não há mensagens',
+    whoReads: 'Para o organizador e os atletas aceites. O apoio só a lê em caso de disputa.',
+    loading: 'A carregar mensagens anteriores',
+    toNewest: 'Ir para a última mensagem',
+    field: 'Mensagem',
+    placeholder: 'Escreve à equipa',
+    send: 'Enviar',
+    tooLong: 'Usa no máximo {{max}} caracteres: tens {{count}} a mais',
+    sending: 'A enviar',
+    waiting: 'À espera de ligação',
+    failed: 'Não enviada. Toca para ver porquê',
+    menu: {
+      profile: 'Ver perfil',
+      report: 'Denunciar esta mensagem',
+      unsent: 'Por enviar',
+      retry: 'Enviar de novo',
+      discard: 'Apagar mensagem',
+    },
+  },
+});
