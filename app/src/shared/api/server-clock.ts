@@ -13,8 +13,13 @@ export function noteServerTime(instant: string): void {
   if (Math.abs(measured - aheadMs.getState()) > JITTER_MS) aheadMs.setState(measured);
 }
 
+/** What the server's clock read when the phone's read this. */
+export function onServerClock(phoneMs: number): Date {
+  return new Date(phoneMs + aheadMs.getState());
+}
+
 export function serverNow(): Date {
-  return new Date(Date.now() + aheadMs.getState());
+  return onServerClock(Date.now());
 }
 
 /** The server's time, read again at each interval, on return to the app and when the clock jumps. */

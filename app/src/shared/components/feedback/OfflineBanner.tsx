@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { onServerClock } from '@/shared/api';
 import { useTimeFormat } from '@/shared/time';
 import { useCommonStrings } from '../strings';
 import { Icon } from '../ui/Icon';
@@ -21,7 +22,7 @@ export function OfflineBanner({ savedAt }: { savedAt: number }): ReactElement {
       </Text>
       {savedAt > 0 && (
         <Text variant="caption" tone="yellow">
-          {t('offline.savedAt', { time: time.deadline(new Date(savedAt)) })}
+          {t('offline.savedAt', { time: time.deadline(onServerClock(savedAt)) })}
         </Text>
       )}
     </View>
