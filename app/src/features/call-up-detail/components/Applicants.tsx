@@ -5,6 +5,7 @@ import {
   Button,
   IconButton,
   PersonCard,
+  Quote,
   SectionHeading,
   StatusPill,
   Text,
@@ -16,7 +17,6 @@ import { useCallUpStrings } from '../strings/screen';
 import type { StartTask } from '../tasks';
 import { Decision } from './Decision';
 import type { ActingSectionProps } from './props';
-import { Quote } from './Quote';
 
 const AT_A_TIME = 15;
 
@@ -65,7 +65,7 @@ function ApplicantCard({ application, start }: ApplicantCardProps): ReactElement
       ) : null}
       {isUnfolded && latestReview && (
         <Quote
-          label={t('latestReview')}
+          source={t('latestReview')}
           stars={latestReview.stars}
           text={latestReview.comment}
           numberOfLines={2}

@@ -1,12 +1,11 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useCommonStrings } from '@/shared/components/strings';
-import { IconLine, PersonCard, SectionHeading } from '@/shared/components/ui';
+import { IconLine, PersonCard, Quote, SectionHeading } from '@/shared/components/ui';
 import { useAppNavigation } from '@/shared/navigation';
 import { useCallUpStrings } from '../strings/screen';
 import { BookingRecord } from './BookingRecord';
 import type { SectionProps } from './props';
-import { Quote } from './Quote';
 
 /** Whom an athlete is dealing with, and what has passed between them. */
 export function AthleteSide({ callUp }: SectionProps): ReactElement {
@@ -32,7 +31,7 @@ export function AthleteSide({ callUp }: SectionProps): ReactElement {
           />
         )}
         {booking && <BookingRecord booking={booking} />}
-        {message && !booking ? <Quote label={t('yourMessage')} text={message} /> : null}
+        {message && !booking ? <Quote source={t('yourMessage')} text={message} /> : null}
       </PersonCard>
     </View>
   );

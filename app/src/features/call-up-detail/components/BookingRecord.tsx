@@ -1,7 +1,7 @@
 import type { BookedAthlete } from '@reforco/contract';
 import type { ReactElement } from 'react';
 import { useCallUpStrings } from '../strings/screen';
-import { Quote } from './Quote';
+import { Quote } from '@/shared/components/ui';
 
 /** What the two parties of a booking have said: each side of a dispute, and the viewer's review. */
 export function BookingRecord({ booking }: { booking: BookedAthlete }): ReactElement {
@@ -9,9 +9,9 @@ export function BookingRecord({ booking }: { booking: BookedAthlete }): ReactEle
   const { dispute, starsGiven } = booking;
   return (
     <>
-      {dispute && <Quote label={t('dispute.organizerSide')} text={dispute.reason} />}
-      {dispute?.answer ? <Quote label={t('dispute.athleteSide')} text={dispute.answer} /> : null}
-      {starsGiven !== null && <Quote label={t('yourReview')} stars={starsGiven} />}
+      {dispute && <Quote source={t('dispute.organizerSide')} text={dispute.reason} />}
+      {dispute?.answer ? <Quote source={t('dispute.athleteSide')} text={dispute.answer} /> : null}
+      {starsGiven !== null && <Quote source={t('yourReview')} stars={starsGiven} />}
     </>
   );
 }

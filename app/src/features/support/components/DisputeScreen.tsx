@@ -3,7 +3,7 @@ import type { DisputeCase } from '@reforco/contract';
 import { Fragment, type ReactElement } from 'react';
 import { QueryView } from '@/shared/components/feedback';
 import { BackScreen } from '@/shared/components/layout';
-import { Card, Notice, PersonCard, SectionHeading } from '@/shared/components/ui';
+import { Card, Notice, PersonCard, Quote, SectionHeading } from '@/shared/components/ui';
 import type { ScreenProps } from '@/shared/navigation';
 import { useDispute } from '../hooks/useCases';
 import { useStakes } from '../hooks/useStakes';
@@ -13,7 +13,6 @@ import { useDisputeStrings } from './disputes/strings';
 import { Timeline } from './disputes/Timeline';
 import { Transcript } from './disputes/Transcript';
 import { VerdictButtons } from './disputes/VerdictButtons';
-import { Quote } from './Quote';
 
 function CaseFile({ dispute }: { dispute: DisputeCase }): ReactElement {
   const t = useDisputeStrings();

@@ -17,9 +17,7 @@ interface IconButtonProps extends Action {
   icon: IconName;
   variant?: keyof typeof variants;
   tone?: Color;
-  /** Marks something unread. Say so in the label too. */
-  dot?: boolean;
-  /** The same, as a number. */
+  /** How many are unread. Say so in the label too. */
   count?: number;
   disabled?: boolean;
   className?: string;
@@ -31,7 +29,6 @@ export function IconButton({
   onPress,
   variant = 'plain',
   tone,
-  dot,
   count = 0,
   disabled,
   className,
@@ -50,9 +47,6 @@ export function IconButton({
       )}
     >
       <Icon name={icon} size={look.size} tone={tone ?? look.tone} />
-      {dot && (
-        <View className="absolute right-2 top-2 size-3 rounded-full border-2 border-page bg-green" />
-      )}
       {count > 0 && (
         <View className="absolute right-0.5 top-0.5 min-w-5 items-center rounded-full border-2 border-page bg-green px-1 py-px">
           <Text variant="tiny" weight="bold" tone="ink" maxFontSizeMultiplier={1.3}>

@@ -23,6 +23,7 @@ export { PersonCard, PersonRow } from './PersonCard';
 export { PriceBreakdown } from './PriceBreakdown';
 export { ProgressBar } from './ProgressBar';
 export { Pulse } from './Pulse';
+export { Quote } from './Quote';
 export { ReputationCard } from './ReputationCard';
 export { ReputationLine } from './ReputationLine';
 export { Row, ToggleRow } from './Row';

@@ -8,14 +8,13 @@ import {
 import type { ReactElement, ReactNode } from 'react';
 import { useSchemaForm } from '@/shared/api';
 import { Sheet } from '@/shared/components/layout';
-import { Button, FormTextField, IconLine, usePersonName } from '@/shared/components/ui';
+import { Button, FormTextField, IconLine, Quote, usePersonName } from '@/shared/components/ui';
 import { answerDispute, openDispute } from '../../api/call-up-api';
 import { useEuros } from '../../hooks/useEuros';
 import { useTaskAction } from '../../hooks/useTaskAction';
 import { useCallUpStrings } from '../../strings/screen';
 import { useSheetStrings } from '../../strings/sheets';
 import type { TaskSheetProps } from '../props';
-import { Quote } from '../Quote';
 
 interface StatementSheetProps {
   side: 'dispute' | 'answer';
@@ -106,7 +105,7 @@ export function AnswerSheet({
       send={(answer) => answerDispute(dispute.id, answer)}
       onClose={onClose}
     >
-      <Quote label={screenText('dispute.organizerSide')} text={dispute.reason} numberOfLines={4} />
+      <Quote source={screenText('dispute.organizerSide')} text={dispute.reason} numberOfLines={4} />
     </StatementSheet>
   );
 }

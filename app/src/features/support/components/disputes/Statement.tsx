@@ -1,6 +1,6 @@
 import type { DisputeCase, Role } from '@reforco/contract';
 import type { ReactElement } from 'react';
-import { Quote } from '../Quote';
+import { Quote } from '@/shared/components/ui';
 import { useDisputeStrings } from './strings';
 
 export const sides = ['organizer', 'athlete'] as const;

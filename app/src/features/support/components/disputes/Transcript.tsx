@@ -3,10 +3,9 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { itemsOf } from '@/shared/api';
 import { EmptyState, QueryView, Skeleton } from '@/shared/components/feedback';
-import { Button } from '@/shared/components/ui';
+import { Button, Quote } from '@/shared/components/ui';
 import { useTimeFormat } from '@/shared/time';
 import { useThread } from '../../hooks/useCases';
-import { Quote } from '../Quote';
 import { useDisputeStrings } from './strings';
 
 export function Transcript({ callUp }: { callUp: CallUp }): ReactElement {

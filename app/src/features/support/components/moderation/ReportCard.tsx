@@ -2,12 +2,11 @@ import { useNavigation } from '@react-navigation/native';
 import { type ReportAction, type ReportCase, reportReasonNames } from '@reforco/contract';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { Badge, Card, Notice, PersonRow, Text } from '@/shared/components/ui';
+import { Badge, Card, Notice, PersonRow, Quote, Text } from '@/shared/components/ui';
 import { useLanguage } from '@/shared/i18n';
 import { useTimeFormat } from '@/shared/time';
 import { resolveReport } from '../../api/support-api';
 import { DecisionButton, type DecisionLook } from '../DecisionButton';
-import { Quote } from '../Quote';
 import { useReportStrings } from './strings';
 
 const actionLooks: Record<ReportAction, DecisionLook> = {

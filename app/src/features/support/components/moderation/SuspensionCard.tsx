@@ -1,10 +1,9 @@
 import type { Suspension } from '@reforco/contract';
 import type { ReactElement } from 'react';
-import { PersonCard } from '@/shared/components/ui';
+import { PersonCard, Quote } from '@/shared/components/ui';
 import { useTimeFormat } from '@/shared/time';
 import { reinstate } from '../../api/support-api';
 import { DecisionButton } from '../DecisionButton';
-import { Quote } from '../Quote';
 import { useReportStrings } from './strings';
 
 export function SuspensionCard({ account }: { account: Suspension }): ReactElement {

@@ -2,13 +2,12 @@ import { formatEuros, type Remedy, type StuckMoney } from '@reforco/contract';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { EmptyState, PagedList } from '@/shared/components/feedback';
-import { Badge, Card, IconLine, Text } from '@/shared/components/ui';
+import { Badge, Card, IconLine, Quote, Text } from '@/shared/components/ui';
 import { useLanguage } from '@/shared/i18n';
 import { useTimeFormat } from '@/shared/time';
 import { settleStuckMoney } from '../../api/support-api';
 import { useStuckMoney } from '../../hooks/useCases';
 import { DecisionButton, type DecisionLook } from '../DecisionButton';
-import { Quote } from '../Quote';
 import { useStuckMoneyStrings } from './strings';
 
 const remedyLooks: Record<Remedy, DecisionLook> = {
