@@ -1,0 +1,70 @@
+import { expect, expectAccessible, test } from './support/fixtures';
+
+const button = (scope, name) => scope.getByRole('button', { name });
+
+// No other test has anyone living in these towns.
+const braganca = { lat: 41.8058, lng: -6.7572 };
+const beja = { lat: 38.0151, lng: -7.8632 };
+
+test('an invitation from Nearby athletes ends in the athlete’s application', async ({
+  world,
+  open,
+}) => {
+  const [organizer, athlete] = await Promise.all([
+    world.signUp({ displayName: 'Rui Lopes', sports: [] }),
+    world.signUp({ displayName: 'Inês Faria', home: braganca }),
+    world.signUp({ displayName: 'Nuno Reis', home: braganca, sports: ['padel'] }),
+  ]);
+  const callUp = await world.publish(organizer);
+  const page = await open(organizer);
+
+  await page.getByRole('tab', { name: 'Nearby athletes' }).click();
+  await button(page, /^Athletes within 15 km/).click();
+  await page.getByRole('searchbox', { name: 'Place' }).fill('braganca');
+  await button(page, /^Bragança/).click();
+  await expect(page.getByRole('group', { name: 'Nuno Reis' })).toContainText('New · 0 matches');
+  await page.getByRole('radio', { name: 'Soccer' }).click();
+  await expect(page.getByRole('group', { name: 'Nuno Reis' })).toBeHidden();
+  await expectAccessible(page);
+
+  await button(page, 'Invite Inês Faria').click();
+  const choice = page.getByRole('group', { name: 'Soccer · Goalkeeper' });
+  await button(choice, 'Invite Inês Faria').click();
+  await expect(choice).toContainText('Invited');
+
+  const invitee = await open(athlete);
+  await button(invitee, /Campo da Boavista.*Invited/).click();
+  await button(invitee, /^Apply/).click();
+  await button(invitee, 'Send application').click();
+  await expect(choice).toContainText('Applied');
+  const { applications } = await organizer.get(`/call-ups/${callUp.id}`);
+  expect(applications).toMatchObject([{ athleteId: athlete.id, state: 'applied' }]);
+});
+
+test('an athlete near the venue is looked up, kept as a favourite and invited', async ({
+  world,
+  open,
+}) => {
+  const organizer = await world.signUp({ displayName: 'Rui Lopes', sports: [] });
+  const athlete = await world.signUp({ displayName: 'Sofia Neves', home: beja });
+  const left = await world.recruit(organizer, await world.publish(organizer), athlete);
+  await athlete.post(`/applications/${left.id}/withdraw`);
+  await world.publish(organizer, { venueName: 'Campo de Beja', ...beja });
+  const page = await open(organizer);
+
+  await button(page, /Campo de Beja/).click();
+  await button(page, 'Invite athletes').click();
+  await button(page, /^Sofia Neves/).click();
+  await expect(page.getByRole('group', { name: 'No-shows: 1' })).toBeVisible();
+  await expect(page.getByText('1 no-show (1 was a drop-out)').last()).toBeVisible();
+  await button(page, 'Add Sofia Neves to favourites').click();
+  await expect(button(page, 'Remove Sofia Neves from favourites')).toBeVisible();
+  await expectAccessible(page);
+
+  await button(page, 'Back').click();
+  await page.getByRole('radio', { name: 'Favourites' }).click();
+  await button(page, 'Invite Sofia Neves').click();
+  await expect(page.getByRole('group', { name: 'Sofia Neves' })).toContainText('Invited');
+  await button(page, 'Remove Sofia Neves from favourites').click();
+  await expect(page.getByText('None of your favourites plays this sport')).toBeVisible();
+});
