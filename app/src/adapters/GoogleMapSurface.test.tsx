@@ -1,10 +1,12 @@
-import { afterEach, beforeEach, expect, jest, test } from '@jest/globals';
+import { afterEach, beforeAll, beforeEach, expect, jest, test } from '@jest/globals';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import Constants from 'expo-constants';
+import { loadAsync } from 'expo-font';
 import { Platform } from 'react-native';
 import MapView, { Marker } from 'react-native-maps';
 import { AdaptersContext } from '@/shared/adapters';
 import { PinMap, PinPicker, VenuePreview } from '@/shared/map';
+import { fonts } from '@/shared/theme';
 import { darkMapStyle } from './dark-map-style';
 import { googleMapSurface } from './GoogleMapSurface';
 
@@ -45,6 +47,7 @@ function showPins(pins) {
   return listeners;
 }
 
+beforeAll(() => loadAsync(fonts));
 beforeEach(() => void jest.useFakeTimers());
 afterEach(() => void jest.useRealTimers());
 

@@ -1,4 +1,4 @@
-import 'leaflet/dist/leaflet.css';
+import './map.css';
 import L from 'leaflet';
 import { type ReactElement, useEffect, useEffectEvent, useRef, useState } from 'react';
 import type { MapSurfaceProps } from '@/shared/adapters';

@@ -1,5 +1,5 @@
 import L from 'leaflet';
-import { colors } from '@/shared/theme';
+import { colors, fontFamilies } from '@/shared/theme';
 import coast from './coast.json';
 import { showPlaceNames } from './place-names';
 
@@ -11,6 +11,7 @@ export function createMap(frame: HTMLElement, still: boolean): L.Map {
   const map = L.map(frame, {
     minZoom: 4,
     maxZoom: 18,
+    zoomSnap: 0.25,
     preferCanvas: true,
     zoomControl: false,
     attributionControl: false,
@@ -32,8 +33,8 @@ export function createMap(frame: HTMLElement, still: boolean): L.Map {
   Object.assign(credit.addTo(map).getContainer()?.style ?? {}, {
     background: colors.page,
     color: colors.quiet,
-    fontSize: '9px',
-    paddingRight: '12px',
+    font: `9px ${fontFamilies.regular}`,
+    padding: '1px 12px 1px 4px',
   });
 
   // A screen that lies under another is measured as empty, and keeps the view that it had.

@@ -8,6 +8,9 @@ export interface Size {
 
 const WORLD_WIDTH = 256;
 
+/** Zooms come in steps, so that panning never regroups the clusters. */
+const ZOOM_STEP = 0.25;
+
 export const zooms = { country: 6, town: 12, pitch: 17 };
 
 /** Web Mercator: where a point lies, in screen points from the world's top left corner. */
@@ -17,9 +20,9 @@ export function project({ lat, lng }: Point, zoom: number): { x: number; y: numb
   return { x: scale * (lng / 360 + 0.5), y: scale * (0.5 - stretched / (2 * Math.PI)) };
 }
 
-/** The whole zoom step nearest to a view. */
 export function zoomOf({ west, east }: Box, { width }: Size): number {
-  return Math.round(Math.log2((360 * width) / (WORLD_WIDTH * (east - west))));
+  const exact = Math.log2((360 * width) / (WORLD_WIDTH * (east - west)));
+  return Math.round(exact / ZOOM_STEP) * ZOOM_STEP;
 }
 
 export function boxOf(points: readonly Point[]): Box {
@@ -47,6 +50,6 @@ export function cameraOver({ west, south, east, north }: Box, { width, height }:
   const room = Math.min(width / (bottomRight.x - topLeft.x), height / (bottomRight.y - topLeft.y));
   return {
     centre: { lat: (south + north) / 2, lng: (west + east) / 2 },
-    zoom: Math.min(zooms.pitch, Math.floor(Math.log2(room))),
+    zoom: Math.min(zooms.pitch, Math.floor(Math.log2(room) / ZOOM_STEP) * ZOOM_STEP),
   };
 }
