@@ -60,8 +60,6 @@ export class ApplyingService {
     const earlier = await this.applications.ofAthlete(callUp.id, athleteId, tx);
     const now = this.clock.now();
     enforce(whyNotApply(callUp, earlier, athlete, now));
-    const organizer = await this.users.get(callUp.organizerId, tx);
-    if (organizer.suspendedAt) throw new Refusal('call_up_unavailable');
     const clash = await this.clashWith(tx, callUp, athleteId, now);
     if (!clash) return;
     throw new Refusal('overlap', {

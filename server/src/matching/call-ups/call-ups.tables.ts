@@ -50,9 +50,9 @@ export const callUps = pgTable(
     updatedAt: instant().notNull(),
   },
   (table) => [
-    // Holds all that the athlete's list filters on, so only matching rows are ever read.
+    // The athlete's list walks this in order for each sport, and reads only the rows nearby.
     index('call_ups_open')
-      .on(table.startsAt, table.id, table.sport, table.lat, table.lng)
+      .on(table.sport, table.startsAt, table.id, table.lat, table.lng)
       .where(sql`${table.state} = 'open'`),
     index('call_ups_awaiting_start')
       .on(table.state, table.startsAt)

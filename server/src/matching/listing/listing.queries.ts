@@ -1,6 +1,20 @@
-import { and, between, eq, getTableColumns, gt, gte, isNull, ne, type SQL, sql } from 'drizzle-orm';
-import { alias, union } from 'drizzle-orm/pg-core';
-import { notBlocked } from '../../people/users/not-blocked';
+import type { ApplicationState } from '@reforco/contract';
+import {
+  and,
+  between,
+  eq,
+  getTableColumns,
+  getTableName,
+  gt,
+  gte,
+  isNull,
+  ne,
+  not,
+  notInArray,
+  sql,
+} from 'drizzle-orm';
+import { type PgSelect, unionAll } from 'drizzle-orm/pg-core';
+import { hiddenFrom } from '../../people/users/not-blocked';
 import { athleteReach, users } from '../../people/users/users.tables';
 import type { Database } from '../../platform/database/database';
 import { distanceKmSql } from '../../platform/database/distance';
@@ -10,104 +24,84 @@ import { invitations } from '../invitations/invitations.tables';
 
 const given = sql.placeholder;
 const athleteId = given('athleteId');
-const organizers = alias(users, 'organizers');
-const soonestFirst = [callUps.startsAt, callUps.id];
+const lapsedUpTo = sql`${given('lapsedUpTo')}`;
+
 const distanceKm = distanceKmSql(athleteReach, callUps);
+const sportsPlayed = sql`jsonb_to_recordset(${users.sports}) as played (sport text)`;
+const playedSport = sql`played.sport`;
 
 /** PostgreSQL keeps a box as its north-east and south-west corners, each as x and y. */
-const withinReach = and(
-  between(callUps.lng, sql`(${athleteReach.area}[1])[0]`, sql`(${athleteReach.area}[0])[0]`),
-  between(callUps.lat, sql`(${athleteReach.area}[1])[1]`, sql`(${athleteReach.area}[0])[1]`),
-  sql`${distanceKm} <= ${athleteReach.radiusKm}`,
-);
+const withinReach = sql`(
+  ${callUps.lat} between (${athleteReach.area}[1])[1] and (${athleteReach.area}[0])[1]
+  and ${callUps.lng} between (${athleteReach.area}[1])[0] and (${athleteReach.area}[0])[0]
+  and ${distanceKm} <= ${athleteReach.radiusKm}
+)`;
 
-const passesFilter = and(
-  sql`${callUps.sport} = coalesce(${given('sport')}, ${callUps.sport})`,
+/** Suspending an organizer cancels their open call-ups, so that needs no test here. */
+const isWanted = and(
+  // A literal, so that the prepared plan can use the partial index.
+  sql`${callUps.state} = 'open'`,
+  eq(callUps.sport, playedSport),
+  gt(callUps.startsAt, lapsedUpTo),
+  sql`(${callUps.startsAt}, ${callUps.id}) > (${given('afterStart')}, ${given('afterId')})`,
+  isNull(callUps.hiddenAt),
+  ne(callUps.organizerId, athleteId),
+  notInArray(callUps.organizerId, hiddenFrom(athleteId)),
   gte(callUps.payCents, given('minPayCents')),
   between(callUps.lng, given('west'), given('east')),
   between(callUps.lat, given('south'), given('north')),
-  sql`(${callUps.startsAt}, ${callUps.id}) > (${given('afterStart')}, ${given('afterId')})`,
 );
 
-function isOnOffer(db: Database): SQL | undefined {
-  const sportsPlayed = db
-    .select({ sport: sql`jsonb_array_elements(${users.sports}) ->> 'sport'` })
-    .from(users)
-    .where(eq(users.id, athleteId));
-  const organizerSuspendedAt = db
-    .select({ at: organizers.suspendedAt })
-    .from(organizers)
-    .where(eq(organizers.id, callUps.organizerId));
-  return and(
-    // A literal, so that the prepared plan can use the partial index.
-    sql`${callUps.state} = 'open'`,
-    gt(callUps.startsAt, sql`${given('lapsedUpTo')}`),
-    sql`${callUps.sport} = any(array${sportsPlayed})`,
-    isNull(callUps.hiddenAt),
-    ne(callUps.organizerId, athleteId),
-    notBlocked(athleteId, callUps.organizerId),
-    isNull(organizerSuspendedAt),
-  );
-}
+const ownInvitations = and(
+  eq(invitations.athleteId, athleteId),
+  gt(invitations.startsAt, lapsedUpTo),
+);
 
-/** The ids on one page of the list: those within reach, and those that an invitation brings from afar. */
-function pageOfIds(db: Database) {
-  const wanted = and(isOnOffer(db), passesFilter);
+/** One sport's share of a page: what is within reach, and what an invitation brings from afar. */
+function offersInSport(db: Database) {
   const nearby = db
-    .select({ id: callUps.id })
+    .select()
     .from(callUps)
-    .where(and(wanted, withinReach))
-    .orderBy(...soonestFirst)
+    .where(and(withinReach, isWanted))
+    .orderBy(callUps.startsAt, callUps.id)
     .limit(given('limit'));
-  const invited = db
-    .select({ id: callUps.id })
+  const fromAfar = db
+    .select(getTableColumns(callUps))
     .from(invitations)
     .innerJoin(callUps, eq(callUps.id, invitations.callUpId))
-    .where(
-      and(
-        eq(invitations.athleteId, athleteId),
-        gt(invitations.startsAt, sql`${given('lapsedUpTo')}`),
-        wanted,
-      ),
-    );
-  return union(nearby, invited).as('listed');
+    .where(and(ownInvitations, not(withinReach), isWanted));
+  // Under the table's own name, so that the table's columns address it.
+  return unionAll(nearby, fromAfar).as(getTableName(callUps));
+}
+
+function soonestOffers<Query extends PgSelect>(db: Database, fromReach: Query) {
+  return fromReach
+    .innerJoin(users, eq(users.id, athleteReach.userId))
+    .innerJoin(sportsPlayed, sql`${playedSport} = coalesce(${given('sport')}, ${playedSport})`)
+    .crossJoinLateral(offersInSport(db))
+    .where(eq(athleteReach.userId, athleteId))
+    .orderBy(callUps.startsAt, callUps.id)
+    .limit(given('limit'));
 }
 
 export function prepareListQuery(db: Database) {
-  const listed = pageOfIds(db);
-  return db
-    .select({
-      ...getTableColumns(callUps),
-      distanceKm,
-      applicationState: applications.state,
-      invited: sql<boolean>`${invitations.id} is not null`,
-    })
-    .from(athleteReach)
-    .crossJoinLateral(listed)
-    .innerJoin(callUps, eq(callUps.id, listed.id))
-    .leftJoin(
-      applications,
-      and(eq(applications.callUpId, callUps.id), eq(applications.athleteId, athleteId)),
-    )
-    .leftJoin(
-      invitations,
-      and(eq(invitations.callUpId, callUps.id), eq(invitations.athleteId, athleteId)),
-    )
-    .where(eq(athleteReach.userId, athleteId))
-    .orderBy(...soonestFirst)
-    .limit(given('limit'))
-    .prepare('nearby_call_ups');
+  // Each of these is read once for the whole page.
+  const statesByCallUp = db
+    .select({ states: sql`jsonb_object_agg(${applications.callUpId}, ${applications.state})` })
+    .from(applications)
+    .where(and(eq(applications.athleteId, athleteId), gt(applications.startsAt, lapsedUpTo)));
+  const invitedTo = db.select({ id: invitations.callUpId }).from(invitations).where(ownInvitations);
+  const listed = db.select({
+    ...getTableColumns(callUps),
+    distanceKm,
+    applicationState: sql<ApplicationState | null>`${statesByCallUp} ->> ${callUps.id}::text`,
+    invited: sql<boolean>`${callUps.id} = any(array${invitedTo})`,
+  });
+  return soonestOffers(db, listed.from(athleteReach).$dynamic()).prepare('nearby_call_ups');
 }
 
 export function preparePinsQuery(db: Database) {
-  const listed = pageOfIds(db);
   const { id, lat, lng, sport, payCents } = callUps;
-  return db
-    .select({ id, lat, lng, sport, payCents })
-    .from(athleteReach)
-    .crossJoinLateral(listed)
-    .innerJoin(callUps, eq(callUps.id, listed.id))
-    .where(eq(athleteReach.userId, athleteId))
-    .orderBy(...soonestFirst)
-    .prepare('call_up_pins');
+  const pins = db.select({ id, lat, lng, sport, payCents });
+  return soonestOffers(db, pins.from(athleteReach).$dynamic()).prepare('call_up_pins');
 }

@@ -16,6 +16,13 @@ export function notBlocked(one: UserId, other: UserId): SQL<boolean> {
   return sql`not exists (select from ${blocks} where ${between(one, other)})`;
 }
 
+/** The ids on the other side of a user's blocks: one read, where `notBlocked` takes one a row. */
+export function hiddenFrom(userId: UserId): SQL {
+  const { blockerId, blockedId } = blocks;
+  return sql`(select ${blockedId} from ${blocks} where ${blockerId} = ${userId}
+    union all select ${blockerId} from ${blocks} where ${blockedId} = ${userId})`;
+}
+
 /** Whether either has blocked the other. */
 export async function areBlocked(reader: Reader, one: string, other: string): Promise<boolean> {
   return (await reader.$count(blocks, between(one, other))) > 0;
