@@ -17,8 +17,6 @@ export function OfflineMarker({ map, marker }: { map: L.Map; marker: MapMarker }
       zIndexOffset: onTop ? 1000 : 0,
       keyboard: false,
     }).addTo(map);
-    // A click that no marker listens for counts as one on the bare map.
-    placed.on('click', L.DomEvent.stopPropagation);
     return () => void placed.remove();
   }, [map, holder, lat, lng, onTop]);
 
@@ -27,7 +25,11 @@ export function OfflineMarker({ map, marker }: { map: L.Map; marker: MapMarker }
       <button
         type="button"
         aria-label={action.label}
-        onClick={action.onPress}
+        onClick={(event) => {
+          // Leaflet would go on to report a click on the bare map.
+          event.stopPropagation();
+          action.onPress();
+        }}
         className={`${centred} cursor-pointer border-0 bg-transparent p-0`}
       >
         {look}
