@@ -462,7 +462,7 @@ ALTER TABLE "reviews" ADD CONSTRAINT "reviews_author_id_users_id_fk" FOREIGN KEY
 ALTER TABLE "reviews" ADD CONSTRAINT "reviews_target_id_users_id_fk" FOREIGN KEY ("target_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE UNIQUE INDEX "applications_one_per_athlete" ON "applications" USING btree ("call_up_id","athlete_id");--> statement-breakpoint
 CREATE INDEX "applications_by_athlete" ON "applications" USING btree ("athlete_id","starts_at","call_up_id");--> statement-breakpoint
-CREATE INDEX "call_ups_open" ON "call_ups" USING btree ("starts_at","id","sport","lat","lng") WHERE "call_ups"."state" = 'open';--> statement-breakpoint
+CREATE INDEX "call_ups_open" ON "call_ups" USING btree ("sport","starts_at","id","lat","lng") WHERE "call_ups"."state" = 'open';--> statement-breakpoint
 CREATE INDEX "call_ups_awaiting_start" ON "call_ups" USING btree ("state","starts_at") WHERE "call_ups"."state" in ('open', 'filled', 'paid');--> statement-breakpoint
 CREATE INDEX "call_ups_by_organizer" ON "call_ups" USING btree ("organizer_id","starts_at","id");--> statement-breakpoint
 CREATE INDEX "call_ups_unfinished_by_organizer" ON "call_ups" USING btree ("organizer_id","starts_at","id") WHERE "call_ups"."state" not in ('completed', 'cancelled');--> statement-breakpoint

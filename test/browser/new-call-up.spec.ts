@@ -73,6 +73,10 @@ test('each fault shows at its field, a pin stands in for an address, and nothing
   const page = await open(organizer);
   const faults = page.getByRole('alert');
   await button(page, 'Create a call-up').click();
+  await page.getByRole('searchbox', { name: 'Venue' }).fill('Ringue do Zeca');
+  await button(page, 'Close').click();
+  await button(page, 'Keep editing').click();
+  await expect(button(page, 'Keep editing')).toBeHidden();
   await field(page, 'Notes (optional)').fill('⚽'.repeat(301));
   await field(page, 'Pay per player').fill('1.000');
   await publishButton(page).click();
@@ -86,7 +90,6 @@ test('each fault shows at its field, a pin stands in for an address, and nothing
   await expect(faults.first()).toBeInViewport();
 
   await choose(page, 'Sport', 'Futsal');
-  await page.getByRole('searchbox', { name: 'Venue' }).fill('Ringue do Zeca');
   await expect(page.getByText('Address not found, drop a pin')).toBeVisible();
   await button(page, 'Drop a pin').click();
   await page.getByLabel('Map: tap to drop the pin').click({ position: { x: 80, y: 100 } });
@@ -103,8 +106,6 @@ test('each fault shows at its field, a pin stands in for an address, and nothing
   await field(page, 'Date').fill(soon.plus({ days: 31 }).toISODate());
   await expect(faults).toHaveText([/at most 30 days from now/]);
   await field(page, 'Date').fill(soon.plus({ days: 2 }).toISODate());
-  await button(page, 'Close').click();
-  await button(page, 'Keep editing').click();
 
   const callUp = await publish(page, organizer);
   expect(callUp).toMatchObject({

@@ -22,6 +22,8 @@ export interface Draft {
   sport: Sport | null;
   position: string;
   venue: NamedPoint | null;
+  /** Never sent. It is here so that closing the form asks before losing it. */
+  venueSearch: string;
   /** Left blank, the venue goes by the name that it was found under. */
   venueName: string;
   startsAt: Start;
@@ -64,6 +66,7 @@ export function blankDraft(sport: Sport | null, now: Date): Draft {
     sport,
     position: positionIn(sport, anyPosition),
     venue: null,
+    venueSearch: '',
     venueName: '',
     startsAt: { date: daysOnOffer(now, zoneOf(null)).min, time: '' },
     durationMin: 60,
@@ -79,6 +82,7 @@ export function repeatOf(callUp: CallUp, now: Date, language: Language): Draft {
     sport,
     position,
     venue: { name: venueName, lat, lng },
+    venueSearch: '',
     venueName: '',
     startsAt: sameTimeNextWeek(callUp, now),
     durationMin,

@@ -20,6 +20,7 @@ export interface PlaceSearchProps {
   /** Offered until something is typed. */
   suggestions?: readonly NamedPoint[];
   onChange: (place: NamedPoint) => void;
+  onType?: (text: string) => void;
 }
 
 /** Three ways to a point: an address, the phone's location, or a pin on the map. */
@@ -29,6 +30,7 @@ export function PlaceSearch({
   suggestions = [],
   error,
   onChange,
+  onType,
   ...field
 }: PlaceSearchProps): ReactElement {
   const t = usePlaceStrings();
@@ -64,7 +66,10 @@ export function PlaceSearch({
         role="searchbox"
         placeholder={t(`placeholder.${purpose}`)}
         value={text}
-        onChangeText={setText}
+        onChangeText={(entered) => {
+          setText(entered);
+          onType?.(entered);
+        }}
         busy={search.busy}
         error={search.failure ?? error}
         {...field}

@@ -62,16 +62,17 @@ export interface TimeFormat {
   month: (instant: Instant, zone?: string) => string;
 }
 
+function dayNumber(moment: DateTime): number {
+  return Math.floor((moment.toMillis() + moment.offset * MINUTE_MS) / DAY_MS);
+}
+
 export function timeFormat(now: Date, language: Language, phoneZone = 'system'): TimeFormat {
   const local = (instant: Instant, zone = phoneZone): DateTime => atVenue(instant, zone, language);
   const isThisYear = (moment: DateTime): boolean => moment.year === local(now).year;
 
   const format: TimeFormat = {
     now,
-    daysAhead: (instant, zone) =>
-      Math.round(
-        local(instant, zone).startOf('day').diff(local(now, zone).startOf('day'), 'days').days,
-      ),
+    daysAhead: (instant, zone) => dayNumber(local(instant, zone)) - dayNumber(local(now, zone)),
     day(instant, zone) {
       const near = nearDays[format.daysAhead(instant, zone)];
       if (near) return near[language];

@@ -16,6 +16,7 @@ export function VenueFields({ control }: DraftProps): ReactElement {
     field: { ref, value: venue, onChange },
     fieldState,
   } = useController({ control, name: 'venue', rules: { deps: ['venueName', 'startsAt'] } });
+  const search = useController({ control, name: 'venueSearch' }).field;
 
   return (
     <FieldAnchor ref={ref} className="gap-5">
@@ -27,6 +28,7 @@ export function VenueFields({ control }: DraftProps): ReactElement {
         suggestions={recentVenues}
         error={fieldState.error?.message}
         onChange={onChange}
+        onType={search.onChange}
       />
       {venue && (
         <FormTextField

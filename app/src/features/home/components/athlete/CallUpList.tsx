@@ -1,10 +1,10 @@
-import type { CallUp, CallUpFilter } from '@reforco/contract';
+import type { CallUpFilter } from '@reforco/contract';
 import type { ReactElement, ReactNode } from 'react';
 import { itemsOf } from '@/shared/api';
 import { PagedList } from '@/shared/components/feedback';
 import { PushWarning } from '@/shared/push';
-import { useTimeFormat } from '@/shared/time';
 import { useGames, useNearbyCallUps } from '../../hooks/useCallUpLists';
+import { useDayHeading } from '../../hooks/useDayHeading';
 import { usePushWarning } from '../../hooks/usePushWarning';
 import { MyGames } from './MyGames';
 import { OfferCard } from './OfferCard';
@@ -15,7 +15,7 @@ interface CallUpListProps {
 }
 
 export function CallUpList({ filter, empty }: CallUpListProps): ReactElement {
-  const time = useTimeFormat();
+  const dayOf = useDayHeading();
   const callUps = useNearbyCallUps(filter);
   const games = useGames();
   const pushWarning = usePushWarning();
@@ -30,7 +30,7 @@ export function CallUpList({ filter, empty }: CallUpListProps): ReactElement {
     <PagedList
       query={callUps}
       header={header}
-      sectionOf={({ startsAt, timeZone }: CallUp) => time.day(startsAt, timeZone)}
+      sectionOf={dayOf}
       renderItem={(callUp) => <OfferCard callUp={callUp} />}
       empty={empty}
     />
