@@ -61,6 +61,10 @@ test('check 7: a declined MB Way payment books nobody, and can be tried again', 
   await expect(error).toBeVisible();
   expect(await detailOf(game)).toMatchObject({ state: 'filled', bookings: [] });
 
+  await page.goto(pathOf(game));
+  await goToPayment(page);
+  await expect(error).toBeVisible();
+  await expect(page.getByLabel('Mobile number')).toHaveValue(/^912\s345\s678$/);
   await button(page, 'Try again · €33.00').click();
   await expect(heading(page, 'Approve in MB Way')).toBeVisible();
   await expect(error).toBeHidden();
@@ -124,7 +128,7 @@ test('a pending payment resumes after the app is closed, and outlasts its four m
   expect(payment.state).toBe('pending');
 
   await world.advanceTo(game.callUp.startsAt, -29);
+  await expect(shown(page, 'There is no need to approve the payment')).toBeVisible();
   await world.bankDecides('payments', payment.id);
-  await expect(heading(page, 'The call-up was cancelled')).toBeVisible();
   await expect(shown(page, '€33.00 goes back to the way you paid')).toBeVisible();
 });

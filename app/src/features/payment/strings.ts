@@ -34,6 +34,8 @@ export const usePaymentStrings = defineStrings('payment', {
       enterCard: 'Enter your card on the secure page. The result shows here by itself.',
       openCardPage: 'Open the card page',
       timeLeft: 'Time left',
+      needless:
+        'There is no need to approve the payment. If it goes through, we refund it in full.',
       ifLate:
         'With no approval by {{deadline}}, the call-up is cancelled and any charge is refunded in full.',
     },
@@ -125,6 +127,7 @@ export const usePaymentStrings = defineStrings('payment', {
       enterCard: 'Introduz o cartão na página segura. O resultado aparece aqui sozinho.',
       openCardPage: 'Abrir a página do cartão',
       timeLeft: 'Tempo restante',
+      needless: 'Já não precisas de aprovar o pagamento. Se for cobrado, reembolsamos tudo.',
       ifLate:
         'Sem aprovação dentro do prazo ({{deadline}}), a convocatória é cancelada e qualquer cobrança é reembolsada por inteiro.',
     },

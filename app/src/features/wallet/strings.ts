@@ -5,9 +5,9 @@ export const useWalletStrings = defineStrings('wallet', {
     title: 'Wallet',
     available: 'Available',
     pending: 'Pending',
-    pendingHint:
-      'Held pay is yours when the organizer confirms, or 48 h after the match if no problem is reported.',
+    pendingHint: 'Unless disputed, held pay is yours within 48 h of the match.',
     withdraw: 'Withdraw',
+    refundDetail: '{{when}}\nTo your card or MB Way',
     account: {
       none: {
         title: 'Add your bank account',
@@ -76,9 +76,9 @@ export const useWalletStrings = defineStrings('wallet', {
     title: 'Carteira',
     available: 'Disponível',
     pending: 'Pendente',
-    pendingHint:
-      'O valor retido é teu quando o organizador confirmar, ou 48 h após o jogo se não houver problemas.',
+    pendingHint: 'Se não houver disputa, recebes o valor retido até 48 h após o jogo.',
     withdraw: 'Levantar',
+    refundDetail: '{{when}}\nPara o cartão ou MB Way',
     account: {
       none: {
         title: 'Adiciona a tua conta bancária',

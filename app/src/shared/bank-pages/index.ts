@@ -1,5 +1,5 @@
 import { dismissBrowser, openBrowserAsync } from 'expo-web-browser';
-import { showToast } from '@/shared/components/feedback';
+import { showToast } from '@/shared/components/feedback/show-toast';
 import { currentLanguage } from '@/shared/i18n';
 import { colors } from '@/shared/theme';
 

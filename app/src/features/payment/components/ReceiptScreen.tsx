@@ -1,4 +1,5 @@
 import { callUpTitle, formatEuros, type Payment } from '@reforco/contract';
+import { DateTime } from 'luxon';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { QueryView, SkeletonCards } from '@/shared/components/feedback';
@@ -29,7 +30,7 @@ function Fact({ label, value }: { label: string; value: string }): ReactElement 
 function Summary({ payment }: { payment: Payment }): ReactElement {
   const t = usePaymentStrings();
   const language = useLanguage();
-  const time = useTimeFormat();
+  const paidAt = DateTime.fromISO(payment.paidAt ?? payment.createdAt, { locale: language });
   return (
     <Card feature className="gap-2.5">
       <View className="items-center gap-2 py-2">
@@ -40,10 +41,7 @@ function Summary({ payment }: { payment: Payment }): ReactElement {
         <StatusPill state={payment.state} />
       </View>
       <Divider />
-      <Fact
-        label={t('receipt.date')}
-        value={time.dayAndClock(payment.paidAt ?? payment.createdAt)}
-      />
+      <Fact label={t('receipt.date')} value={paidAt.toFormat('dd/MM/yyyy, HH:mm')} />
       <Fact label={t('receipt.method')} value={t(`method.${payment.method}`)} />
     </Card>
   );

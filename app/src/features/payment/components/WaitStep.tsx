@@ -8,6 +8,7 @@ import { useTimeFormat } from '@/shared/time';
 import { waitLeftMs } from '../hooks/useFollowedPayment';
 import { spacedNumber } from '../spaced-number';
 import { usePaymentStrings } from '../strings';
+import { BackToCallUp } from './BackToCallUp';
 import { BillBreakdown } from './BillBreakdown';
 import { methodIcons } from './method-icons';
 import { PaymentFrame } from './PaymentFrame';
@@ -23,7 +24,8 @@ function Instructions({ payment: { providerRef, phone } }: { payment: Payment })
       <Text variant="supporting" weight="bold">
         +351&nbsp;{spacedNumber(phone)}
       </Text>
-      . {t('wait.approve')}
+      .{'\n'}
+      {t('wait.approve')}
     </>
   );
 }
@@ -62,6 +64,15 @@ export function WaitStep({ callUp, payment }: { callUp: CallUp; payment: Payment
   const deadline = useTimeFormat().deadline(payDeadline(callUp), callUp.timeZone);
   const { actionUrl } = payment;
   useEffect(() => closeBankPage, []);
+
+  // A request that was sent cannot be called back.
+  if (callUp.state === 'cancelled') {
+    return (
+      <PaymentFrame callUp={callUp} footer={<BackToCallUp id={callUp.id} />}>
+        <StatusCard icon="close" hue="yellow" title={t('cancelled')} text={t('wait.needless')} />
+      </PaymentFrame>
+    );
+  }
   return (
     <PaymentFrame
       callUp={callUp}

@@ -30,7 +30,7 @@ export function TransactionRow({ txn, when }: { txn: WalletTxn; when: string }):
         sport: sportNames[txn.sport ?? 'other'][language],
         name: txn.counterpartName ?? '',
       })}
-      detail={when}
+      detail={txn.type === 'refund' ? t('refundDetail', { when }) : when}
       onPress={opener(txn, navigation)}
       trailing={
         <View className="items-end">

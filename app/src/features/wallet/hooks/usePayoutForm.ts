@@ -8,7 +8,7 @@ import {
 import { useEffect, useState } from 'react';
 import { type Control, useWatch } from 'react-hook-form';
 import { z } from 'zod';
-import { isRefusal, useApiMutation, useSchemaForm } from '@/shared/api';
+import { useApiMutation, useSchemaForm } from '@/shared/api';
 import { haptics } from '@/shared/components/ui';
 import { useLanguage } from '@/shared/i18n';
 import { requestPayout } from '../api/wallet-api';
@@ -37,14 +37,9 @@ export function usePayoutForm(availableCents: number): PayoutForm {
   const [requestedCents, setRequestedCents] = useState<number>();
   const requesting = useApiMutation(requestPayout, {
     form,
-    quiet: ['balance_too_low'],
     onSuccess: ({ amountCents }) => {
       haptics.success();
       setRequestedCents(amountCents);
-    },
-    onError: (error) => {
-      if (isRefusal(error, 'balance_too_low'))
-        form.setError('amountCents', { message: error.message });
     },
   });
 
