@@ -1,7 +1,9 @@
 import { z } from 'zod';
-import { idParams, instantSchema, pageOf, pageQuerySchema } from '../http/fields';
+import { idParams, instantSchema, pageOf, pageQuerySchema, userIdParams } from '../http/fields';
 import type { Refusals, Routes } from '../http/route';
 import { inQuery, wholeNumber } from '../input/numbers';
+import type { Wording } from '../wording/language';
+import { type NoticeTopic, noticeTopics } from './users';
 
 export const POLL_SECONDS = 15;
 /** For one user, on each server process. */
@@ -46,6 +48,14 @@ export const notificationKinds = [
 ] as const;
 export type NotificationKind = (typeof notificationKinds)[number];
 
+export const noticeTopicNames: Record<NoticeTopic, Wording> = {
+  callUps: { en: 'Call-ups near me', pt: 'Convocatórias perto de mim' },
+  roster: { en: 'Applications and games', pt: 'Candidaturas e jogos' },
+  chat: { en: 'Messages', pt: 'Mensagens' },
+  money: { en: 'Payments', pt: 'Pagamentos' },
+  reminders: { en: 'Reminders', pt: 'Lembretes' },
+};
+
 const notificationSchema = z.object({
   id: z.string(),
   userId: z.string(),
@@ -77,6 +87,13 @@ const inboxQuerySchema = pageQuerySchema.extend({
 });
 export type InboxQuery = z.output<typeof inboxQuerySchema>;
 
+const unsubscribeLink = {
+  path: '/unsubscribe/:userId/:topic/:signature',
+  access: 'open',
+  params: userIdParams.extend({ topic: z.enum(noticeTopics), signature: z.string() }),
+  file: 'text/html; charset=utf-8',
+} as const;
+
 export const notificationRoutes = {
   notifications: {
     method: 'GET',
@@ -98,6 +115,16 @@ export const notificationRoutes = {
     path: '/notifications/read',
     summary: 'Mark every notification as read',
     access: 'signedIn',
+  },
+  unsubscribePage: {
+    ...unsubscribeLink,
+    method: 'GET',
+    summary: "The page behind a mail's unsubscribe link",
+  },
+  unsubscribe: {
+    ...unsubscribeLink,
+    method: 'POST',
+    summary: 'Stop the mails on one topic, in one click (RFC 8058)',
   },
 } as const satisfies Routes;
 

@@ -1,20 +1,23 @@
 import { Injectable } from '@nestjs/common';
 import { DAY_MS, HOUR_MS, type NotificationKind, shifted } from '@reforco/contract';
-import { and, eq, inArray, isNull, lt, not, or, type SQL } from 'drizzle-orm';
+import { and, eq, inArray, isNull, lt, type SQL } from 'drizzle-orm';
 import { Clock } from '../../platform/clock';
 import { Database, type Transaction } from '../../platform/database/database';
 import { Sweeper } from '../../platform/jobs/sweeper';
 import { users } from '../users/users.tables';
 import { type CallUpFacts, gameOf } from './game';
+import { NoticeMail } from './mail/notice-mail';
 import {
   type AlertKind,
+  alertMails,
   alertReads,
   alerts,
   inboxes,
   notices,
   wakes,
 } from './notifications.tables';
-import { isMuted } from './topics';
+import { appIsClosed, PRESENCE_MS } from './presence';
+import { handling, isMailed, isMuted } from './topics';
 
 /** Alerts go soon after their game, so that matching them never slows with the years. */
 const ALERT_KEPT_AFTER_START_MS = 7 * DAY_MS;
@@ -41,6 +44,7 @@ function threadNotices(userIds: string[], callUpId: string): SQL | undefined {
 export class NotificationsService {
   constructor(
     private readonly clock: Clock,
+    private readonly mail: NoticeMail,
     db: Database,
     sweeper: Sweeper,
   ) {
@@ -56,26 +60,35 @@ export class NotificationsService {
     kind: NotificationKind,
     { callUp, personId, amountCents }: Particulars = {},
   ): Promise<void> {
+    if (userIds.length === 0) return;
+    const now = this.clock.now();
+    const { id, mutedInApp, mutedByMail } = users;
     const recipients = await tx
-      .select({ id: users.id, mutedInApp: users.mutedInApp })
+      .select({ id, mutedInApp, mutedByMail, away: appIsClosed(now) })
       .from(users)
-      .where(and(inArray(users.id, userIds), isNull(users.deletedAt)));
+      .leftJoin(inboxes, eq(inboxes.userId, id))
+      .where(and(inArray(id, userIds), isNull(users.deletedAt)));
     if (recipients.length === 0) return;
-    await tx
+    const written = await tx
       .insert(notices)
       .values(
-        recipients.map(({ id, mutedInApp }) => ({
-          userId: id,
+        recipients.map((user) => ({
+          userId: user.id,
           kind,
           callUpId: callUp?.id,
           game: callUp && gameOf(callUp),
           personId,
           amountCents,
-          shown: !isMuted(kind, mutedInApp),
-          createdAt: this.clock.now(),
+          shown: !isMuted(kind, user.mutedInApp),
+          mailDueAt:
+            !user.away && isMailed(kind, user.mutedByMail) ? shifted(now, PRESENCE_MS) : null,
+          createdAt: now,
         })),
       )
-      .onConflictDoNothing();
+      .onConflictDoNothing()
+      .returning({ id: notices.id, mailDueAt: notices.mailDueAt });
+    const notWaiting = written.filter(({ mailDueAt }) => !mailDueAt);
+    if (handling[kind].mailed) await this.mail.send(tx, notWaiting);
   }
 
   /** A thread has one notice in each inbox, which comes back to the top once it has been read. */
@@ -85,8 +98,7 @@ export class NotificationsService {
     sent: { callUp: CallUpFacts; personId: string },
   ): Promise<void> {
     const others = memberIds.filter((id) => id !== sent.personId);
-    const spent = or(notices.read, not(notices.shown));
-    await tx.delete(notices).where(and(threadNotices(others, sent.callUp.id), spent));
+    await tx.delete(notices).where(and(threadNotices(others, sent.callUp.id), notices.read));
     await this.notify(tx, others, 'message', sent);
     await this.wake(tx, memberIds);
   }
@@ -125,7 +137,7 @@ export class NotificationsService {
   }
 
   async erase(tx: Transaction, userId: string): Promise<void> {
-    for (const table of [notices, alertReads, inboxes])
+    for (const table of [notices, alertReads, alertMails, inboxes])
       await tx.delete(table).where(eq(table.userId, userId));
   }
 }

@@ -39,7 +39,7 @@ export const notices = pgTable(
     /** False when its topic was muted in the app. It may still go by mail. */
     shown: boolean().notNull().default(true),
     read: boolean().notNull().default(false),
-    /** Set while its mail waits to see whether it gets read in the app. */
+    /** Set while its mail waits to see whether the app is really still open. */
     mailDueAt: instant(),
     createdAt: instant().notNull(),
   },
@@ -128,3 +128,19 @@ export const inboxes = pgTable('inboxes', {
   /** Roughly when the app last held a poll open. */
   polledAt: instant(),
 });
+
+/** Who was mailed about which call-up, so that nobody gets one twice or too many. */
+export const alertMails = pgTable(
+  'alert_mails',
+  {
+    userId: uuid()
+      .notNull()
+      .references(() => users.id),
+    callUpId: uuid().notNull(),
+    sentAt: instant().notNull(),
+  },
+  (table) => [
+    primaryKey({ columns: [table.userId, table.callUpId] }),
+    index('alert_mails_by_age').on(table.sentAt),
+  ],
+);

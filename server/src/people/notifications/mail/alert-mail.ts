@@ -1,0 +1,35 @@
+import { Injectable } from '@nestjs/common';
+import { shifted, windowsMs } from '@reforco/contract';
+import { lt } from 'drizzle-orm';
+import { Database, type Transaction } from '../../../platform/database/database';
+import { Sweeper } from '../../../platform/jobs/sweeper';
+import { gameOf } from '../game';
+import { alertMails } from '../notifications.tables';
+import { audienceOf, type Wave } from './audience';
+import { Letters } from './letters';
+
+@Injectable()
+export class AlertMail {
+  constructor(
+    private readonly letters: Letters,
+    db: Database,
+    sweeper: Sweeper,
+  ) {
+    sweeper.add('forget old call-up mails', (now) =>
+      db.delete(alertMails).where(lt(alertMails.sentAt, shifted(now, -windowsMs.longestNotice))),
+    );
+  }
+
+  /** Send one wave at a time, or two could together take someone past the daily limit. */
+  async send(tx: Transaction, wave: Wave): Promise<void> {
+    const audience = await audienceOf(tx, wave);
+    if (audience.length === 0) return;
+    const callUpId = wave.callUp.id;
+    const game = gameOf(wave.callUp);
+    await tx
+      .insert(alertMails)
+      .values(audience.map(({ userId }) => ({ userId, callUpId, sentAt: wave.now })));
+    for (const addressee of audience)
+      await this.letters.queue(tx, addressee, { kind: 'call_up_nearby', callUpId, game });
+  }
+}

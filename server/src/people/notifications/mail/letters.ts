@@ -1,0 +1,82 @@
+import { Inject, Injectable } from '@nestjs/common';
+import {
+  fillIn,
+  type Language,
+  type NoticeTopic,
+  noticeTopicNames,
+  pathOf,
+} from '@reforco/contract';
+import type { Transaction } from '../../../platform/database/database';
+import { KeyedHash } from '../../../platform/keyed-hash';
+import { type AddressedLetter, Outbox } from '../../../platform/mail/outbox';
+import { SETTINGS, type Settings } from '../../../platform/settings';
+import { handling } from '../topics';
+import { type Happening, wordsFor } from '../wording';
+
+export interface Addressee {
+  userId: string;
+  email: string | null;
+  language: Language;
+}
+
+const wording = {
+  en: {
+    open: 'Open the call-up',
+    why: 'You get this because “{topic}” is switched on for e-mail in your settings.',
+    stop: 'Unsubscribe',
+  },
+  pt: {
+    open: 'Abrir a convocatória',
+    why: 'Recebes este e-mail porque tens “{topic}” ativo nas definições.',
+    stop: 'Deixar de receber',
+  },
+};
+
+const PURPOSE = 'unsubscribe';
+
+@Injectable()
+export class Letters {
+  constructor(
+    @Inject(SETTINGS) private readonly settings: Settings,
+    private readonly hash: KeyedHash,
+    private readonly outbox: Outbox,
+  ) {}
+
+  async queue(
+    tx: Transaction,
+    addressee: Addressee,
+    happening: Happening & { callUpId: string | null },
+  ): Promise<void> {
+    const { email, language } = addressee;
+    if (!email) return;
+    const { title, body } = wordsFor(happening, language);
+    const { topic } = handling[happening.kind];
+    const link = happening.callUpId && pathOf('sharePage', { id: happening.callUpId });
+    await this.outbox.queue(tx, {
+      to: email,
+      language,
+      title,
+      paragraphs: [body],
+      ...(link && { action: { label: wording[language].open, url: this.settings.PUBLIC_URL + link } }),
+      ...(topic && this.wayOut(addressee, topic)),
+    });
+  }
+
+  isOwnLink(userId: string, topic: NoticeTopic, signature: string): boolean {
+    return this.hash.matches(PURPOSE, `${userId} ${topic}`, signature);
+  }
+
+  /** A link for the reader, and RFC 8058's headers for their mail app. */
+  private wayOut({ userId, language }: Addressee, topic: NoticeTopic): Partial<AddressedLetter> {
+    const signature = this.hash.of(PURPOSE, `${userId} ${topic}`);
+    const url = this.settings.PUBLIC_URL + pathOf('unsubscribe', { userId, topic, signature });
+    return {
+      footnote: fillIn(wording[language].why, { topic: noticeTopicNames[topic][language] }),
+      footerLinks: [{ label: wording[language].stop, url }],
+      headers: {
+        'List-Unsubscribe': `<${url}>`,
+        'List-Unsubscribe-Post': 'List-Unsubscribe=One-Click',
+      },
+    };
+  }
+}

@@ -1,0 +1,62 @@
+import { Injectable } from '@nestjs/common';
+import { and, eq, inArray, isNull, lte, not, or } from 'drizzle-orm';
+import { alias } from 'drizzle-orm/pg-core';
+import { Database, type Transaction } from '../../../platform/database/database';
+import { Sweeper } from '../../../platform/jobs/sweeper';
+import { users } from '../../users/users.tables';
+import { inboxes, notices } from '../notifications.tables';
+import { isMailed } from '../topics';
+import { Letters } from './letters';
+
+const MOST_PER_SWEEP = 2000;
+
+const otherParty = alias(users, 'other_party');
+
+/** Mails the notices that did not reach an open app. */
+@Injectable()
+export class NoticeMail {
+  constructor(
+    private readonly letters: Letters,
+    db: Database,
+    sweeper: Sweeper,
+  ) {
+    sweeper.add('mail missed notices', (now) => db.transaction((tx) => this.sendDue(tx, now)));
+  }
+
+  async send(tx: Transaction, due: { id: string }[]): Promise<void> {
+    if (due.length === 0) return;
+    const ids = due.map(({ id }) => id);
+    const noPollSince = or(isNull(inboxes.polledAt), lte(inboxes.polledAt, notices.createdAt));
+    const missed = await tx
+      .select({
+        notice: notices,
+        personName: otherParty.displayName,
+        addressee: { userId: users.id, email: users.email, language: users.language },
+        muted: users.mutedByMail,
+      })
+      .from(notices)
+      .innerJoin(users, eq(users.id, notices.userId))
+      .leftJoin(otherParty, eq(otherParty.id, notices.personId))
+      .leftJoin(inboxes, eq(inboxes.userId, notices.userId))
+      .where(and(inArray(notices.id, ids), not(notices.read), noPollSince));
+    for (const { notice, personName, addressee, muted } of missed) {
+      if (isMailed(notice.kind, muted))
+        await this.letters.queue(tx, addressee, { ...notice, personName });
+    }
+  }
+
+  private async sendDue(tx: Transaction, now: Date): Promise<void> {
+    const due = tx
+      .select({ id: notices.id })
+      .from(notices)
+      .where(lte(notices.mailDueAt, now))
+      .limit(MOST_PER_SWEEP)
+      .for('no key update', { skipLocked: true });
+    const taken = await tx
+      .update(notices)
+      .set({ mailDueAt: null })
+      .where(inArray(notices.id, due))
+      .returning({ id: notices.id });
+    await this.send(tx, taken);
+  }
+}
