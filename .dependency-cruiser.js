@@ -23,6 +23,7 @@ const serverOrder = [
     'payments',
     'refunds',
     'bookings',
+    'reminders',
     'checkout',
     'cancellations',
     'departures',

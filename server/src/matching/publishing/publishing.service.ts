@@ -1,7 +1,6 @@
 import { Injectable } from '@nestjs/common';
 import { allowedStartSchema, formatEuros, type NewCallUp, priceFor } from '@reforco/contract';
 import { z } from 'zod';
-import { NotificationsService } from '../../people/notifications/notifications.service';
 import { UsersService } from '../../people/users/users.service';
 import { Clock } from '../../platform/clock';
 import { Database, onlyRow, type Transaction } from '../../platform/database/database';
@@ -18,6 +17,7 @@ import { CallUpsService, type Draft } from '../call-ups/call-ups.service';
 import type { CallUpRow } from '../call-ups/call-ups.tables';
 import { InvitationsService } from '../invitations/invitations.service';
 import { VenuesService } from '../places/venues.service';
+import { WavesService } from '../waves/waves.service';
 
 function replacementFor(original: CallUpRow, spots: number): Draft {
   const { sport, position, venueName, lat, lng, startsAt, durationMin, payCents, notes } = original;
@@ -36,7 +36,7 @@ export class PublishingService {
     private readonly callUps: CallUpsService,
     private readonly roster: RosterService,
     private readonly invitations: InvitationsService,
-    private readonly notifications: NotificationsService,
+    private readonly waves: WavesService,
   ) {}
 
   /** Gives the call-up's id. */
@@ -74,7 +74,7 @@ export class PublishingService {
         ...priceFor(payCents, callUp.spots),
         raises: callUp.raises + 1,
       });
-      if (raised.state === 'open') await this.notifications.alert(tx, 'pay_raised', raised);
+      if (raised.state === 'open') await this.waves.announce(tx, 'pay_raised', raised);
       return this.roster.wakeParties(tx, raised);
     });
   }
@@ -82,7 +82,7 @@ export class PublishingService {
   private async announce(tx: Transaction, draft: Draft): Promise<CallUpRow> {
     enforce(unlessActive(await this.users.lock(tx, [draft.organizerId]).then(onlyRow)));
     const callUp = await this.callUps.create(tx, draft);
-    await this.notifications.alert(tx, 'call_up_nearby', callUp);
+    await this.waves.announce(tx, 'call_up_nearby', callUp);
     return callUp;
   }
 }

@@ -82,7 +82,10 @@ export class WavesService {
     const morning = endOfNight(now, callUp.timeZone);
     if (morning) return { ...wave, dueAt: morning };
 
-    const applied = await tx.select().from(applications).where(eq(applications.callUpId, callUp.id));
+    const applied = await tx
+      .select()
+      .from(applications)
+      .where(eq(applications.callUpId, callUp.id));
     const live = applied.filter(({ state }) => liveStates.includes(state));
     if (live.length >= callUp.spots * ENOUGH_APPLICANTS_PER_SPOT) return undefined;
     const invited = await tx.select().from(invitations).where(eq(invitations.callUpId, callUp.id));

@@ -14,7 +14,16 @@ import { NotificationsService } from './notifications.service';
 @Module({
   imports: [UsersModule],
   controllers: [InboxController, UnsubscribeController],
-  providers: [NotificationsService, InboxService, Feed, WaitingRoom, PollsService, Letters, NoticeMail, AlertMail],
+  providers: [
+    NotificationsService,
+    InboxService,
+    Feed,
+    WaitingRoom,
+    PollsService,
+    Letters,
+    NoticeMail,
+    AlertMail,
+  ],
   exports: [NotificationsService, AlertMail],
 })
 export class NotificationsModule {}

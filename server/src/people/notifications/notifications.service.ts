@@ -17,7 +17,7 @@ import {
   wakes,
 } from './notifications.tables';
 import { appIsClosed, PRESENCE_MS } from './presence';
-import { handling, isMailed, isMuted } from './topics';
+import { handling, isMuted } from './topics';
 
 /** Alerts go soon after their game, so that matching them never slows with the years. */
 const ALERT_KEPT_AFTER_START_MS = 7 * DAY_MS;
@@ -69,6 +69,8 @@ export class NotificationsService {
       .leftJoin(inboxes, eq(inboxes.userId, id))
       .where(and(inArray(id, userIds), isNull(users.deletedAt)));
     if (recipients.length === 0) return;
+    // A notice about the account is mailed even to an open app, which may be in the wrong hands.
+    const { mailed, topic } = handling[kind];
     const written = await tx
       .insert(notices)
       .values(
@@ -80,15 +82,14 @@ export class NotificationsService {
           personId,
           amountCents,
           shown: !isMuted(kind, user.mutedInApp),
-          mailDueAt:
-            !user.away && isMailed(kind, user.mutedByMail) ? shifted(now, PRESENCE_MS) : null,
+          mailDueAt: mailed && topic && !user.away ? shifted(now, PRESENCE_MS) : null,
           createdAt: now,
         })),
       )
       .onConflictDoNothing()
       .returning({ id: notices.id, mailDueAt: notices.mailDueAt });
     const notWaiting = written.filter(({ mailDueAt }) => !mailDueAt);
-    if (handling[kind].mailed) await this.mail.send(tx, notWaiting);
+    if (mailed) await this.mail.send(tx, notWaiting);
   }
 
   /** A thread has one notice in each inbox, which comes back to the top once it has been read. */

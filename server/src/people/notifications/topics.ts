@@ -48,7 +48,3 @@ export function isMuted(kind: NotificationKind, muted: NoticeTopic[]): boolean {
   const { topic } = handling[kind];
   return topic !== undefined && muted.includes(topic);
 }
-
-export function isMailed(kind: NotificationKind, mutedByMail: NoticeTopic[]): boolean {
-  return handling[kind].mailed === true && !isMuted(kind, mutedByMail);
-}

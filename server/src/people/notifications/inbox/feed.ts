@@ -64,7 +64,7 @@ export class Feed extends EventEmitter<{ news: [News] }> implements OnModuleInit
     const client = await this.pool.connect();
     try {
       const db = onConnection(client);
-      await client.query('listen inbox');
+      await client.query("set application_name = 'inbox feed'; listen inbox");
       while (!signal.aborted)
         await Promise.all([once(client, 'notification', { signal }), this.catchUp(db)]);
     } finally {

@@ -44,7 +44,11 @@ export class WaitingRoom implements OnModuleDestroy {
 
   constructor(feed: Feed, metrics: Metrics) {
     feed.on('news', (news) => this.spread(news));
-    metrics.gauge('waiting_users', 'Users with a poll held open', () => this.waiters.size);
+    metrics.gauge('waiting_polls', 'Polls held open for news', () => this.size);
+  }
+
+  get size(): number {
+    return [...this.waiters.values()].reduce((sum, own) => sum + own.size, 0);
   }
 
   /** The limit guards this process's memory, so it is counted here and costs no query. */

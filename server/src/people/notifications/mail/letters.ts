@@ -57,7 +57,9 @@ export class Letters {
       language,
       title,
       paragraphs: [body],
-      ...(link && { action: { label: wording[language].open, url: this.settings.PUBLIC_URL + link } }),
+      ...(link && {
+        action: { label: wording[language].open, url: this.settings.PUBLIC_URL + link },
+      }),
       ...(topic && this.wayOut(addressee, topic)),
     });
   }

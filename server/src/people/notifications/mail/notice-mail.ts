@@ -1,16 +1,21 @@
 import { Injectable } from '@nestjs/common';
-import { and, eq, inArray, isNull, lte, not, or } from 'drizzle-orm';
+import { and, eq, inArray, isNull, lte, not, or, type SQL } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
 import { Database, type Transaction } from '../../../platform/database/database';
 import { Sweeper } from '../../../platform/jobs/sweeper';
 import { users } from '../../users/users.tables';
 import { inboxes, notices } from '../notifications.tables';
-import { isMailed } from '../topics';
+import { isMuted } from '../topics';
 import { Letters } from './letters';
 
 const MOST_PER_SWEEP = 2000;
 
 const otherParty = alias(users, 'other_party');
+
+const missed = and(
+  not(notices.read),
+  or(isNull(inboxes.polledAt), lte(inboxes.polledAt, notices.createdAt)),
+);
 
 /** Mails the notices that did not reach an open app. */
 @Injectable()
@@ -23,11 +28,10 @@ export class NoticeMail {
     sweeper.add('mail missed notices', (now) => db.transaction((tx) => this.sendDue(tx, now)));
   }
 
-  async send(tx: Transaction, due: { id: string }[]): Promise<void> {
+  async send(tx: Transaction, due: { id: string }[], only?: SQL): Promise<void> {
     if (due.length === 0) return;
     const ids = due.map(({ id }) => id);
-    const noPollSince = or(isNull(inboxes.polledAt), lte(inboxes.polledAt, notices.createdAt));
-    const missed = await tx
+    const rows = await tx
       .select({
         notice: notices,
         personName: otherParty.displayName,
@@ -38,9 +42,9 @@ export class NoticeMail {
       .innerJoin(users, eq(users.id, notices.userId))
       .leftJoin(otherParty, eq(otherParty.id, notices.personId))
       .leftJoin(inboxes, eq(inboxes.userId, notices.userId))
-      .where(and(inArray(notices.id, ids), not(notices.read), noPollSince));
-    for (const { notice, personName, addressee, muted } of missed) {
-      if (isMailed(notice.kind, muted))
+      .where(and(inArray(notices.id, ids), only));
+    for (const { notice, personName, addressee, muted } of rows) {
+      if (!isMuted(notice.kind, muted))
         await this.letters.queue(tx, addressee, { ...notice, personName });
     }
   }
@@ -57,6 +61,6 @@ export class NoticeMail {
       .set({ mailDueAt: null })
       .where(inArray(notices.id, due))
       .returning({ id: notices.id });
-    await this.send(tx, taken);
+    await this.send(tx, taken, missed);
   }
 }
