@@ -7,6 +7,7 @@ const serverOrder = [
     'call-ups',
     'applications',
     'invitations',
+    'waves',
     'publishing',
     'listing',
     'sharing',

@@ -90,6 +90,12 @@ CREATE TABLE "venues" (
 	CONSTRAINT "venues_name_key_town_pk" PRIMARY KEY("name_key","town")
 );
 --> statement-breakpoint
+CREATE TABLE "waves" (
+	"call_up_id" uuid PRIMARY KEY NOT NULL,
+	"number" integer NOT NULL,
+	"due_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "bookings" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"state" text DEFAULT 'held' NOT NULL,
@@ -159,6 +165,13 @@ CREATE TABLE "payout_accounts" (
 	"state" text DEFAULT 'pending' NOT NULL,
 	"last_digits" text,
 	"readings" integer DEFAULT 0 NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "sent_reminders" (
+	"call_up_id" uuid NOT NULL,
+	"kind" text NOT NULL,
+	"sent_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "sent_reminders_call_up_id_kind_pk" PRIMARY KEY("call_up_id","kind")
 );
 --> statement-breakpoint
 CREATE TABLE "applied_remedies" (
@@ -236,6 +249,13 @@ CREATE TABLE "sign_ins" (
 	"proved_at" timestamp (3) with time zone NOT NULL,
 	"used_at" timestamp (3) with time zone NOT NULL,
 	CONSTRAINT "sign_ins_by_token" UNIQUE("token_hash")
+);
+--> statement-breakpoint
+CREATE TABLE "alert_mails" (
+	"user_id" uuid NOT NULL,
+	"call_up_id" uuid NOT NULL,
+	"sent_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "alert_mails_user_id_call_up_id_pk" PRIMARY KEY("user_id","call_up_id")
 );
 --> statement-breakpoint
 CREATE TABLE "alert_reads" (
@@ -425,6 +445,7 @@ ALTER TABLE "favourites" ADD CONSTRAINT "favourites_athlete_id_users_id_fk" FORE
 ALTER TABLE "invitations" ADD CONSTRAINT "invitations_call_up_id_call_ups_id_fk" FOREIGN KEY ("call_up_id") REFERENCES "public"."call_ups"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "invitations" ADD CONSTRAINT "invitations_athlete_id_users_id_fk" FOREIGN KEY ("athlete_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "invitations" ADD CONSTRAINT "invitations_sender_id_users_id_fk" FOREIGN KEY ("sender_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "waves" ADD CONSTRAINT "waves_call_up_id_call_ups_id_fk" FOREIGN KEY ("call_up_id") REFERENCES "public"."call_ups"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "bookings" ADD CONSTRAINT "bookings_call_up_id_call_ups_id_fk" FOREIGN KEY ("call_up_id") REFERENCES "public"."call_ups"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "bookings" ADD CONSTRAINT "bookings_athlete_id_users_id_fk" FOREIGN KEY ("athlete_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "bookings" ADD CONSTRAINT "bookings_payment_id_payments_id_fk" FOREIGN KEY ("payment_id") REFERENCES "public"."payments"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -433,6 +454,7 @@ ALTER TABLE "wallets" ADD CONSTRAINT "wallets_user_id_users_id_fk" FOREIGN KEY (
 ALTER TABLE "payments" ADD CONSTRAINT "payments_call_up_id_call_ups_id_fk" FOREIGN KEY ("call_up_id") REFERENCES "public"."call_ups"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "payments" ADD CONSTRAINT "payments_organizer_id_users_id_fk" FOREIGN KEY ("organizer_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "payout_accounts" ADD CONSTRAINT "payout_accounts_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "sent_reminders" ADD CONSTRAINT "sent_reminders_call_up_id_call_ups_id_fk" FOREIGN KEY ("call_up_id") REFERENCES "public"."call_ups"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "applied_remedies" ADD CONSTRAINT "applied_remedies_admin_id_users_id_fk" FOREIGN KEY ("admin_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "transfers" ADD CONSTRAINT "transfers_id_wallet_txns_id_fk" FOREIGN KEY ("id") REFERENCES "public"."wallet_txns"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "transfers" ADD CONSTRAINT "transfers_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -441,6 +463,7 @@ ALTER TABLE "wallet_txns" ADD CONSTRAINT "wallet_txns_call_up_id_call_ups_id_fk"
 ALTER TABLE "passkey_challenges" ADD CONSTRAINT "passkey_challenges_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "passkeys" ADD CONSTRAINT "passkeys_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sign_ins" ADD CONSTRAINT "sign_ins_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "alert_mails" ADD CONSTRAINT "alert_mails_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "alert_reads" ADD CONSTRAINT "alert_reads_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "alert_reads" ADD CONSTRAINT "alert_reads_alert_id_alerts_id_fk" FOREIGN KEY ("alert_id") REFERENCES "public"."alerts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "inboxes" ADD CONSTRAINT "inboxes_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -473,6 +496,7 @@ CREATE UNIQUE INDEX "invitations_one_per_athlete" ON "invitations" USING btree (
 CREATE INDEX "invitations_by_athlete" ON "invitations" USING btree ("athlete_id","starts_at","call_up_id");--> statement-breakpoint
 CREATE INDEX "invitations_by_sender" ON "invitations" USING btree ("sender_id","created_at");--> statement-breakpoint
 CREATE INDEX "venues_by_words" ON "venues" USING gin ("words") WITH (fastupdate=false);--> statement-breakpoint
+CREATE INDEX "waves_by_due_time" ON "waves" USING btree ("due_at");--> statement-breakpoint
 CREATE UNIQUE INDEX "bookings_one_per_athlete" ON "bookings" USING btree ("call_up_id","athlete_id");--> statement-breakpoint
 CREATE INDEX "bookings_by_athlete" ON "bookings" USING btree ("athlete_id","state");--> statement-breakpoint
 CREATE INDEX "bookings_awaiting_release" ON "bookings" USING btree ("confirm_by") WHERE "bookings"."state" = 'held';--> statement-breakpoint
@@ -481,6 +505,7 @@ CREATE INDEX "payments_by_call_up" ON "payments" USING btree ("call_up_id","posi
 CREATE INDEX "payments_by_organizer" ON "payments" USING btree ("organizer_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "payments_one_pending" ON "payments" USING btree ("call_up_id") WHERE "payments"."state" = 'pending';--> statement-breakpoint
 CREATE INDEX "payments_stranded" ON "payments" USING btree ("created_at") WHERE "payments"."stranded";--> statement-breakpoint
+CREATE INDEX "sent_reminders_by_age" ON "sent_reminders" USING btree ("sent_at");--> statement-breakpoint
 CREATE INDEX "transfers_by_payment" ON "transfers" USING btree ("payment_id");--> statement-breakpoint
 CREATE INDEX "transfers_unfinished" ON "transfers" USING btree ("user_id") WHERE "transfers"."state" = 'pending' or "transfers"."stranded";--> statement-breakpoint
 CREATE INDEX "wallet_txns_by_user" ON "wallet_txns" USING btree ("user_id","position");--> statement-breakpoint
@@ -488,6 +513,7 @@ CREATE INDEX "wallet_txns_open_holds" ON "wallet_txns" USING btree ("booking_id"
 CREATE INDEX "passkeys_by_user" ON "passkeys" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "sign_ins_by_user" ON "sign_ins" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "sign_ins_by_use" ON "sign_ins" USING btree ("used_at");--> statement-breakpoint
+CREATE INDEX "alert_mails_by_age" ON "alert_mails" USING btree ("sent_at");--> statement-breakpoint
 CREATE INDEX "alert_reads_by_alert" ON "alert_reads" USING btree ("alert_id");--> statement-breakpoint
 CREATE INDEX "alerts_in_order" ON "alerts" USING btree ("seq","sport","lat","lng");--> statement-breakpoint
 CREATE INDEX "alerts_by_place" ON "alerts" USING btree ("sport","lat","lng","seq");--> statement-breakpoint
