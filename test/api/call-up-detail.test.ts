@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { describe, expect, test } from 'vitest';
 import { startWorld } from '../support/api-world';
 import type { Json, User } from '../support/client';
-import { eventually } from '../support/eventually';
+import { waitUntil } from '../support/wait-until';
 import { kmNorthOf, lisbon } from '../support/places';
 
 const world = await startWorld();
@@ -141,7 +141,7 @@ describe('with money in it', () => {
   test('a drop-out shows its refund, and offers one replacement until the last hour', async () => {
     const { organizer, athletes, applications, callUp } = await world.paidCallUp();
     await athletes[0].post(`/applications/${applications[0].id}/withdraw`);
-    const refunded = await eventually(async () => {
+    const refunded = await waitUntil(async () => {
       const seen = await view(organizer, callUp);
       return seen.payment.refunds[0]?.state === 'done' && seen;
     });

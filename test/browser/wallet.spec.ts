@@ -1,6 +1,6 @@
 import { readFile } from 'node:fs/promises';
 import type { Page } from '@playwright/test';
-import { eventually } from '../support/eventually';
+import { waitUntil } from '../support/wait-until';
 import { expect, expectAccessible, test } from './support/fixtures';
 
 const path = '/wallet?push=denied';
@@ -70,7 +70,7 @@ test('onboarding, then a withdrawal that the bank sends and later returns', asyn
   await button(page, 'Set up my bank account').click();
 
   await expect(page.getByRole('heading', { name: 'Confirm it is you' })).toBeVisible();
-  await eventually(async () => (await world.latestCode(athlete.email)) !== usedCode);
+  await waitUntil(async () => (await world.latestCode(athlete.email)) !== usedCode);
   const opening = page.waitForEvent('popup');
   await page.getByLabel('Code', { exact: true }).fill(await world.latestCode(athlete.email));
   await (await opening).getByRole('button', { name: /^Verif/ }).click();

@@ -8,7 +8,7 @@ import type {
 import { providerErrorKind } from '@reforco/server/money/provider/provider-error';
 import { fastify } from 'fastify';
 import { afterAll } from 'vitest';
-import { eventually } from '../support/eventually';
+import { waitUntil } from '../support/wait-until';
 import type { Sandbox } from './sandbox';
 
 async function listenForCallbacks(port: number) {
@@ -53,7 +53,7 @@ export async function openMerchant(sandbox: Sandbox) {
   async function paidPayment() {
     const payment = await pendingPayment();
     await sandbox.decidePayment(payment, 'succeeded');
-    await eventually(async () => (await provider.getPayment(payment))?.state === 'succeeded');
+    await waitUntil(async () => (await provider.getPayment(payment))?.state === 'succeeded');
     return payment;
   }
 
@@ -68,7 +68,7 @@ export async function openMerchant(sandbox: Sandbox) {
   async function readyAccount() {
     const account = await onboarding();
     await sandbox.finishOnboarding(account);
-    await eventually(
+    await waitUntil(
       async () => (await provider.getPayoutAccount(account.accountRef)).state === 'ready',
     );
     return account;

@@ -1,7 +1,7 @@
 import { WaitingRoom } from '@reforco/server/people/notifications/inbox/waiting-room';
 import type { Server } from '@reforco/server/create-server';
 import type { Client, Json } from './client';
-import { eventually } from './eventually';
+import { waitUntil } from './wait-until';
 
 /** Newest first. */
 export async function kindsTold(user: Client, callUp?: Json): Promise<string[]> {
@@ -18,6 +18,6 @@ export async function holdPoll(server: Server, user: Client) {
   const { latest } = await user.get('/notifications');
   const before = waitingPolls(server);
   const answer = user.get(`/notifications?after=${latest}&wait=15`);
-  await eventually(() => waitingPolls(server) > before);
+  await waitUntil(() => waitingPolls(server) > before);
   return { answer };
 }

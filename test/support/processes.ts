@@ -2,7 +2,7 @@ import { execFile, spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { fileURLToPath } from 'node:url';
 import { promisify } from 'node:util';
-import { eventually } from './eventually';
+import { waitUntil } from './wait-until';
 
 export const inCheckout = (path: string) =>
   fileURLToPath(new URL(`../../${path}`, import.meta.url));
@@ -24,7 +24,7 @@ export function startNode(args: string[], environment: NodeJS.ProcessEnv, cwd = 
     output: () => output,
     /** Resolves once `probe` does, and fails with the process's output if it ends first. */
     async ready(probe: () => Promise<unknown>) {
-      await eventually(async () => child.exitCode !== null || (await probe()), {
+      await waitUntil(async () => child.exitCode !== null || (await probe()), {
         timeoutMs: 90_000,
       });
       if (child.exitCode !== null) throw new Error(`The process ended early:\n${output}`);

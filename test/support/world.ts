@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { withClient } from '@reforco/dev/server/database';
 import { Client, type Json, User } from './client';
-import { eventually } from './eventually';
+import { waitUntil } from './wait-until';
 import { lisbon } from './places';
 
 type Outcome = 'succeeded' | 'failed';
@@ -50,7 +50,7 @@ export class World {
   }
 
   async latestCode(email: string): Promise<string> {
-    return eventually(async () =>
+    return waitUntil(async () =>
       (await this.mailTo(email)).map(({ text }) => /^\d{6}$/m.exec(text)?.[0]).find(Boolean),
     );
   }
@@ -117,7 +117,7 @@ export class World {
     id: string,
     outcome: Outcome = 'succeeded',
   ) {
-    await eventually(() => this.console.post(`/bank/${kind}/${id}`, { outcome }).then(() => true));
+    await waitUntil(() => this.console.post(`/bank/${kind}/${id}`, { outcome }).then(() => true));
   }
 
   /** Pays by MB Way, and gives the payment once it is settled. */
@@ -128,7 +128,7 @@ export class World {
       phone: '912345678',
     });
     await this.bankDecides('payments', id, outcome);
-    return eventually(async () => {
+    return waitUntil(async () => {
       const payment = await organizer.get(`/payments/${id}`);
       return payment.state !== 'pending' && payment;
     });
@@ -172,6 +172,6 @@ export class World {
   async setUpPayouts(user: User) {
     await user.post('/wallet/payout-account');
     await this.bankDecides('accounts', user.id);
-    await eventually(async () => (await user.get('/me')).payoutReady);
+    await waitUntil(async () => (await user.get('/me')).payoutReady);
   }
 }

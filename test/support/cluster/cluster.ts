@@ -3,6 +3,7 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { type StandIns, startStandIns } from '../../bank/beside-release';
 import { Client, User } from '../client';
+import { waitUntil } from '../wait-until';
 import { fromSource, startNode } from '../processes';
 import { releaseSettings } from '../release-settings';
 import { dropDatabase, freePort, throwawayEnvironment } from '../throwaway';
@@ -38,7 +39,7 @@ class Member {
 
   async holdsPolls(count: number) {
     const metrics = new Client(`http://127.0.0.1:${this.environment.METRICS_PORT}`);
-    await eventually(async () =>
+    await waitUntil(async () =>
       (await metrics.get('/metrics')).includes(`\nreforco_waiting_polls ${count}\n`),
     );
   }

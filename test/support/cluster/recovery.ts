@@ -1,11 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import type { User } from '../client';
-import { eventually } from '../eventually';
+import { waitUntil } from '../wait-until';
 import type { Cluster } from './cluster';
 
 /** Lets time pass, a minute at a time, until no payment, refund or payout is left pending. */
 export async function moneySettled(cluster: Cluster) {
-  await eventually(
+  await waitUntil(
     async () => {
       const pending = await cluster.sql(`select from payments where state = 'pending'
         union all select from transfers where state = 'pending'`);
@@ -21,7 +21,7 @@ export const bankDecidesAtOnce = { payments: 'succeed', payouts: 'succeed' };
 /** Posts as the app does, under one Idempotency-Key, until the server gives a real answer. */
 export function insist(user: User, path: string, body?: unknown) {
   const headers = { 'idempotency-key': randomUUID() };
-  return eventually(
+  return waitUntil(
     async () => {
       const answer = await user.request('POST', path, body, headers);
       return answer.status < 500 && answer;
