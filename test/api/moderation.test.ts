@@ -3,7 +3,7 @@ import { describe, expect, test } from 'vitest';
 import { balancesOf, noticesOf, startAuditedWorld } from '../support/books';
 import type { Json, User } from '../support/client';
 import { lisbon } from '../support/places';
-import { givePortrait } from '../support/portrait';
+import { photoForm } from '../support/photos';
 
 const world = await startAuditedWorld();
 const support = await world.support();
@@ -64,12 +64,11 @@ describe('a block', () => {
     await blocker.post(`/call-ups/${theirs.id}/applications`);
     await blocked.post(`/call-ups/${own.id}/applications`);
     await blocker.put(`/me/blocks/${blocked.id}`);
-    expect(await blocked.get(`/call-ups/${own.id}`)).toMatchObject({
-      applications: [{ state: 'rejected' }],
-    });
-    expect(await blocker.get(`/call-ups/${theirs.id}`)).toMatchObject({
-      applications: [{ state: 'withdrawn', athlete: { noShows: 0 } }],
-    });
+    const stateOf = ({ id }: User) =>
+      world.sql('select state from applications where athlete_id = $1', [id]);
+    expect(await stateOf(blocked)).toEqual([{ state: 'rejected' }]);
+    expect(await stateOf(blocker)).toEqual([{ state: 'withdrawn' }]);
+    expect(await blocker.get('/me')).toMatchObject({ noShows: 0 });
   });
 
   test('strands no booking', async () => {
@@ -179,7 +178,7 @@ describe('hiding', () => {
       callUp,
     } = await world.completedCallUp({ spots: 1 });
     const thread = `/call-ups/${callUp.id}/messages`;
-    const photoUrl = await givePortrait(athlete);
+    const { photoUrl } = await athlete.put('/me/photo', await photoForm());
     const message = await athlete.post(thread, { clientId: 'one', text: 'An insult' });
     const review = await athlete.post(`/call-ups/${callUp.id}/reviews`, {
       targetId: organizer.id,

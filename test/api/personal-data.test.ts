@@ -3,7 +3,7 @@ import { beforeAll, describe, expect, test, vi } from 'vitest';
 import { Authenticator } from '../support/authenticator';
 import { startAuditedWorld } from '../support/books';
 import type { Json, User } from '../support/client';
-import { givePortrait } from '../support/portrait';
+import { photoForm } from '../support/photos';
 
 const SITE = 'https://reforco.test';
 const world = await startAuditedWorld({ PUBLIC_URL: SITE });
@@ -71,10 +71,9 @@ async function tablesHolding(text: string): Promise<string[]> {
   return (await world.sql(searches.join(' union '), [`%${text}%`])).map(({ name }) => name).sort();
 }
 
-let photoUrl: string;
+const { photoUrl } = await her.put('/me/photo', await photoForm());
 
 beforeAll(async () => {
-  photoUrl = await givePortrait(her);
   await her.patch('/me/preferences', { pushToken: `token-${HER_WORDS}` });
   await play(her, friend);
   await play(friend, her);

@@ -50,6 +50,7 @@ export function HistoryScreen(): ReactElement {
             <Chip
               key={filter ?? 'all'}
               label={t(`filter.${filter ?? 'all'}`)}
+              role="radio"
               selected={filter === role}
               onPress={() => setRole(filter)}
             />

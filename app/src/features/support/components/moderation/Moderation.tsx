@@ -29,6 +29,7 @@ export function Moderation(): ReactElement {
             <Chip
               key={list}
               label={t(`${list}.tab`)}
+              role="radio"
               selected={list === shown}
               onPress={() => setShown(list)}
             />
