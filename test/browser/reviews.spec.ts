@@ -13,7 +13,7 @@ test('check 11: a review updates the profile, and a second one is refused', asyn
   await teammate.post(reviews, { targetId: organizer.id, stars: 5 });
   const page = await open(athlete, { path: `/c/${callUp.id}` });
 
-  await page.getByRole('button', { name: /^Review/ }).click();
+  await page.getByRole('button', { name: 'Rate Rui Lopes' }).click();
   await page.getByRole('button', { name: 'Send review' }).click();
   await expect(page.getByText('Choose from 1 to 5 stars')).toBeVisible();
   await page.getByRole('radio', { name: '4 stars' }).click();
@@ -21,7 +21,7 @@ test('check 11: a review updates the profile, and a second one is refused', asyn
   await expectAccessible(page);
   await page.getByRole('button', { name: 'Send review' }).click();
   await expect(page.getByText('Review sent')).toBeVisible();
-  await expect(page.getByRole('button', { name: /^Review/ })).toBeHidden();
+  await expect(page.getByRole('button', { name: 'Rate Rui Lopes' })).toBeHidden();
   expect(
     await athlete.refused('POST', reviews, { targetId: organizer.id, stars: 1 }),
   ).toMatchObject({ code: 'already_reviewed' });
@@ -56,10 +56,10 @@ test('History lists both roles, filters them, takes a review and opens a match',
   await expectAccessible(page);
 
   await page.getByRole('radio', { name: 'As athlete' }).click();
-  await played.getByRole('button', { name: 'Review Rui Lopes' }).click();
+  await played.getByRole('button', { name: 'Rate Rui Lopes' }).click();
   await page.getByRole('radio', { name: '5 stars' }).click();
   await page.getByRole('button', { name: 'Send review' }).click();
-  await expect(played).not.toContainText('Review Rui Lopes');
+  await expect(played).not.toContainText('Rate Rui Lopes');
   await expect(organized).toBeHidden();
 
   await played.getByText('Campo da Boavista').click();

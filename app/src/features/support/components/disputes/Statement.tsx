@@ -4,6 +4,7 @@ import { Quote } from '@/shared/components/ui';
 import { useDisputeStrings } from './strings';
 
 export const sides = ['organizer', 'athlete'] as const;
+export const sideTones = { organizer: 'cyan', athlete: 'grey' } as const;
 
 interface StatementProps {
   dispute: DisputeCase;
@@ -16,5 +17,7 @@ export function Statement({ dispute, side, numberOfLines }: StatementProps): Rea
   const part = side === 'organizer' ? 'reason' : 'answer';
   const text = dispute[part];
   const source = t(text === null ? 'noAnswer' : part, { name: dispute[side].displayName });
-  return <Quote source={source} text={text} numberOfLines={numberOfLines} />;
+  return (
+    <Quote source={source} sourceTone={sideTones[side]} text={text} numberOfLines={numberOfLines} />
+  );
 }

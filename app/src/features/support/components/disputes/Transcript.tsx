@@ -6,6 +6,7 @@ import { EmptyState, QueryView, Skeleton } from '@/shared/components/feedback';
 import { Button, Quote } from '@/shared/components/ui';
 import { useTimeFormat } from '@/shared/time';
 import { useThread } from '../../hooks/useCases';
+import { sideTones } from './Statement';
 import { useDisputeStrings } from './strings';
 
 export function Transcript({ callUp }: { callUp: CallUp }): ReactElement {
@@ -29,10 +30,11 @@ export function Transcript({ callUp }: { callUp: CallUp }): ReactElement {
           {messages.length === 0 && (
             <EmptyState compact icon="chatbubble-outline" title={t('chat.empty')} />
           )}
-          {messages.map(({ id, senderName, createdAt, text }) => (
+          {messages.map(({ id, senderId, senderName, createdAt, text }) => (
             <Quote
               key={id}
               source={`${senderName} · ${time.dayAndClock(createdAt, callUp.timeZone)}`}
+              sourceTone={sideTones[senderId === callUp.organizerId ? 'organizer' : 'athlete']}
               text={text}
             />
           ))}

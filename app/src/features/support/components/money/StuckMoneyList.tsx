@@ -34,7 +34,9 @@ function StuckMoneyCard({ item }: { item: StuckMoney }): ReactElement {
         <IconLine icon="person-outline" tone="white" text={stakes.name} />
         <IconLine icon="time-outline" text={t('since', { when: time.deadline(item.since) })} />
       </View>
-      {item.providerRef ? <Quote source={t('reference')} text={item.providerRef} /> : null}
+      {item.providerRef ? (
+        <Quote source={t('reference')} text={item.providerRef} selectable />
+      ) : null}
       <View className="flex-row flex-wrap gap-2">
         {item.actions.map((remedy) => (
           <DecisionButton
