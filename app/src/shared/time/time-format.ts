@@ -3,6 +3,8 @@ import {
   DAY_MS,
   endOf,
   fillIn,
+  formatMonthName,
+  formatShortMonthName,
   HOUR_MS,
   type Language,
   MINUTE_MS,
@@ -77,7 +79,7 @@ export function timeFormat(now: Date, language: Language, phoneZone = 'system'):
       const near = nearDays[format.daysAhead(instant, zone)];
       if (near) return near[language];
       const moment = local(instant, zone);
-      const date = moment.toFormat('d LLL').replace('.', '');
+      const date = `${moment.day} ${formatShortMonthName(moment)}`;
       const weekday = weekdays[language][moment.weekday - 1];
       return isThisYear(moment) ? `${weekday} ${date}` : `${date} ${moment.year}`;
     },
@@ -111,7 +113,7 @@ export function timeFormat(now: Date, language: Language, phoneZone = 'system'):
     },
     month(instant, zone) {
       const moment = local(instant, zone);
-      const name = moment.toFormat(isThisYear(moment) ? 'LLLL' : 'LLLL yyyy');
+      const name = formatMonthName(moment) + (isThisYear(moment) ? '' : ` ${moment.year}`);
       return name.charAt(0).toUpperCase() + name.slice(1);
     },
   };

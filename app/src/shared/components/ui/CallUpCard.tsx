@@ -1,4 +1,10 @@
-import { atVenue, type CallUp, callUpTitle, formatEuros } from '@reforco/contract';
+import {
+  atVenue,
+  type CallUp,
+  callUpTitle,
+  formatEuros,
+  formatShortMonthName,
+} from '@reforco/contract';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useLanguage } from '@/shared/i18n';
@@ -24,7 +30,7 @@ function StartColumn({ startsAt, timeZone }: Pick<CallUp, 'startsAt' | 'timeZone
         {start.day}
       </Text>
       <Text variant="tiny" tone="grey" className="uppercase">
-        {isToday ? t('callUp.today') : start.toFormat('LLLL').slice(0, 3)}
+        {isToday ? t('callUp.today') : formatShortMonthName(start)}
       </Text>
       <Text variant="label" tone="lime" tabular className="mt-0.5">
         {start.toFormat('HH:mm')}
