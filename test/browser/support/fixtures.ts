@@ -21,16 +21,19 @@ const PAST_EVERY_CALL_UP_MINUTES = 35 * 24 * 60;
 
 export const test = base.extend<
   { world: World; open: Open },
-  { running: { world: World; appUrl: string } }
+  { seeded: boolean; running: { world: World; appUrl: string } }
 >({
+  seeded: [false, { scope: 'worker', option: true }],
+
   running: [
-    async ({}, use) => {
+    async ({ seeded }, use) => {
       const environment = await throwawayEnvironment();
       const appPort = await freePort();
       const world = new World(environment);
       const server = startNode(fromSource('dev/server/main.ts'), {
         ...environment,
         DEV_APP_PORT: String(appPort),
+        DEV_SEED: String(seeded),
       });
       await server.ready(() => world.anonymous.get('/health'));
       const site = await serveApp(appPort, world.anonymous.baseUrl);
