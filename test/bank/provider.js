@@ -1,8 +1,7 @@
-// What PAYMENT_PROVIDER names to run a release server against the bank at BANK_URL.
-// A release runs on plain Node, so this brings its own TypeScript loader.
-import { register } from 'node:module';
+// The PAYMENT_PROVIDER module that connects a release server to the stand-in at BANK_URL.
+// A release runs on plain Node, so jiti loads the TypeScript adapter.
+import { createJiti } from 'jiti';
 
-register('@swc-node/register/esm', import.meta.url);
-const { connectToBank } = await import('./adapter.ts');
+const { connectToBank } = await createJiti(import.meta.url).import('./adapter.ts');
 
 export default (addresses) => connectToBank(process.env.BANK_URL, addresses);

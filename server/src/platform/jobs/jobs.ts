@@ -10,6 +10,7 @@ import { Pool } from 'pg';
 import { type Database, onlyRow, type Transaction } from '../database/database';
 import { describeError, LOG, type Log } from '../monitoring/log';
 import { Metrics } from '../monitoring/metrics';
+import { Sweeper } from './sweeper';
 
 /**
  * Adds a job, which commits or rolls back with the transaction. A waiting job with the same `key`
@@ -32,7 +33,17 @@ export class Jobs implements OnApplicationBootstrap, OnModuleDestroy {
     private readonly pool: Pool,
     @Inject(LOG) private readonly log: Log,
     metrics: Metrics,
+    sweeper: Sweeper,
   ) {
+    // graphile-worker's own lock timeout is 4 hours, too long for the jobs of a killed process.
+    sweeper.add('unlock stale jobs', () =>
+      pool.query(`select graphile_worker.force_unlock_workers(array_agg(locked_by))
+        from graphile_worker.jobs where locked_at < now() - interval '5 minutes'`),
+    );
+    sweeper.add('delete jobs that reached max_attempts', () =>
+      pool.query(`select graphile_worker.complete_jobs(array_agg(id))
+        from graphile_worker.jobs where attempts >= max_attempts and locked_at is null`),
+    );
     metrics.gauge('job_lag_seconds', 'Wait of the oldest job that is due', () => this.lagSeconds());
   }
 
