@@ -4,31 +4,34 @@ import { join } from 'node:path';
 import { run } from './processes';
 import { freePort } from './throwaway';
 
-const { stdout: programs } = await run('pg_config', ['--bindir']);
+const NOBODY_ID = 65_534;
 
-export const postgresProgram = (name: string) => join(programs.trim(), name);
+const binDirectory = (await run('pg_config', ['--bindir'])).stdout.trim();
 
-const NOBODY = 65_534;
+export const resolvePostgresBinary = (name: string) => join(binDirectory, name);
 
-/** A PostgreSQL of the test's own, since `DATABASE_URL`'s server is not ours to restart. */
-export async function startOwnPostgres() {
-  const folder = mkdtempSync(join(tmpdir(), 'reforco-postgres-'));
+/** Starts a temporary PostgreSQL server. Tests must not restart the one at `DATABASE_URL`. */
+export async function startTemporaryPostgres() {
+  const directory = mkdtempSync(join(tmpdir(), 'reforco-postgres-'));
   // PostgreSQL refuses to run as root.
-  const owner = process.getuid?.() === 0 ? { uid: NOBODY, gid: NOBODY } : undefined;
-  if (owner) chownSync(folder, owner.uid, owner.gid);
+  const owner = process.getuid?.() === 0 ? { uid: NOBODY_ID, gid: NOBODY_ID } : undefined;
+  if (owner) chownSync(directory, owner.uid, owner.gid);
   const port = await freePort();
-  const options = `-p ${port} -h 127.0.0.1 -k ${folder}`;
-  const control = (...args: string[]) =>
-    run(postgresProgram('pg_ctl'), ['-D', 'data', '-l', 'log', ...args], { cwd: folder, ...owner });
-  await control('initdb', '-o', '-U postgres -A trust -E UTF8 --no-locale --no-sync');
-  await control('start', '-o', options);
+  const serverOptions = `-p ${port} -h 127.0.0.1 -k ${directory}`;
+  const runPgCtl = (...args: string[]) =>
+    run(resolvePostgresBinary('pg_ctl'), ['-D', 'data', '-l', 'log', ...args], {
+      cwd: directory,
+      ...owner,
+    });
+  await runPgCtl('initdb', '-o', '-U postgres -A trust -E UTF8 --no-locale --no-sync');
+  await runPgCtl('start', '-o', serverOptions);
   return {
     url: `postgres://postgres@127.0.0.1:${port}/postgres`,
-    /** `immediate` is a crash, with recovery afterwards. */
-    restart: (mode: 'fast' | 'immediate') => control('restart', '-m', mode, '-o', options),
+    /** Mode `immediate` skips the shutdown checkpoint, so the server runs crash recovery. */
+    restart: (mode: 'fast' | 'immediate') => runPgCtl('restart', '-m', mode, '-o', serverOptions),
     async stop() {
-      await control('stop', '-m', 'immediate');
-      rmSync(folder, { recursive: true });
+      await runPgCtl('stop', '-m', 'immediate');
+      rmSync(directory, { recursive: true });
     },
   };
 }

@@ -3,29 +3,35 @@ import type { User } from '../client';
 import { waitUntil } from '../wait-until';
 import type { Cluster } from './cluster';
 
-/** Lets time pass, a minute at a time, until no payment, refund or payout is left pending. */
-export async function moneySettled(cluster: Cluster) {
+/** Settings for `POST /bank/faults` that make the stand-in approve every order immediately. */
+export const AUTO_APPROVE = { payments: 'succeed', payouts: 'succeed' };
+
+export async function countPendingOrders(cluster: Cluster) {
+  const rows = await cluster.sql(`select from payments where state = 'pending'
+    union all select from transfers where state = 'pending'`);
+  return rows.length;
+}
+
+/** Advances the clock in 1-minute steps until no payment, refund or payout is pending. */
+export async function settlePendingOrders(cluster: Cluster) {
   await waitUntil(
     async () => {
-      const pending = await cluster.sql(`select from payments where state = 'pending'
-        union all select from transfers where state = 'pending'`);
-      if (pending.length > 0) await cluster.advance(1);
-      return pending.length === 0;
+      if ((await countPendingOrders(cluster)) === 0) return true;
+      await cluster.advance(1);
+      return false;
     },
-    { pauseMs: 300, timeoutMs: 40_000 },
+    { intervalMs: 300, timeoutMs: 40_000 },
   );
 }
 
-export const bankDecidesAtOnce = { payments: 'succeed', payouts: 'succeed' };
-
-/** Posts as the app does, under one Idempotency-Key, until the server gives a real answer. */
-export function insist(user: User, path: string, body?: unknown) {
+/** Retries a POST with one Idempotency-Key, as the app does, until its status is below 500. */
+export function postWithRetry(user: User, path: string, body?: unknown) {
   const headers = { 'idempotency-key': randomUUID() };
   return waitUntil(
     async () => {
-      const answer = await user.request('POST', path, body, headers);
-      return answer.status < 500 && answer;
+      const response = await user.request('POST', path, body, headers);
+      return response.status < 500 && response;
     },
-    { pauseMs: 100, timeoutMs: 50_000 },
+    { intervalMs: 100, timeoutMs: 50_000 },
   );
 }

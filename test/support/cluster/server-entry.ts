@@ -1,4 +1,4 @@
-// One server process of a cluster. Its clock leads real time by the number in CLOCK_FILE.
+// Entry point of a cluster's server process. CLOCK_FILE holds the clock offset in milliseconds.
 import { readFileSync } from 'node:fs';
 import { createServer } from '@reforco/server/create-server';
 import { providerAddresses } from '@reforco/server/money/provider/load-provider';
