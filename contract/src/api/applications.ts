@@ -29,6 +29,7 @@ export const applicationRoutes = {
     body: newApplicationSchema,
     answer: applicationSchema,
     creates: true,
+    rate: { calls: 600, perMinutes: 60 },
   },
   acceptApplication: {
     method: 'POST',

@@ -42,6 +42,7 @@ export const chatRoutes = {
     body: newMessageSchema,
     answer: messageSchema,
     creates: true,
+    rate: { calls: 3000, perMinutes: 60 },
   },
   markThreadRead: {
     method: 'POST',
