@@ -51,5 +51,6 @@ export const moderationLog = pgTable(
     index('moderation_log_suspensions')
       .on(table.createdAt, table.userId)
       .where(sql`${table.action} = 'suspend'`),
+    index('moderation_log_by_user').on(table.userId),
   ],
 );

@@ -3,7 +3,7 @@ import { Database } from '../../platform/database/database';
 import { type Call, Input } from '../../platform/http/call';
 import { type Answer, Serve } from '../../platform/http/serve';
 import { DeletionService } from './deletion.service';
-import { readOwnData } from './export.queries';
+import { readUserData } from './export.queries';
 
 @Controller()
 export class PrivacyController {
@@ -24,7 +24,7 @@ export class PrivacyController {
 
   @Serve('exportData')
   async export(@Input() { viewer }: Call<'exportData'>): Promise<StreamableFile> {
-    const data = await this.db.transaction((tx) => readOwnData(tx, viewer.id), {
+    const data = await this.db.transaction((tx) => readUserData(tx, viewer.id), {
       isolationLevel: 'repeatable read',
     });
     return new StreamableFile(Buffer.from(JSON.stringify(data, null, 2)), {
