@@ -533,6 +533,7 @@ CREATE INDEX "submissions_by_age" ON "submissions" USING btree ("created_at");--
 CREATE INDEX "disputes_open" ON "disputes" USING btree ("created_at","id") WHERE "disputes"."state" = 'open';--> statement-breakpoint
 CREATE INDEX "disputes_by_opener" ON "disputes" USING btree ("opened_by");--> statement-breakpoint
 CREATE INDEX "moderation_log_suspensions" ON "moderation_log" USING btree ("created_at","user_id") WHERE "moderation_log"."action" = 'suspend';--> statement-breakpoint
+CREATE INDEX "moderation_log_by_user" ON "moderation_log" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "reports_open" ON "reports" USING btree ("created_at","id") WHERE "reports"."closed_at" is null;--> statement-breakpoint
 CREATE UNIQUE INDEX "reports_one_open_each" ON "reports" USING btree ("subject_id","reporter_id") WHERE "reports"."closed_at" is null;--> statement-breakpoint
 CREATE INDEX "reports_by_reporter" ON "reports" USING btree ("reporter_id");--> statement-breakpoint

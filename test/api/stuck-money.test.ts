@@ -89,7 +89,7 @@ test('a charge for the wrong amount books nothing, and support returns what was 
   });
   expect(await transactionsOf(game.athletes[0])).toEqual([]);
   expect(await stuck()).toMatchObject([
-    { kind: 'wrong_amount', amountCents: 1700, actions: ['refund'] },
+    { kind: 'wrong_amount', amountCents: 1700, differenceCents: 50, actions: ['refund'] },
   ]);
   expect((await support.refused('POST', settlePath(payment), { action: 'retry' })).code).toBe(
     'remedy_not_open',
@@ -112,7 +112,9 @@ test('a payout for the wrong amount waits until support has squared the differen
     outcome: 'succeeded',
     amountCents: 1400,
   });
-  expect(await stuck()).toMatchObject([{ kind: 'wrong_amount', actions: ['paid_outside'] }]);
+  expect(await stuck()).toMatchObject([
+    { kind: 'wrong_amount', differenceCents: -100, actions: ['paid_outside'] },
+  ]);
 
   await settle(payout, 'paid_outside');
 

@@ -19,6 +19,8 @@ const stuckMoneySchema = z.object({
   id: z.string(),
   kind: z.enum(stuckKinds),
   amountCents: z.int(),
+  /** For `wrong_amount`: the provider's amount minus the amount ordered. Otherwise 0. */
+  differenceCents: z.int(),
   userId: z.string(),
   displayName: z.string(),
   callUpId: z.string().nullable(),

@@ -26,7 +26,7 @@ export const useHistoryStrings = defineStrings('history', {
     filter: { all: 'Tudo', athlete: 'Como atleta', organizer: 'Como organizador' },
     counterpart: { athlete: 'Organizado por', organizer: 'Convocaste' },
     nobody: 'Sem atletas confirmados',
-    amount: { earned: 'Ganho', paid: 'Pago', held: 'Pendente', none: 'Nada pago' },
+    amount: { earned: 'Recebido', paid: 'Pago', held: 'Pendente', none: 'Sem pagamento' },
     review: 'Avaliar {{name}}',
     reviewBy: 'Podes avaliar até {{deadline}}',
     repeat: 'Repetir',

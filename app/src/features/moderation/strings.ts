@@ -20,7 +20,6 @@ export const useModerationStrings = defineStrings('moderation', {
     },
     block: {
       title: 'Block {{name}}?',
-      someone: 'this person',
       text: 'They are not told, and you can undo it in Settings.',
       hidden: 'Neither of you will get the other’s call-ups or invitations.',
       applications: 'Applications still waiting between you are closed.',
@@ -57,7 +56,6 @@ export const useModerationStrings = defineStrings('moderation', {
     },
     block: {
       title: 'Bloquear {{name}}?',
-      someone: 'esta pessoa',
       text: 'A pessoa não é avisada e podes desbloqueá-la nas Definições.',
       hidden: 'Deixa de haver convocatórias e convites entre vocês.',
       applications: 'As candidaturas em espera entre vocês são encerradas.',

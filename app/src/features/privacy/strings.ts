@@ -96,7 +96,7 @@ export const usePrivacyStrings = defineStrings('privacy', {
         blockers: 'Disponível quando não houver dinheiro por resolver',
         remainder: 'Escolhe primeiro o que fazer ao teu saldo',
       },
-      erased: 'Apagado para sempre',
+      erased: 'O que é apagado para sempre',
       identity: { title: 'Quem és', detail: 'E-mail, nome, foto e morada' },
       access: { title: 'O teu acesso', detail: 'Chaves de acesso, sessões e notificações' },
       words: {
@@ -107,7 +107,7 @@ export const usePrivacyStrings = defineStrings('privacy', {
         title: 'Jogos por pagar',
         detail: 'As convocatórias são canceladas e as candidaturas retiradas',
       },
-      kept: 'Fica, sem o teu nome',
+      kept: 'O que fica, sem o teu nome',
       reviews: {
         title: 'Avaliações que escreveste',
         detail: 'Ficam com o nome «Antigo utilizador»',
@@ -116,7 +116,7 @@ export const usePrivacyStrings = defineStrings('privacy', {
         title: 'Registos de pagamentos',
         detail: 'Os reembolsos em curso chegam-te na mesma',
       },
-      copy: 'Descarregar antes os meus dados',
+      copy: 'Descarregar primeiro os dados',
       confirmTitle: 'Eliminar a tua conta?',
       confirmText: 'Não é possível voltar atrás. Perdes a tua classificação e o teu histórico.',
       confirmGivingUp:

@@ -3,12 +3,14 @@ import { defineStrings } from '@/shared/i18n';
 export const useSupportStrings = defineStrings('support', {
   en: {
     title: 'Support',
-    tabs: { disputes: 'Disputes', money: 'Stuck money', moderation: 'Moderation' },
-    note: 'Note for the log',
+    tabs: { disputes: 'Disputes', money: 'Money', reports: 'Reports' },
+    note: 'Internal note (optional)',
+    noteHint: 'Only support sees it.',
   },
   pt: {
     title: 'Apoio',
-    tabs: { disputes: 'Disputas', money: 'Dinheiro', moderation: 'Moderação' },
-    note: 'Nota para o registo',
+    tabs: { disputes: 'Disputas', money: 'Dinheiro', reports: 'Denúncias' },
+    note: 'Nota interna (opcional)',
+    noteHint: 'Só o apoio a vê.',
   },
 });

@@ -34,7 +34,7 @@ export type StackRoutes = {
   Invite: { athleteId: string };
   PublicProfile: { userId: string };
   Report: { subject: ReportSubject; subjectId: string };
-  Block: { userId: string };
+  Block: { userId: string; displayName: string };
 
   Notifications: undefined;
   EditProfile: undefined;

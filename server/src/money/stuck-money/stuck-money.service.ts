@@ -22,7 +22,7 @@ import { type TransferKind, transfers } from '../transfers/transfers.tables';
 import { walletTxns } from '../wallet/wallet.tables';
 
 /** An approval takes minutes; a bank transfer may wait out a weekend. */
-const patienceMs = { payment: 30 * MINUTE_MS, transfer: 3 * DAY_MS };
+const timeoutMs = { payment: 30 * MINUTE_MS, transfer: 3 * DAY_MS };
 
 type Kind = StuckMoney['kind'];
 type OrderKind = 'payment' | TransferKind;
@@ -41,11 +41,11 @@ export function remediesFor({ kind, orderKind }: StuckItem): Remedy[] {
   return ['ask_again'];
 }
 
-function stuckPayments(reader: Reader, now: Date) {
+function selectStuckPayments(reader: Reader, now: Date) {
   const { stranded, chargedCents, amountCents, createdAt } = payments;
   const isOverdue = and(
     eq(payments.state, 'pending'),
-    lte(createdAt, shifted(now, -patienceMs.payment)),
+    lte(createdAt, shifted(now, -timeoutMs.payment)),
   );
   return reader
     .select({
@@ -57,6 +57,10 @@ function stuckPayments(reader: Reader, now: Date) {
       orderId: sql<string>`${payments.id}`.as('order_id'),
       amountCents:
         sql<number>`case when ${stranded} then ${chargedCents} else ${amountCents} end`.as('cents'),
+      differenceCents:
+        sql<number>`case when ${stranded} then ${chargedCents} - ${amountCents} else 0 end`.as(
+          'difference_cents',
+        ),
       userId: payments.organizerId,
       callUpId: sql<string | null>`${payments.callUpId}`.as('call_up_id'),
       providerRef: payments.providerRef,
@@ -66,9 +70,9 @@ function stuckPayments(reader: Reader, now: Date) {
     .where(or(sql`${stranded}`, isOverdue));
 }
 
-function stuckTransfers(reader: Reader, now: Date) {
+function selectStuckTransfers(reader: Reader, now: Date) {
   const { stranded, kind, state, stateSince } = transfers;
-  const isOverdue = and(eq(state, 'pending'), lte(stateSince, shifted(now, -patienceMs.transfer)));
+  const isOverdue = and(eq(state, 'pending'), lte(stateSince, shifted(now, -timeoutMs.transfer)));
   return reader
     .select({
       id: transfers.id,
@@ -78,6 +82,8 @@ function stuckTransfers(reader: Reader, now: Date) {
       orderKind: sql<OrderKind>`${kind}`,
       orderId: transfers.orderId,
       amountCents: transfers.amountCents,
+      differenceCents: sql<number>`case when ${stranded} and ${state} = 'pending'
+        then ${transfers.missentCents} - ${transfers.amountCents} else 0 end`,
       userId: transfers.userId,
       callUpId: walletTxns.callUpId,
       providerRef: transfers.providerRef,
@@ -111,23 +117,22 @@ export class StuckMoneyService {
   async list({ cursor, limit }: PageQuery, language: Language): Promise<Answer<'stuckMoney'>> {
     const stuck = this.stuck(this.db);
     const order = timeOrder(stuck.since, stuck.id, 'asc');
-    const { id, kind, orderKind, orderId, amountCents, userId, callUpId, providerRef, since } =
-      stuck;
-    const item = {
-      id,
-      kind,
-      orderKind,
-      orderId,
-      amountCents,
-      userId,
-      callUpId,
-      providerRef,
-      since,
-    };
     const rows = await this.db
-      .select({ ...item, displayName: shownName(language) })
+      .select({
+        id: stuck.id,
+        kind: stuck.kind,
+        orderKind: stuck.orderKind,
+        orderId: stuck.orderId,
+        amountCents: stuck.amountCents,
+        differenceCents: stuck.differenceCents,
+        userId: stuck.userId,
+        callUpId: stuck.callUpId,
+        providerRef: stuck.providerRef,
+        since: stuck.since,
+        displayName: shownName(language),
+      })
       .from(stuck)
-      .innerJoin(users, eq(users.id, userId))
+      .innerJoin(users, eq(users.id, stuck.userId))
       .where(order.after(cursor))
       .orderBy(...order.orderBy)
       .limit(limit + 1);
@@ -154,6 +159,8 @@ export class StuckMoneyService {
 
   private stuck(reader: Reader) {
     const now = this.clock.now();
-    return unionAll(stuckPayments(reader, now), stuckTransfers(reader, now)).as('stuck');
+    return unionAll(selectStuckPayments(reader, now), selectStuckTransfers(reader, now)).as(
+      'stuck',
+    );
   }
 }

@@ -1,11 +1,7 @@
 import type { NewReport } from '@reforco/contract';
-import { api, pagedQuery, type RouteQuery, routeQuery } from '@/shared/api';
+import { api, pagedQuery } from '@/shared/api';
 
 export const blockedPeopleQuery = pagedQuery('blockedPeople');
-
-export function profileQuery(id: string): RouteQuery<'publicProfile'> {
-  return routeQuery('publicProfile', { params: { id } });
-}
 
 export function block(userId: string): Promise<void> {
   return api('block', { params: { userId } });

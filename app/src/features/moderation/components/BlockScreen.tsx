@@ -3,23 +3,23 @@ import { View } from 'react-native';
 import { ConfirmSheet } from '@/shared/components/layout';
 import { IconLine } from '@/shared/components/ui';
 import type { ScreenProps } from '@/shared/navigation';
-import { useBlock, useNameOf } from '../hooks/useBlocks';
+import { useBlock } from '../hooks/useBlocks';
 import { useModerationStrings } from '../strings';
 
 export function BlockScreen({ route, navigation }: ScreenProps<'Block'>): ReactElement {
   const t = useModerationStrings();
-  const name = useNameOf(route.params.userId) ?? t('block.someone');
-  const blocking = useBlock(route.params.userId, navigation.goBack);
+  const { userId, displayName } = route.params;
+  const blockMutation = useBlock(userId, navigation.goBack);
   return (
     <ConfirmSheet
       icon="ban-outline"
       hue="red"
-      title={t('block.title', { name })}
+      title={t('block.title', { name: displayName })}
       text={t('block.text')}
       confirmLabel={t('block.confirm')}
-      busy={blocking.isPending}
+      busy={blockMutation.isPending}
       needsConnection
-      onConfirm={blocking.mutate}
+      onConfirm={blockMutation.mutate}
       onClose={navigation.goBack}
     >
       <View className="gap-3 rounded-2xl bg-white/5 p-4">

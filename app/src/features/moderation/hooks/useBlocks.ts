@@ -3,19 +3,14 @@ import {
   type InfiniteData,
   useInfiniteQuery,
   type UseInfiniteQueryResult,
-  useQuery,
 } from '@tanstack/react-query';
 import { type ApiMutation, useApiMutation } from '@/shared/api';
 import { showToast } from '@/shared/components/feedback';
-import { block, blockedPeopleQuery, profileQuery, unblock } from '../api/moderation-api';
+import { block, blockedPeopleQuery, unblock } from '../api/moderation-api';
 import { useModerationStrings } from '../strings';
 
 export function useBlockedPeople(): UseInfiniteQueryResult<InfiniteData<Page<Person>>> {
   return useInfiniteQuery(blockedPeopleQuery);
-}
-
-export function useNameOf(userId: string): string | undefined {
-  return useQuery(profileQuery(userId)).data?.displayName;
 }
 
 export function useBlock(userId: string, onBlocked: () => void): ApiMutation<void> {

@@ -18,7 +18,8 @@ export function SafetyMenu({ profile }: { profile: PublicProfile }): ReactElemen
     label: t('block'),
     icon: 'ban-outline',
     destructive: true,
-    onPress: () => navigation.navigate('Block', { userId: profile.id }),
+    onPress: () =>
+      navigation.navigate('Block', { userId: profile.id, displayName: profile.displayName }),
   };
   return (
     <>

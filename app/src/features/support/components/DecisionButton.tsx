@@ -21,24 +21,24 @@ interface DecisionButtonProps extends DecisionLook, Omit<DecisionSteps, 'onClose
   /** What will happen, in euros where money moves. */
   text: string;
   confirmLabel?: string;
-  /** A question to answer first, and while it is unanswered, why confirming must wait. */
+  /** Extra fields, rendered above the note. */
   children?: ReactNode;
-  unanswered?: string | null;
+  /** Disables the sheet's confirm button. */
+  disabledReason?: string | null;
 }
 
-/** Every decision of support's: a button, then a sheet that states the result and takes a note. */
+/** A button whose confirmation sheet states the result of a support action and takes a note. */
 export function DecisionButton({
   label,
   confirmLabel = label,
   decide,
   doneText,
   children,
-  unanswered,
   ...sheet
 }: DecisionButtonProps): ReactElement {
   const t = useSupportStrings();
-  const [asking, setAsking] = useState(false);
-  const onClose = (): void => setAsking(false);
+  const [isConfirming, setIsConfirming] = useState(false);
+  const onClose = (): void => setIsConfirming(false);
   const { control, busy, submit } = useDecision({ decide, doneText, onClose });
   return (
     <>
@@ -47,14 +47,13 @@ export function DecisionButton({
         variant={buttonVariants[sheet.hue] ?? 'secondary'}
         size="small"
         className="grow"
-        onPress={() => setAsking(true)}
+        onPress={() => setIsConfirming(true)}
       />
       <ConfirmSheet
         {...sheet}
-        visible={asking}
+        visible={isConfirming}
         title={label}
         confirmLabel={confirmLabel}
-        disabledReason={unanswered}
         busy={busy}
         needsConnection
         onConfirm={submit}
@@ -65,6 +64,7 @@ export function DecisionButton({
           control={control}
           name="note"
           label={t('note')}
+          hint={t('noteHint')}
           maxCharacters={limits.supportNote.max}
           multiline
           numberOfLines={1}

@@ -57,14 +57,18 @@ function CaseFile({ dispute }: { dispute: DisputeCase }): ReactElement {
   );
 }
 
-export function DisputeScreen({ route }: ScreenProps<'Dispute'>): ReactElement {
+export function DisputeScreen({ route, navigation }: ScreenProps<'Dispute'>): ReactElement {
   const t = useDisputeStrings();
   const query = useDispute(route.params.id);
   return (
     <BackScreen
       title={t('title')}
       onRefresh={query.refetch}
-      footer={query.data?.state === 'open' && <VerdictButtons dispute={query.data} />}
+      footer={
+        query.data?.state === 'open' && (
+          <VerdictButtons dispute={query.data} onResolved={navigation.goBack} />
+        )
+      }
     >
       <QueryView query={query}>{(dispute) => <CaseFile dispute={dispute} />}</QueryView>
     </BackScreen>

@@ -1,6 +1,7 @@
 import type { DisputeCase, Role } from '@reforco/contract';
 import type { ReactElement } from 'react';
 import { Quote } from '@/shared/components/ui';
+import { useTimeFormat } from '@/shared/time';
 import { useDisputeStrings } from './strings';
 
 export const sides = ['organizer', 'athlete'] as const;
@@ -14,9 +15,13 @@ interface StatementProps {
 
 export function Statement({ dispute, side, numberOfLines }: StatementProps): ReactElement {
   const t = useDisputeStrings();
-  const part = side === 'organizer' ? 'reason' : 'answer';
-  const text = dispute[part];
-  const source = t(text === null ? 'noAnswer' : part, { name: dispute[side].displayName });
+  const time = useTimeFormat();
+  const field = side === 'organizer' ? 'reason' : 'answer';
+  const text = dispute[field];
+  const source = t(text === null ? 'noAnswer' : field, {
+    name: dispute[side].displayName,
+    when: time.ago(dispute.createdAt),
+  });
   return (
     <Quote source={source} sourceTone={sideTones[side]} text={text} numberOfLines={numberOfLines} />
   );

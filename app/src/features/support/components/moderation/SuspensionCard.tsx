@@ -1,6 +1,7 @@
 import type { Suspension } from '@reforco/contract';
 import type { ReactElement } from 'react';
 import { PersonCard, Quote } from '@/shared/components/ui';
+import { useAppNavigation } from '@/shared/navigation';
 import { useTimeFormat } from '@/shared/time';
 import { reinstate } from '../../api/support-api';
 import { DecisionButton } from '../DecisionButton';
@@ -9,8 +10,13 @@ import { useReportStrings } from './strings';
 export function SuspensionCard({ account }: { account: Suspension }): ReactElement {
   const t = useReportStrings();
   const time = useTimeFormat();
+  const navigation = useAppNavigation();
   return (
-    <PersonCard person={account} as="athlete">
+    <PersonCard
+      person={account}
+      as="athlete"
+      onPress={() => navigation.navigate('PublicProfile', { userId: account.id })}
+    >
       <Quote
         source={t('since', { when: time.deadline(account.suspendedAt) })}
         text={account.note}

@@ -4,12 +4,12 @@ import { defineStrings } from '@/shared/i18n';
 export const useReportStrings = defineStrings('support-moderation', {
   en: {
     reports: {
-      tab: 'Reports',
+      tab: 'To review',
       emptyTitle: 'No open reports',
       emptyText: 'Reported people, call-ups, messages and reviews appear here.',
     },
     suspensions: {
-      tab: 'Suspended',
+      tab: 'Suspended accounts',
       emptyTitle: 'Nobody is suspended',
       emptyText: 'An account suspended over a report appears here, to be reinstated.',
     },
@@ -50,7 +50,7 @@ export const useReportStrings = defineStrings('support-moderation', {
   },
   pt: {
     reports: {
-      tab: 'Denúncias',
+      tab: 'Por tratar',
       emptyTitle: 'Sem denúncias por tratar',
       emptyText: 'As pessoas, convocatórias, mensagens e avaliações denunciadas aparecem aqui.',
     },
@@ -62,7 +62,7 @@ export const useReportStrings = defineStrings('support-moderation', {
     subject: { user: 'Perfil', call_up: 'Convocatória', message: 'Mensagem', review: 'Avaliação' },
     reportedBy: 'Denúncia de {{name}}',
     ownCase: refusals.own_case.pt,
-    since: 'Suspensa desde {{when}}',
+    since: 'Conta suspensa desde {{when}}',
     dismiss: {
       label: 'Arquivar',
       text: 'Nada muda e {{name}} não recebe aviso.',
