@@ -3,6 +3,7 @@ import {
   apiErrorSchema,
   type RefusalCode,
   refusals,
+  type Route,
   type Wording,
 } from '@reforco/contract';
 import { isAxiosError, isCancel } from 'axios';
@@ -15,6 +16,12 @@ const unanswered = {
   },
   cancelled: { en: 'The request was cancelled', pt: 'O pedido foi cancelado' },
 } satisfies Record<string, Wording>;
+
+/** The server may have executed a write whose response never arrived. */
+const unconfirmedWrite: Wording = {
+  en: 'We could not reach Reforço to confirm this. Check your connection: it is safe to try again',
+  pt: 'Não foi possível ligar ao Reforço para confirmar. Verifica a ligação: podes repetir sem risco',
+};
 
 export type ApiErrorCode = RefusalCode | keyof typeof unanswered;
 
@@ -55,14 +62,14 @@ function asJson(body: unknown): unknown {
   }
 }
 
-/** An answer that is not one of our refusals came from something in between, such as a proxy. */
-export function toApiError(error: unknown): ApiError {
+/** A response without our error schema comes from a proxy, and is treated as no response. */
+export function toApiError(error: unknown, method: Route['method']): ApiError {
   if (isCancel(error)) return unansweredError('cancelled');
   const response = isAxiosError(error) ? error.response : undefined;
   const refusal = apiErrorSchema.safeParse(asJson(response?.data)).data;
-  return response && refusal
-    ? new ApiError(response.status, refusal)
-    : unansweredError('unreachable');
+  if (response && refusal) return new ApiError(response.status, refusal);
+  if (method === 'GET') return unansweredError('unreachable');
+  return new ApiError(0, { code: 'unreachable', message: unconfirmedWrite[currentLanguage()] });
 }
 
 export function isRefusal(error: unknown, ...codes: ApiErrorCode[]): boolean {

@@ -23,26 +23,49 @@ beforeEach(() => {
 });
 
 describe('the Idempotency-Key', () => {
+  const proxyError = { status: 504, data: '<html>' };
+
   test.each([
-    ['a lost answer', 'lost'],
-    ['a server error', refusal(500, 'internal')],
-    ["a proxy's error page", { status: 504, data: '<html>' }],
-  ])('is the same after %s, and new after a success', async (_, failure) => {
-    const keys = replyInTurn(failure, {}, {});
+    ['lost responses', ['lost', 'lost']],
+    ['a server error', [refusal(500, 'internal')]],
+    ["a proxy's error pages", [proxyError, proxyError]],
+  ])('is the same after %s, and new after a success', async (_, failures) => {
+    const getKeys = replyInTurn(...failures, {}, {});
     expect((await withdraw()).isTransient).toBe(true);
     await withdraw();
+    expect(new Set(getKeys()).size).toBe(1);
     await withdraw();
-    const [first, retry, next] = keys();
-    expect(retry).toBe(first);
-    expect(next).not.toBe(first);
+    expect(new Set(getKeys()).size).toBe(2);
   });
 
   test('is new for a changed submission, and after a refusal', async () => {
-    const keys = replyInTurn('lost', refusal(409, 'forbidden'), {});
+    const getKeys = replyInTurn(refusal(500, 'internal'), refusal(409, 'forbidden'), {});
     await withdraw(1000);
     await withdraw(2000);
     await withdraw(2000);
-    expect(new Set(keys()).size).toBe(3);
+    expect(new Set(getKeys()).size).toBe(3);
+  });
+});
+
+describe('a write whose response is lost', () => {
+  test('is replayed with the same Idempotency-Key', async () => {
+    const getKeys = replyInTurn('lost', { data: { id: 'payout' } });
+    expect(await withdraw()).toEqual({ id: 'payout' });
+    const [firstKey, replayKey] = getKeys();
+    expect(replayKey).toBe(firstKey);
+  });
+
+  test('is not replayed while offline', async () => {
+    replyInTurn('lost', {});
+    jest.spyOn(onlineManager, 'isOnline').mockReturnValueOnce(false);
+    expect(await withdraw()).toMatchObject({ code: 'unreachable' });
+  });
+
+  test('is reported as unconfirmed if its route has no Idempotency-Key', async () => {
+    replyInTurn('lost', {});
+    await expect(api('confirmBooking', { params: { id: 'booking' } })).rejects.toThrow(
+      'to confirm this',
+    );
   });
 });
 

@@ -1,5 +1,6 @@
 import {
   IDEMPOTENCY_HEADER,
+  MINUTE_MS,
   pathOf,
   type Route,
   type RouteAnswer,
@@ -7,6 +8,7 @@ import {
   type RouteRequest,
   routes,
 } from '@reforco/contract';
+import { focusManager, onlineManager } from '@tanstack/react-query';
 import type { ResponseType } from 'axios';
 import { currentLanguage } from '@/shared/i18n';
 import { isRefusal, toApiError, unansweredError } from './api-error';
@@ -14,6 +16,9 @@ import { type Caller, currentCaller } from './caller';
 import { checkConnection } from './connection';
 import { http } from './http';
 import { checkIdentity } from './identity-check';
+
+/** A timeout covers the whole transfer, and a file takes long on a slow connection. */
+const FILE_TIMEOUT_MS = MINUTE_MS;
 
 type OptionalPart<Parts> = {
   [Part in keyof Parts]: Record<never, never> extends Parts[Part] ? Part : never;
@@ -39,13 +44,14 @@ interface SendOptions {
   /** A multipart body, for a route that takes a file. */
   form?: FormData;
   responseType?: ResponseType;
+  timeoutMs?: number;
 }
 
 async function sendOnce<Answer>(
   caller: Caller,
   name: RouteName,
   { params, query, body }: RequestParts,
-  { signal, form, responseType }: SendOptions,
+  { signal, form, responseType, timeoutMs }: SendOptions,
 ): Promise<Answer> {
   const route: Route = routes[name];
   const url = pathOf(name, Object(params));
@@ -59,6 +65,7 @@ async function sendOnce<Answer>(
       params: query,
       data: form ?? body ?? (route.body && {}),
       responseType,
+      timeout: form || route.file ? FILE_TIMEOUT_MS : timeoutMs,
       signal: signal ? AbortSignal.any([request.signal, signal]) : request.signal,
       headers: {
         Authorization: caller.bearer && `Bearer ${caller.bearer.token}`,
@@ -71,7 +78,7 @@ async function sendOnce<Answer>(
     caller.settle(submission);
     return data;
   } catch (cause) {
-    const error = toApiError(cause);
+    const error = toApiError(cause, route.method);
     if (!error.isTransient) caller.settle(submission);
     if (error.code === 'unreachable') void checkConnection();
     if (error.status === 401) caller.bearer?.onRejected();
@@ -81,7 +88,16 @@ async function sendOnce<Answer>(
   }
 }
 
-/** Sends a request, and again once the user has shown who they are, if the server asks for that. */
+/**
+ * The Idempotency-Key makes a replay safe, and returns the result if only the response was lost.
+ * There is no replay offline or in the background, where it could run long after the tap.
+ */
+function shouldReplay(route: Route, error: unknown): boolean {
+  const isActive = onlineManager.isOnline() && focusManager.isFocused();
+  return route.creates === true && isRefusal(error, 'unreachable') && isActive;
+}
+
+/** Sends a request, and repeats it once after a lost response or a required identity check. */
 export async function send<Answer>(
   name: RouteName,
   request: RequestParts = {},
@@ -91,6 +107,7 @@ export async function send<Answer>(
   try {
     return await sendOnce(caller, name, request, options);
   } catch (error) {
+    if (shouldReplay(routes[name], error)) return sendOnce(caller, name, request, options);
     if (!isRefusal(error, 'recent_sign_in_required')) throw error;
     if (!(await checkIdentity())) throw unansweredError('cancelled');
     return sendOnce(caller, name, request, options);

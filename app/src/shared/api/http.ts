@@ -1,8 +1,10 @@
-import { POLL_SECONDS, SECOND_MS, SERVER_TIME_HEADER } from '@reforco/contract';
+import { SECOND_MS, SERVER_TIME_HEADER } from '@reforco/contract';
 import axios from 'axios';
 import { noteServerTime } from './server-clock';
 
-export const http = axios.create({ timeout: (POLL_SECONDS + 10) * SECOND_MS });
+export const REQUEST_TIMEOUT_MS = 12 * SECOND_MS;
+
+export const http = axios.create({ timeout: REQUEST_TIMEOUT_MS });
 
 http.interceptors.response.use((response) => {
   const serverTime: unknown = response.headers[SERVER_TIME_HEADER];

@@ -1,7 +1,7 @@
 export { ApiError, errorMessage, isRefusal } from './api-error';
 export { api, type ApiRequest } from './client';
 export { checkConnection, useOnline } from './connection';
-export { apiUrl } from './http';
+export { apiUrl, REQUEST_TIMEOUT_MS } from './http';
 export {
   itemsOf,
   type PagedQuery,

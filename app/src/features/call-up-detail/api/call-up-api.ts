@@ -5,8 +5,11 @@ export function callUpQuery(id: string): RouteQuery<'callUp'> {
   return routeQuery('callUp', { params: { id } });
 }
 
-export function applyTo(id: string, message: string | null): Promise<Application> {
-  return api('apply', { params: { id }, body: { message } });
+export async function applyTo(id: string, message: string | null): Promise<Application> {
+  const request = { params: { id }, body: { message } };
+  const application = await api('apply', request);
+  // After a lost response the Idempotency-Key is reused, even if that application was withdrawn since.
+  return application.state === 'withdrawn' ? api('apply', request) : application;
 }
 
 export function acceptApplication(id: string): Promise<Application> {

@@ -1,10 +1,13 @@
-import { type ApiMutation, useApiMutation } from '@/shared/api';
+import { useEffect, useEffectEvent } from 'react';
+import { type ApiMutation, isRefusal, useApiMutation } from '@/shared/api';
 import { showToast } from '@/shared/components/feedback';
 import { haptics } from '@/shared/components/ui';
 
 type Options<Answer, Input> = Parameters<typeof useApiMutation<Answer, Input>>[1] & {
   doneText: string;
   onDone: (answer: Answer) => void;
+  /** The result, once the refetched call-up contains it. Replaces a response that was lost. */
+  refetchedResult?: NoInfer<Answer>;
 };
 
 export interface TaskAction<Answer, Input> {
@@ -16,7 +19,7 @@ export interface TaskAction<Answer, Input> {
 /** A sheet's request. It is done once the screen beneath the sheet shows the result. */
 export function useTaskAction<Answer, Input = void>(
   action: (input: Input) => Promise<Answer>,
-  { doneText, onDone, ...options }: Options<Answer, Input>,
+  { doneText, onDone, refetchedResult, ...options }: Options<Answer, Input>,
 ): TaskAction<Answer, Input> {
   const mutation = useApiMutation(action, options);
 
@@ -25,6 +28,12 @@ export function useTaskAction<Answer, Input = void>(
     showToast('success', doneText);
     onDone(answer);
   }
+
+  const isRecovered = refetchedResult !== undefined && isRefusal(mutation.error, 'unreachable');
+  const onRecovered = useEffectEvent(() => refetchedResult && onSuccess(refetchedResult));
+  useEffect(() => {
+    if (isRecovered) onRecovered();
+  }, [isRecovered]);
 
   return {
     run: (input) => mutation.mutate(input, { onSuccess }),

@@ -1,5 +1,5 @@
-import { type Inbox, type Me, POLL_SECONDS } from '@reforco/contract';
-import { api, pagedQuery } from '@/shared/api';
+import { type Inbox, type Me, POLL_SECONDS, SECOND_MS } from '@reforco/contract';
+import { api, pagedQuery, REQUEST_TIMEOUT_MS } from '@/shared/api';
 
 export const notificationsQuery = pagedQuery('notifications');
 
@@ -8,8 +8,9 @@ export async function fetchLatest(signal: AbortSignal): Promise<string> {
   return (await api('notifications', { query: { limit: 1 } }, { signal })).latest;
 }
 
-export function waitForNews(after: string, signal: AbortSignal): Promise<Inbox> {
-  return api('notifications', { query: { after, wait: POLL_SECONDS } }, { signal });
+export function pollNotifications(after: string, signal: AbortSignal): Promise<Inbox> {
+  const timeoutMs = POLL_SECONDS * SECOND_MS + REQUEST_TIMEOUT_MS;
+  return api('notifications', { query: { after, wait: POLL_SECONDS } }, { signal, timeoutMs });
 }
 
 export function markRead(id: string): Promise<void> {

@@ -1,6 +1,6 @@
 import { type Notification, SECOND_MS } from '@reforco/contract';
 import { focusManager, onlineManager } from '@tanstack/react-query';
-import { fetchLatest, waitForNews } from './notifications-api';
+import { fetchLatest, pollNotifications } from './notifications-api';
 
 const RETRY_AFTER_MS = 2 * SECOND_MS;
 
@@ -23,7 +23,7 @@ function startPolling(onNews: Listener): () => void {
       // Screens that loaded before this answer may already be behind.
       return onNews([]);
     }
-    const { latest, changed, items } = await waitForNews(after, signal);
+    const { latest, changed, items } = await pollNotifications(after, signal);
     after = latest;
     if (changed) onNews(items);
   }

@@ -19,7 +19,13 @@ export function ApplySheet({ callUp, onClose }: TaskSheetProps): ReactElement {
   const form = useSchemaForm(newApplicationSchema, { message: '' });
   const { run, busy, mutation } = useTaskAction(
     (message: string | null) => applyTo(callUp.id, message),
-    { form, quiet: ['overlap'], doneText: t('apply.done'), onDone: onClose },
+    {
+      form,
+      quiet: ['overlap'],
+      doneText: t('apply.done'),
+      onDone: onClose,
+      refetchedResult: callUp.applications.find(({ state }) => state !== 'withdrawn'),
+    },
   );
   const refusal = mutation.error instanceof ApiError ? mutation.error : undefined;
   const otherGameId = refusal?.callUpId;

@@ -28,7 +28,11 @@ export function CancelSheet({ callUp, onClose }: TaskSheetProps): ReactElement {
   const now = useNow(SECOND_MS);
   const { run, busy, mutation } = useTaskAction(
     (agreed: CancelTerms) => cancelCallUp(callUp.id, agreed.refundCents),
-    { doneText: t('cancel.done'), onDone: onClose },
+    {
+      doneText: t('cancel.done'),
+      onDone: onClose,
+      refetchedResult: callUp.state === 'cancelled' ? callUp : undefined,
+    },
   );
   const terms = (busy && mutation.variables) || cancelTerms(callUp, callUp.bookings, now);
   const { refundCents, keptFeeCents } = terms;

@@ -24,6 +24,7 @@ export function LeaveSheet({ application, callUp, onClose }: LeaveSheetProps): R
     onError: (error) => isRefusal(error, 'accepted_meanwhile') && setSeenState('accepted'),
     doneText: t(`${way}.done`),
     onDone: onClose,
+    refetchedResult: callUp.applications.find(({ state }) => state === 'withdrawn'),
   });
   return (
     <ConfirmSheet
