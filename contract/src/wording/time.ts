@@ -1,5 +1,5 @@
 import { DateTime } from 'luxon';
-import { type Language, locales } from './language';
+import { type Language, locales, type Wording } from './language';
 
 /** An instant as the clocks at the venue show it, ready to be formatted in the reader's language. */
 export function atVenue(instant: Date | string, timeZone: string, language: Language): DateTime {
@@ -16,14 +16,24 @@ export function formatShortMonthName(dateTime: DateTime): string {
   return formatMonthName(dateTime).slice(0, 3);
 }
 
+export const zoneNames: Record<string, Wording | undefined> = {
+  'Europe/Lisbon': { en: 'Lisbon', pt: 'Lisboa' },
+  'Atlantic/Madeira': { en: 'Madeira', pt: 'Madeira' },
+  'Atlantic/Azores': { en: 'Azores', pt: 'Açores' },
+};
+
 const timePrepositions: Record<Language, string> = { pt: 'às', en: 'at' };
 
-/** `7 January at 21:00`, for texts that may be read on another day. */
+/**
+ * `7 January at 21:00`, for texts that may be read on another day. The reader's time zone is
+ * unknown, so the only zone whose offset differs from the mainland's is labelled: `21:00 (Azores)`.
+ */
 export function formatStart(
   { startsAt, timeZone }: { startsAt: Date | string; timeZone: string },
   language: Language,
 ): string {
   const start = atVenue(startsAt, timeZone, language);
   const date = start.toLocaleString({ day: 'numeric', month: 'long' });
-  return `${date} ${timePrepositions[language]} ${start.toFormat('HH:mm')}`;
+  const zoneLabel = timeZone === 'Atlantic/Azores' ? ` (${zoneNames[timeZone]?.[language]})` : '';
+  return `${date} ${timePrepositions[language]} ${start.toFormat('HH:mm')}${zoneLabel}`;
 }

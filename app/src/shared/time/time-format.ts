@@ -9,6 +9,7 @@ import {
   type Language,
   MINUTE_MS,
   type Wording,
+  zoneNames,
 } from '@reforco/contract';
 import type { DateTime } from 'luxon';
 
@@ -30,12 +31,6 @@ const nearDays: Record<number, Wording | undefined> = {
 const weekdays: Record<Language, string[]> = {
   en: ['Mon', 'Tue', 'Wed', 'Thu', 'Fri', 'Sat', 'Sun'],
   pt: ['Seg', 'Ter', 'Qua', 'Qui', 'Sex', 'Sáb', 'Dom'],
-};
-
-const zoneNames: Record<string, Wording | undefined> = {
-  'Europe/Lisbon': { en: 'Lisbon', pt: 'Lisboa' },
-  'Atlantic/Madeira': { en: 'Madeira', pt: 'Madeira' },
-  'Atlantic/Azores': { en: 'Azores', pt: 'Açores' },
 };
 
 const justNow: Wording = { en: 'Just now', pt: 'Agora mesmo' };
