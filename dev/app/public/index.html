@@ -22,6 +22,10 @@
       * {
         scrollbar-width: none;
       }
+      /* A multiline input on a phone grows with its text. */
+      textarea {
+        field-sizing: content;
+      }
       #bundling {
         margin: auto;
         padding: 24px;

@@ -6,15 +6,7 @@ import { enqueue, saveDraft, useOutbox } from '../outbox';
 import { useChatStrings } from '../strings';
 
 const { max } = limits.chatMessage;
-const ROUGHLY_ONE_LINE = 24;
-const MOST_LINES = 5;
-
-function linesFor(text: string): number {
-  const lines = text
-    .split('\n')
-    .reduce((sum, { length }) => sum + Math.max(1, Math.ceil(length / ROUGHLY_ONE_LINE)), 0);
-  return Math.min(lines, MOST_LINES);
-}
+const MAX_VISIBLE_LINES = 5;
 
 interface ComposerProps {
   callUpId: string;
@@ -25,9 +17,9 @@ export function Composer({ callUpId, onSend }: ComposerProps): ReactElement {
   const t = useChatStrings();
   const draft = useOutbox(({ drafts }) => drafts[callUpId] ?? '');
   const text = newMessageSchema.shape.text.safeParse(draft).data;
-  const excess = text ? 0 : characterCount(draft) - max;
+  const excessCount = text ? 0 : characterCount(draft) - max;
 
-  function send(): void {
+  function sendDraft(): void {
     if (!text) return;
     haptics.tap();
     enqueue(callUpId, text);
@@ -37,9 +29,9 @@ export function Composer({ callUpId, onSend }: ComposerProps): ReactElement {
 
   return (
     <>
-      {excess > 0 && (
+      {excessCount > 0 && (
         <Text role="alert" variant="caption" tone="coral">
-          {t('tooLong', { max, count: excess })}
+          {t('tooLong', { max, count: excessCount })}
         </Text>
       )}
       <View className="flex-row items-end gap-2">
@@ -48,7 +40,7 @@ export function Composer({ callUpId, onSend }: ComposerProps): ReactElement {
           hideLabel
           placeholder={t('placeholder')}
           multiline
-          numberOfLines={linesFor(draft)}
+          numberOfLines={MAX_VISIBLE_LINES}
           value={draft}
           onChangeText={(typed) => saveDraft(callUpId, typed)}
           className="flex-1"
@@ -58,7 +50,7 @@ export function Composer({ callUpId, onSend }: ComposerProps): ReactElement {
           variant="primary"
           label={t('send')}
           disabled={!text}
-          onPress={send}
+          onPress={sendDraft}
           className="mb-1"
         />
       </View>

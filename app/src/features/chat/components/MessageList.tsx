@@ -107,6 +107,7 @@ export function MessageList({
         initialNumToRender={14}
         maxToRenderPerBatch={6}
         windowSize={7}
+        keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"
         contentContainerClassName="px-4 py-3"
       />
