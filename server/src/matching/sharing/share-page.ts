@@ -20,7 +20,8 @@ const wordings = {
     duration: 'Duration',
     spotsLeft: 'Spots left',
     apply: 'Apply in the app',
-    closed: 'This call-up is not taking applications now.',
+    closed:
+      'If you are part of this game, everything about it is in the app. It is not taking applications now.',
     view: 'View it in the app',
     missingTitle: 'We could not find this call-up',
     missing:
@@ -35,12 +36,13 @@ const wordings = {
     where: 'Onde',
     duration: 'Duração',
     spotsLeft: 'Vagas livres',
-    apply: 'Candidatar-me na app',
-    closed: 'Esta convocatória não está a aceitar candidaturas.',
-    view: 'Ver na app',
+    apply: 'Candidatar-me na aplicação',
+    closed:
+      'Se fazes parte deste jogo, tens tudo na aplicação. De momento não aceita candidaturas.',
+    view: 'Ver na aplicação',
     missingTitle: 'Não encontrámos esta convocatória',
     missing:
-      'A ligação pode estar incompleta, ou a convocatória foi removida. Pode haver outras perto de ti.',
+      'O link pode estar incompleto, ou a convocatória foi removida. Pode haver outras perto de ti.',
     browse: 'Ver convocatórias perto de mim',
     about: 'O Reforço liga equipas a que falta alguém a atletas da zona, que recebem para jogar.',
   },

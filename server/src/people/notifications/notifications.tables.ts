@@ -58,8 +58,6 @@ export const notices = pgTable(
   ],
 );
 
-export type NoticeRow = typeof notices.$inferSelect;
-
 /** One row for a call-up's whole audience, matched to each athlete when they read. */
 export const alerts = pgTable(
   'alerts',

@@ -24,7 +24,10 @@ export const texts: Record<NotificationKind, Record<Language, [title: string, bo
   },
   accepted: {
     en: ['You were accepted', '{game}, {start}. The organizer has until {payBy} to pay.'],
-    pt: ['A tua candidatura foi aceite', '{game}, {start}. O organizador paga até {payBy}.'],
+    pt: [
+      'A tua candidatura foi aceite',
+      '{game}, {start}. O organizador tem até {payBy} para pagar.',
+    ],
   },
   rejected: {
     en: ['You were not picked this time', '{game}, {start}. You are free for another game.'],
@@ -51,8 +54,8 @@ export const texts: Record<NotificationKind, Record<Language, [title: string, bo
     pt: ['Pagaste {amount}', '{game}, {start}. O valor fica retido até confirmares o jogo.'],
   },
   payment_failed: {
-    en: ['Your payment did not go through', '{game}, {start}. Nothing was charged.'],
-    pt: ['O pagamento não foi concluído', '{game}, {start}. Nada foi cobrado.'],
+    en: ['Your payment did not go through', '{game}, {venue}. Try again before {payBy}.'],
+    pt: ['O pagamento não foi concluído', '{game}, {venue}. Tenta de novo até {payBy}.'],
   },
   pay_held: {
     en: [
@@ -124,16 +127,28 @@ export const texts: Record<NotificationKind, Record<Language, [title: string, bo
     pt: ['Nova mensagem de {name}', '{game}, {start}.'],
   },
   pay_reminder: {
-    en: ['Pay to keep your players', '{game}. It is cancelled unless you pay before {payBy}.'],
-    pt: ['Paga para garantir os atletas', '{game}. É cancelada se não pagares até {payBy}.'],
+    en: [
+      'Pay to keep your players',
+      '{game}, {venue}. The call-up is cancelled unless you pay before {payBy}.',
+    ],
+    pt: [
+      'Paga para garantir os atletas',
+      '{game}, {venue}. A convocatória é cancelada se não pagares até {payBy}.',
+    ],
   },
   game_reminder: {
     en: ['Your game is soon', '{game}, {start}, {venue}.'],
-    pt: ['O teu jogo está quase a começar', '{game}, {start}, {venue}.'],
+    pt: ['O teu jogo é daqui a pouco', '{game}, {start}, {venue}.'],
   },
   confirm_reminder: {
-    en: ['Confirm the match', '{game}, {venue}. The pay is released by itself on {confirmBy}.'],
-    pt: ['Confirma o jogo', '{game}, {venue}. O valor é libertado sozinho a {confirmBy}.'],
+    en: [
+      'Confirm the match',
+      '{game}, {venue}. Unless you report a problem, the pay is released on {confirmBy}.',
+    ],
+    pt: [
+      'Confirma o jogo',
+      '{game}, {venue}. Se não comunicares um problema, o valor é libertado a {confirmBy}.',
+    ],
   },
   content_hidden: {
     en: ['Support removed something that you posted', 'It went against the terms of use.'],
@@ -142,7 +157,7 @@ export const texts: Record<NotificationKind, Record<Language, [title: string, bo
   suspended: {
     en: [
       'Your account is suspended',
-      'You can still withdraw your money. Our address is in Settings.',
+      'You can still withdraw your money. To contact support, open Settings.',
     ],
     pt: [
       'A tua conta está suspensa',

@@ -14,7 +14,7 @@ export const handling: Record<NotificationKind, Handling> = {
   application_withdrawn: { topic: 'roster' },
   accepted: { topic: 'roster', mailed: true },
   rejected: { topic: 'roster', mailed: true },
-  application_expired: { topic: 'roster' },
+  application_expired: { topic: 'roster', mailed: true },
   dropped_out: { topic: 'roster', mailed: true },
   call_up_cancelled: { topic: 'roster', mailed: true },
   call_up_lapsed: { topic: 'roster', mailed: true },

@@ -7,6 +7,7 @@ import {
   pathOf,
 } from '@reforco/contract';
 import type { Transaction } from '../../../platform/database/database';
+import type { Call } from '../../../platform/http/call';
 import { KeyedHash } from '../../../platform/keyed-hash';
 import { type AddressedLetter, Outbox } from '../../../platform/mail/outbox';
 import { SETTINGS, type Settings } from '../../../platform/settings';
@@ -27,7 +28,7 @@ const wording = {
   },
   pt: {
     open: 'Abrir a convocatória',
-    why: 'Recebes este e-mail porque tens “{topic}” ativo nas definições.',
+    why: 'Recebes este e-mail porque tens a opção «{topic}» ativa nas definições.',
     stop: 'Deixar de receber',
   },
 };
@@ -64,7 +65,7 @@ export class Letters {
     });
   }
 
-  isOwnLink(userId: string, topic: NoticeTopic, signature: string): boolean {
+  hasValidSignature({ userId, topic, signature }: Call<'unsubscribe'>['params']): boolean {
     return this.hash.matches(PURPOSE, `${userId} ${topic}`, signature);
   }
 

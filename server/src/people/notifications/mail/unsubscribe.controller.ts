@@ -1,11 +1,11 @@
-import { Controller } from '@nestjs/common';
-import { fillIn, noticeTopicNames, pathOf } from '@reforco/contract';
+import { Controller, HttpStatus, Res } from '@nestjs/common';
+import { fillIn, type Language, noticeTopicNames, pathOf } from '@reforco/contract';
+import type { FastifyReply } from 'fastify';
 import { type Call, Input } from '../../../platform/http/call';
 import { Refusal } from '../../../platform/http/refusal';
 import { Serve } from '../../../platform/http/serve';
 import { letterAsHtml } from '../../../platform/letter';
 import { UsersService } from '../../users/users.service';
-import type { UserRow } from '../../users/users.tables';
 import { Letters } from './letters';
 
 const wording = {
@@ -14,16 +14,27 @@ const wording = {
     effect: 'You will get no more e-mails under “{topic}”.',
     button: 'Unsubscribe',
     done: 'You are unsubscribed',
-    wayBack: 'You can switch them on again in the app, under Settings.',
+    undo: 'You can switch them on again in the app, under Settings.',
+    invalidLink: 'This link does not work',
+    useSettings:
+      'It may be incomplete. You can also switch e-mails off in the app, under Settings.',
   },
   pt: {
     question: 'Deixar de receber estes e-mails?',
-    effect: 'Não vais receber mais e-mails de “{topic}”.',
+    effect: 'Não vais receber mais e-mails de «{topic}».',
     button: 'Deixar de receber',
     done: 'Subscrição anulada',
-    wayBack: 'Podes voltar a ativá-los nas definições da aplicação.',
+    undo: 'Podes voltar a ativá-los nas definições da aplicação.',
+    invalidLink: 'Este link não funciona',
+    useSettings:
+      'Pode estar incompleto. Também podes desativar os e-mails nas definições da aplicação.',
   },
 };
+
+function renderInvalidLinkPage(language: Language): string {
+  const { invalidLink, useSettings } = wording[language];
+  return letterAsHtml({ language, title: invalidLink, paragraphs: [useSettings] });
+}
 
 @Controller()
 export class UnsubscribeController {
@@ -32,10 +43,17 @@ export class UnsubscribeController {
     private readonly users: UsersService,
   ) {}
 
-  /** Only asks, since mail scanners follow links. */
+  /** A GET changes nothing, because mail scanners follow links. */
   @Serve('unsubscribePage')
-  async ask(@Input() { params }: Call<'unsubscribePage'>): Promise<string> {
-    const { language } = await this.ownerOf(params);
+  async renderConfirmationPage(
+    @Input() { params, language: browserLanguage }: Call<'unsubscribePage'>,
+    @Res({ passthrough: true }) reply: FastifyReply,
+  ): Promise<string> {
+    if (!this.letters.hasValidSignature(params)) {
+      void reply.status(HttpStatus.NOT_FOUND);
+      return renderInvalidLinkPage(browserLanguage);
+    }
+    const { language } = await this.users.get(params.userId);
     const { question, effect, button } = wording[language];
     return letterAsHtml({
       language,
@@ -47,19 +65,15 @@ export class UnsubscribeController {
 
   @Serve('unsubscribe')
   async unsubscribe(@Input() { params }: Call<'unsubscribe'>): Promise<string> {
-    const { id, language, mutedByMail, deletedAt } = await this.ownerOf(params);
+    if (!this.letters.hasValidSignature(params)) throw new Refusal('not_found');
+    const { id, language, mutedByMail, deletedAt } = await this.users.get(params.userId);
     if (!deletedAt && !mutedByMail.includes(params.topic))
       await this.users.savePreferences(id, { mutedByMail: [...mutedByMail, params.topic] });
-    const { done, effect, wayBack } = wording[language];
+    const { done, effect, undo } = wording[language];
     return letterAsHtml({
       language,
       title: done,
-      paragraphs: [fillIn(effect, { topic: noticeTopicNames[params.topic][language] }), wayBack],
+      paragraphs: [fillIn(effect, { topic: noticeTopicNames[params.topic][language] }), undo],
     });
-  }
-
-  private ownerOf({ userId, topic, signature }: Call<'unsubscribe'>['params']): Promise<UserRow> {
-    if (!this.letters.isOwnLink(userId, topic, signature)) throw new Refusal('not_found');
-    return this.users.get(userId);
   }
 }
