@@ -34,7 +34,7 @@ export class Authenticator {
       this.rawId,
       coseKey,
     ]);
-    return this.answer(challengeId, {
+    return this.buildProof(challengeId, {
       clientDataJSON: encoded(this.clientData('webauthn.create', options)),
       attestationObject: encoded(
         cbor(Object.entries({ fmt: 'none', attStmt: new Map(), authData })),
@@ -46,14 +46,14 @@ export class Authenticator {
     const clientData = this.clientData('webauthn.get', options);
     const authData = this.header(options.rpId);
     const signed = Buffer.concat([authData, hash('sha256', clientData, 'buffer')]);
-    return this.answer(challengeId, {
+    return this.buildProof(challengeId, {
       clientDataJSON: encoded(clientData),
       authenticatorData: encoded(authData),
       signature: encoded(sign('sha256', signed, this.keys.privateKey)),
     });
   }
 
-  private answer(challengeId: string, response: Record<string, string>) {
+  private buildProof<Response>(challengeId: string, response: Response) {
     return { challengeId, response: { id: this.id, rawId: this.id, type: 'public-key', response } };
   }
 
