@@ -23,6 +23,7 @@ const BETWEEN_WAVES_MS = 10 * MINUTE_MS;
 const ENOUGH_APPLICANTS_PER_SPOT = 2;
 /** So that a notice's mail never has more than one wave ahead of it. */
 const AFTER_QUEUED_MAIL = 20;
+const NEXT_WAVE_JOB = { payload: {}, key: 'next' };
 
 /** Puts a call-up before athletes: in the app at once, and by mail a few at a time. */
 @Injectable()
@@ -41,7 +42,7 @@ export class WavesService {
     const sendNext = (): Promise<void> => db.transaction((tx) => this.sendNext(tx));
     this.sendNextSoon = jobs.define('send_wave', sendNext, AFTER_QUEUED_MAIL);
     sweeper.add('start due waves', async (now) => {
-      if (await db.$count(waves, lte(waves.dueAt, now))) await this.sendNextSoon(db, {}, 'next');
+      if (await db.$count(waves, lte(waves.dueAt, now))) await this.sendNextSoon(db, NEXT_WAVE_JOB);
     });
   }
 
@@ -72,7 +73,7 @@ export class WavesService {
     const next = await this.send(tx, wave, now);
     const thisOne = eq(waves.callUpId, wave.callUpId);
     await (next ? tx.update(waves).set(next).where(thisOne) : tx.delete(waves).where(thisOne));
-    await this.sendNextSoon(tx, {}, 'next');
+    await this.sendNextSoon(tx, NEXT_WAVE_JOB);
   }
 
   /** Gives the wave that follows, if one does. */

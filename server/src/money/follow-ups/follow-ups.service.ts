@@ -115,6 +115,6 @@ export class FollowUpsService {
   }
 
   private queue(tx: Transaction | Database, { kind, id }: Subject): Promise<void> {
-    return this.enqueue(tx, { kind, id }, id);
+    return this.enqueue(tx, { payload: { kind, id }, key: id });
   }
 }

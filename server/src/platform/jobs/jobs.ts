@@ -12,14 +12,16 @@ import { describeError, LOG, type Log } from '../monitoring/log';
 import { Metrics } from '../monitoring/metrics';
 import { Sweeper } from './sweeper';
 
-/**
- * Adds a job, which commits or rolls back with the transaction. A waiting job with the same `key`
- * is replaced; a running one is not, so a handler must be safe to run twice.
- */
+interface Job<Payload> {
+  payload: Payload;
+  /** Replaces a waiting job with the same key, but not a running one: handlers must be idempotent. */
+  key: string;
+}
+
+/** Adds `jobs` in one statement. They commit or roll back with `tx`. */
 export type Enqueue<Payload> = (
   tx: Transaction | Database,
-  payload: Payload,
-  key?: string,
+  ...jobs: Job<Payload>[]
 ) => Promise<void>;
 
 const JOBS_AT_ONCE = 8;
@@ -59,10 +61,13 @@ export class Jobs implements OnApplicationBootstrap, OnModuleDestroy {
         // The worker stores this message with the job.
         throw new Error(describeError(err).message);
       });
-    return async (tx, payload, key) => {
+    return async (tx, ...jobs) => {
+      if (jobs.length === 0) return;
+      const payloads = sql.param(jobs.map(({ payload }) => JSON.stringify(payload)));
+      const keys = sql.param(jobs.map(({ key }) => `${name}:${key}`));
       await tx.execute(
-        sql`select graphile_worker.add_job(${name}, ${JSON.stringify(payload)}::json,
-          priority => ${priority}, job_key => ${key ? `${name}:${key}` : null})`,
+        sql`select graphile_worker.add_job(${name}, payload, priority => ${priority}, job_key => key)
+          from unnest(${payloads}::json[], ${keys}::text[]) as jobs (payload, key)`,
       );
     };
   }

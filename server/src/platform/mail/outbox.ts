@@ -29,8 +29,12 @@ export class Outbox {
   }
 
   /** Sent once the transaction commits, and tried again while the mail server is down. */
-  queue(tx: Transaction, letter: AddressedLetter): Promise<void> {
-    return this.enqueue(tx, letter, `${letter.to} ${randomUUID()}`);
+  queue(tx: Transaction, ...letters: AddressedLetter[]): Promise<void> {
+    const jobs = letters.map((letter) => ({
+      payload: letter,
+      key: `${letter.to} ${randomUUID()}`,
+    }));
+    return this.enqueue(tx, ...jobs);
   }
 
   discardAllTo(tx: Transaction, email: string): Promise<void> {

@@ -29,7 +29,10 @@ export class AlertMail {
     await tx
       .insert(alertMails)
       .values(audience.map(({ userId }) => ({ userId, callUpId, sentAt: wave.now })));
-    for (const addressee of audience)
-      await this.letters.queue(tx, addressee, { kind: 'call_up_nearby', callUpId, game });
+    const happening = { kind: 'call_up_nearby', callUpId, game } as const;
+    await this.letters.queue(
+      tx,
+      audience.map((addressee) => ({ addressee, happening })),
+    );
   }
 }

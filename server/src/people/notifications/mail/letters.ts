@@ -20,6 +20,11 @@ export interface Addressee {
   language: Language;
 }
 
+export interface Delivery {
+  addressee: Addressee;
+  happening: Happening & { callUpId: string | null };
+}
+
 const wording = {
   en: {
     open: 'Open the call-up',
@@ -43,17 +48,18 @@ export class Letters {
     private readonly outbox: Outbox,
   ) {}
 
-  async queue(
-    tx: Transaction,
-    addressee: Addressee,
-    happening: Happening & { callUpId: string | null },
-  ): Promise<void> {
+  queue(tx: Transaction, deliveries: Delivery[]): Promise<void> {
+    const letters = deliveries.flatMap((delivery) => this.composeLetter(delivery) ?? []);
+    return this.outbox.queue(tx, ...letters);
+  }
+
+  private composeLetter({ addressee, happening }: Delivery): AddressedLetter | undefined {
     const { email, language } = addressee;
-    if (!email) return;
+    if (!email) return undefined;
     const { title, body } = wordsFor(happening, language);
     const { topic } = handling[happening.kind];
     const link = happening.callUpId && pathOf('sharePage', { id: happening.callUpId });
-    await this.outbox.queue(tx, {
+    return {
       to: email,
       language,
       title,
@@ -62,7 +68,7 @@ export class Letters {
         action: { label: wording[language].open, url: this.settings.PUBLIC_URL + link },
       }),
       ...(topic && this.wayOut(addressee, topic)),
-    });
+    };
   }
 
   hasValidSignature({ userId, topic, signature }: Call<'unsubscribe'>['params']): boolean {

@@ -43,10 +43,13 @@ export class NoticeMail {
       .leftJoin(otherParty, eq(otherParty.id, notices.personId))
       .leftJoin(inboxes, eq(inboxes.userId, notices.userId))
       .where(and(inArray(notices.id, ids), only));
-    for (const { notice, personName, addressee, muted } of rows) {
-      if (!isMuted(notice.kind, muted))
-        await this.letters.queue(tx, addressee, { ...notice, personName });
-    }
+    const deliveries = rows
+      .filter(({ notice, muted }) => !isMuted(notice.kind, muted))
+      .map(({ notice, personName, addressee }) => ({
+        addressee,
+        happening: { ...notice, personName },
+      }));
+    await this.letters.queue(tx, deliveries);
   }
 
   private async sendDue(tx: Transaction, now: Date): Promise<void> {
