@@ -71,6 +71,18 @@ describe('cancelling', () => {
     ).toBe('call_up_started');
   });
 
+  test('expires applied and accepted applications', async () => {
+    const [organizer, accepted, applicant] = await Promise.all([1, 2, 3].map(() => world.signUp()));
+    const callUp = await world.publish(organizer);
+    await world.recruit(organizer, callUp, accepted);
+    await applicant.post(`/call-ups/${callUp.id}/applications`);
+
+    await cancel({ organizer, callUp });
+
+    const { applications } = await detailOf({ organizer, callUp });
+    expect(applications).toMatchObject([{ state: 'expired' }, { state: 'expired' }]);
+  });
+
   test('late, after a drop-out, keeps only the fee of those still booked', async () => {
     const game = await world.paidCallUp({ startsAt: await world.hoursFromNow(5) });
     await dropOut(game, 0);
@@ -131,6 +143,32 @@ describe('dropping out', () => {
 
     expect((await detailOf(game)).state).toBe('open');
     expect(await athlete.get('/me')).toMatchObject({ noShows: 1, dropOuts: 1 });
+  });
+
+  test('after payment adds one no-show', async () => {
+    const game = await world.paidCallUp({ spots: 1 });
+
+    await dropOut(game, 0);
+
+    expect(await game.athletes[0].get('/me')).toMatchObject({ noShows: 1, dropOuts: 1 });
+  });
+
+  test('refunds the spare fee cent with the first athlete accepted, not the first to apply', async () => {
+    const [organizer, firstApplicant, firstAccepted] = await Promise.all(
+      [1, 2, 3].map(() => world.signUp()),
+    );
+    const callUp = await world.publish(organizer, { payCents: 505 });
+    const earlierApplication = await firstApplicant.post(`/call-ups/${callUp.id}/applications`);
+    const laterApplication = await world.recruit(organizer, callUp, firstAccepted);
+    await organizer.post(`/applications/${earlierApplication.id}/accept`);
+    const payment = await world.pay(organizer, callUp);
+
+    await firstAccepted.post(`/applications/${laterApplication.id}/withdraw`);
+
+    expect(await world.settled(organizer, payment)).toMatchObject({
+      feeCents: 101,
+      refundedCents: 505 + 51,
+    });
   });
 
   test('during payment books the others and refunds that share', async () => {

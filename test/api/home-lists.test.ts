@@ -62,6 +62,18 @@ describe("the athlete's list", () => {
     expect(await listed(await world.signUp({ sports: [] }))).toEqual([]);
   });
 
+  test("includes a call-up whatever the athlete's position and level", async () => {
+    const athlete = await world.signUp();
+    await athlete.put('/me/profile', {
+      ...(await athlete.get('/me')),
+      sports: [{ sport: 'soccer', positions: ['forward'], level: 'casual' }],
+    });
+
+    const callUp = await inHours(3, { position: 'goalkeeper' });
+
+    expect(await listed(athlete)).toEqual([callUp.id]);
+  });
+
   test('drops a call-up once it is filled, or its deadline passes before the sweeper comes', async () => {
     const athlete = await world.signUp();
     const open = await inHours(2);
