@@ -148,6 +148,18 @@ test('a charge that turns up after its payment had failed is refunded, sparing t
   expect(await transactionsOf(game.athletes[0])).toEqual(['hold pending 1500']);
 });
 
+test('a declined payment that later succeeds without a callback is refunded', async () => {
+  const { organizer, callUp } = await world.filledCallUp({ spots: 1 });
+  const declined = await world.pay(organizer, callUp, 'failed');
+  await world.advance(0);
+
+  const { records } = world.stack.bank;
+  await records.save({ ...(await records.byId('payment', declined.id)), state: 'succeeded' });
+  await world.advance(1);
+
+  expect(await world.atBank('payments', declined)).toMatchObject([{ refundedCents: 1650 }]);
+});
+
 test('a transfer that is returned a week later is noticed with no callback', async () => {
   const earner = await world.athleteWith(1500);
   const payout = await earner.post('/wallet/withdrawals', { amountCents: 1500 });

@@ -17,10 +17,10 @@ import type { PaymentRow } from '../payments/payments.tables';
 import { PaymentProvider } from '../provider/payment-provider';
 import { OutcomesService } from './outcomes.service';
 
-/** An order that we gave up on may still turn up at the provider, and be approved there. */
-function stageOf({ state, providerRef }: PaymentRow): Stage {
+/** A failed payment stays watched: a delayed order or a second card attempt can still charge it. */
+function getFollowUpStage({ state, paidAt }: PaymentRow): Stage {
   if (state === 'pending') return 'pending';
-  return providerRef ? 'closed' : 'watched';
+  return paidAt ? 'closed' : 'watched';
 }
 
 /** Starts a payment and gets it to the provider. */
@@ -80,7 +80,7 @@ export class CheckoutService {
       send: () => this.send(payment),
       lookUp: () => this.provider.getPayment({ id: payment.id, providerRef: payment.providerRef }),
     });
-    return stageOf(answer ? await this.outcomes.apply(payment, answer) : payment);
+    return getFollowUpStage(answer ? await this.outcomes.apply(payment, answer) : payment);
   }
 
   /** Nobody is asked to pay for a call-up that was cancelled while the provider was down. */
