@@ -1,5 +1,6 @@
 import { shifted } from '@reforco/contract';
-import { expect, test } from 'vitest';
+import { CallUpsService } from '@reforco/server/matching/call-ups/call-ups.service';
+import { expect, test, vi } from 'vitest';
 import { balancesOf, noticesOf, startAuditedWorld, transactionsOf } from '../support/books';
 
 const world = await startAuditedWorld();
@@ -62,4 +63,21 @@ test("the organizer's say runs from the start to the deadline, with no sweep to 
   expect(await tryAt(bookings[1].confirmBy, `/bookings/${bookings[1].id}/disputes`)).toBe(
     'booking_not_held',
   );
+});
+
+test('a confirmation that acquires its lock 1 ms before the start is refused', async () => {
+  const { organizer, callUp, bookings } = await world.paidCallUp({ spots: 1 });
+  const callUps = world.stack.server.get(CallUpsService);
+  const lockCallUp = callUps.lock.bind(callUps);
+  vi.spyOn(callUps, 'lock').mockImplementationOnce(async (tx, id) => {
+    const lockedCallUp = await lockCallUp(tx, id);
+    vi.mocked(world.stack.clock.now).mockReturnValue(new Date(callUp.startsAt));
+    return lockedCallUp;
+  });
+
+  const refusal = await world.atExactly(shifted(callUp.startsAt, -1), () =>
+    organizer.refused('POST', `/bookings/${bookings[0].id}/confirm`),
+  );
+
+  expect(refusal.code).toBe('match_not_started');
 });

@@ -10,6 +10,6 @@ export class BookingsController {
 
   @Serve('confirmBooking')
   confirm(@Input() { viewer, params }: Call<'confirmBooking'>): Promise<BookingRow> {
-    return this.bookings.confirm(params.id, viewer.id);
+    return this.bookings.confirmBooking(params.id, viewer.id);
   }
 }

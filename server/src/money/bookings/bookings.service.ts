@@ -99,10 +99,12 @@ export class BookingsService {
     });
   }
 
-  confirm(id: string, viewerId: string): Promise<BookingRow> {
+  confirmBooking(id: string, viewerId: string): Promise<BookingRow> {
     return this.db.transaction(async (tx) => {
+      // Read before locking: if `now` >= `startsAt`, `lock` then moves the call-up to `in_progress`.
+      const now = this.clock.now();
       const { callUp, booking } = await this.lock(tx, id);
-      enforce(whyNotDecide('confirmed', callUp, booking, viewerId, this.clock.now()));
+      enforce(whyNotDecide('confirmed', callUp, booking, viewerId, now));
       const confirmed = await this.move(tx, [booking], { to: 'confirmed', by: 'organizer' });
       return this.release(tx, { callUp, booking: onlyRow(confirmed) }, 'organizer');
     });
