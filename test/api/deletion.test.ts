@@ -1,6 +1,8 @@
+import { withClient } from '@reforco/dev/server/database';
 import { expect, test } from 'vitest';
 import { balancesOf, noticesOf, startAuditedWorld } from '../support/books';
 import type { Json, User } from '../support/client';
+import { waitUntil } from '../support/wait-until';
 
 const world = await startAuditedWorld();
 
@@ -137,3 +139,26 @@ test.for(['organizer', 'athlete'])(
     }
   },
 );
+
+test('a deletion locks open and finished call-ups together, in id order', async () => {
+  const organizer = await world.signUp();
+  const callUps = await Promise.all([world.publish(organizer), world.publish(organizer)]);
+  const [lowerId, higherId] = callUps.map(({ id }) => id).sort();
+  await organizer.post(`/call-ups/${higherId}/cancel`);
+  const lockQuery = 'select id from call_ups where id = $1 for no key update skip locked';
+  const waitersQuery =
+    'select from pg_locks where not granted and pg_backend_pid() = any(pg_blocking_pids(pid))';
+
+  await withClient(world.addresses.DATABASE_URL, async (client) => {
+    await client.query('begin');
+    await client.query(lockQuery, [lowerId]);
+    const deletion = organizer.delete('/me');
+    await waitUntil(async () => (await client.query(waitersQuery)).rowCount);
+
+    const { rows: lockedRows } = await client.query(lockQuery, [higherId]);
+    await client.query('commit');
+    await deletion;
+
+    expect(lockedRows).toEqual([{ id: higherId }]);
+  });
+});

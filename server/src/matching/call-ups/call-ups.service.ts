@@ -9,7 +9,7 @@ import {
   timeZoneAt,
   type Venue,
 } from '@reforco/contract';
-import { and, desc, eq, isNull } from 'drizzle-orm';
+import { and, desc, eq, inArray, isNull, type SQLWrapper } from 'drizzle-orm';
 import geohash from 'ngeohash';
 import { users } from '../../people/users/users.tables';
 import { Clock } from '../../platform/clock';
@@ -92,6 +92,16 @@ export class CallUpsService {
       .then(found);
     const isDue = callUp.state === 'paid' && asOf(callUp, this.clock.now()).state === 'in_progress';
     return isDue ? this.move(tx, callUp, { to: 'in_progress', by: 'clock' }) : callUp;
+  }
+
+  /** Locks in id order. Unlike `lock`, it applies no `paid` to `in_progress` transition. */
+  lockCallUps(tx: Transaction, idSubquery: SQLWrapper): Promise<CallUpRow[]> {
+    return tx
+      .select()
+      .from(callUps)
+      .where(inArray(callUps.id, idSubquery))
+      .orderBy(callUps.id)
+      .for('no key update');
   }
 
   move(

@@ -24,8 +24,8 @@ import { moneyUnderWay } from './blockers';
 
 type Outlook = Answer<'deletionOutlook'>;
 
-/** A locked user with their unpaid games, also locked. */
-interface Plans {
+/** A locked user, with the locked unpaid call-ups that they organize or have applied to. */
+interface Commitments {
   user: UserRow;
   organized: CallUpRow[];
   candidacies: Candidacy[];
@@ -39,6 +39,26 @@ function requireNothingLeft({ blockers, remainderCents }: Outlook, giveUpCents: 
   if (first?.kind === 'balance') throw new Refusal('balance_left', naming(first.amountCents));
   if (first) throw new Refusal('money_pending');
   if (remainderCents > giveUpCents) throw new Refusal('remainder_left', naming(remainderCents));
+}
+
+/** Includes the user's own finished call-ups, because a deletion erases their `notes`. */
+function selectAffectedCallUpIds(tx: Transaction, userId: string) {
+  const organized = tx
+    .select({ id: callUps.id })
+    .from(callUps)
+    .where(eq(callUps.organizerId, userId));
+  const appliedTo = tx
+    .select({ id: callUps.id })
+    .from(applications)
+    .innerJoin(callUps, eq(callUps.id, applications.callUpId))
+    .where(
+      and(
+        eq(applications.athleteId, userId),
+        inArray(applications.state, liveStates),
+        inArray(callUps.state, ['open', 'filled']),
+      ),
+    );
+  return union(organized, appliedTo);
 }
 
 /** Winds up the games and the money of someone who leaves. Call it before taking any other lock. */
@@ -68,7 +88,7 @@ export class DeparturesService {
     userId: string,
     giveUpCents: number,
   ): Promise<UserRow & { givenUpCents: number }> {
-    const { user, organized, candidacies } = await this.lockPlans(tx, userId);
+    const { user, organized, candidacies } = await this.lockCommitments(tx, userId);
     const outlook = await this.outlook(tx, userId);
     requireNothingLeft(outlook, giveUpCents);
     await this.ledger.post(tx, {
@@ -84,7 +104,7 @@ export class DeparturesService {
 
   /** For a suspension. Paid games go on, and losing a spot this way leaves no mark. */
   async standDown(tx: Transaction, userId: string): Promise<UserRow> {
-    const { user, organized, candidacies } = await this.lockPlans(tx, userId);
+    const { user, organized, candidacies } = await this.lockCommitments(tx, userId);
     for (const callUp of organized) await this.roster.cancel(tx, callUp, 'support');
     for (const { callUp, application } of candidacies) {
       await this.applications.turnDown(tx, callUp, application);
@@ -97,45 +117,33 @@ export class DeparturesService {
   }
 
   /**
-   * Call-ups are locked before users, yet only the lock on the user stops them joining more. If one
-   * slipped in between, every lock is let go and taken again, so none is ever taken out of order.
+   * Call-ups precede users in the lock order, but only the user lock prevents new call-ups and
+   * applications. If one commits between the two locks, both are released and acquired again.
    */
-  private async lockPlans(tx: Transaction, userId: string): Promise<Plans> {
-    await tx.execute(sql`savepoint before_plans`);
-    const ids = await this.unpaidGamesOf(tx, userId);
-    const games: CallUpRow[] = [];
-    for (const id of ids) games.push(await this.callUps.lock(tx, id));
+  private async lockCommitments(tx: Transaction, userId: string): Promise<Commitments> {
+    await tx.execute(sql`savepoint before_locks`);
+    const lockedCallUps = await this.callUps.lockCallUps(tx, selectAffectedCallUpIds(tx, userId));
     const user = await this.users.lock(tx, [userId]).then(found);
-    const holdsAll = (await this.unpaidGamesOf(tx, userId)).every((id) => ids.includes(id));
-    if (holdsAll) return this.plansIn(tx, user, games.filter(isUnpaid));
-    await tx.execute(sql`rollback to savepoint before_plans`);
-    return this.lockPlans(tx, userId);
+    const lockedIds = new Set(lockedCallUps.map(({ id }) => id));
+    const affectedCallUps = await selectAffectedCallUpIds(tx, userId);
+    if (affectedCallUps.every(({ id }) => lockedIds.has(id)))
+      return this.readCommitments(tx, user, lockedCallUps.filter(isUnpaid));
+    await tx.execute(sql`rollback to savepoint before_locks`);
+    return this.lockCommitments(tx, userId);
   }
 
-  private async plansIn(tx: Transaction, user: UserRow, games: CallUpRow[]): Promise<Plans> {
+  private async readCommitments(
+    tx: Transaction,
+    user: UserRow,
+    unpaidCallUps: CallUpRow[],
+  ): Promise<Commitments> {
     const candidacies: Candidacy[] = [];
-    for (const callUp of games) {
+    for (const callUp of unpaidCallUps) {
       const application = await this.applications.ofAthlete(callUp.id, user.id, tx);
       if (application && liveStates.includes(application.state))
         candidacies.push({ callUp, application });
     }
-    const organized = games.filter(({ organizerId }) => organizerId === user.id);
+    const organized = unpaidCallUps.filter(({ organizerId }) => organizerId === user.id);
     return { user, organized, candidacies };
-  }
-
-  private async unpaidGamesOf(tx: Transaction, userId: string): Promise<string[]> {
-    const unpaid = inArray(callUps.state, ['open', 'filled']);
-    const games = await union(
-      tx
-        .select({ id: callUps.id })
-        .from(callUps)
-        .where(and(eq(callUps.organizerId, userId), unpaid)),
-      tx
-        .select({ id: callUps.id })
-        .from(applications)
-        .innerJoin(callUps, and(eq(callUps.id, applications.callUpId), unpaid))
-        .where(and(eq(applications.athleteId, userId), inArray(applications.state, liveStates))),
-    );
-    return games.map(({ id }) => id).sort();
   }
 }

@@ -1,8 +1,6 @@
 import { Inject, Injectable } from '@nestjs/common';
-import { and, eq, inArray } from 'drizzle-orm';
-import { callUps } from '../../matching/call-ups/call-ups.tables';
 import { DeparturesService } from '../../money/departures/departures.service';
-import { Database, type Transaction } from '../../platform/database/database';
+import { Database } from '../../platform/database/database';
 import type { Viewer } from '../../platform/http/call';
 import { Refusal } from '../../platform/http/refusal';
 import type { Answer } from '../../platform/http/serve';
@@ -27,7 +25,6 @@ export class DeletionService {
 
   delete(viewer: Viewer, giveUpCents: number): Promise<void> {
     return this.db.transaction(async (tx) => {
-      await this.lockFinishedCallUps(tx, viewer.id);
       const user = await this.departures.closeAccount(tx, viewer.id, giveUpCents);
       if (!user.email) throw new Refusal('signed_out');
       // Only now, so that nobody signs in again just to learn that their money is in the way.
@@ -37,19 +34,5 @@ export class DeletionService {
       const letter = deletionLetter(user.language, user.givenUpCents, this.settings.CONTACT_EMAIL);
       await this.outbox.queue(tx, { to: user.email, ...letter });
     });
-  }
-
-  /** Their notes will be erased, and call-ups come before users in the lock order. */
-  private async lockFinishedCallUps(tx: Transaction, organizerId: string): Promise<void> {
-    await tx
-      .select({ id: callUps.id })
-      .from(callUps)
-      .where(
-        and(
-          eq(callUps.organizerId, organizerId),
-          inArray(callUps.state, ['completed', 'cancelled']),
-        ),
-      )
-      .for('no key update');
   }
 }
