@@ -104,7 +104,7 @@ test('a charge for the wrong amount books nothing, and support returns what was 
   expect((await world.pay(game.organizer, game.callUp)).state).toBe('succeeded');
 });
 
-test('a payout for the wrong amount waits until support has squared the difference', async () => {
+test('a payout for the wrong amount waits until support settles the difference', async () => {
   const athlete = await world.athleteWith(1500);
   const payout = await athlete.post('/wallet/withdrawals', { amountCents: 1500 });
   await world.advance(0);
@@ -113,10 +113,10 @@ test('a payout for the wrong amount waits until support has squared the differen
     amountCents: 1400,
   });
   expect(await stuck()).toMatchObject([
-    { kind: 'wrong_amount', differenceCents: -100, actions: ['paid_outside'] },
+    { kind: 'wrong_amount', differenceCents: -100, actions: ['settle_difference'] },
   ]);
 
-  await settle(payout, 'paid_outside');
+  await settle(payout, 'settle_difference');
 
   expect((await transactionsOf(athlete))[0]).toBe('withdrawal done 1500');
   expect(
@@ -128,6 +128,22 @@ test('a payout for the wrong amount waits until support has squared the differen
     { account: 'provider', amount_cents: 1400 },
     { account: 'paid_outside', amount_cents: 100 },
   ]);
+});
+
+test('settling a difference is refused once the whole refund has failed', async () => {
+  await world.bankFaults({ refunds: 'wait' });
+  const { refund } = await cancelledGame();
+  await world.console.post(`/bank/refunds/${refund.id}`, {
+    outcome: 'succeeded',
+    amountCents: 1600,
+  });
+  const [staleAction] = (await stuck())[0].actions;
+  await world.bankDecides('refunds', refund.id, 'failed');
+
+  const refusal = await support.refused('POST', settlePath(refund), { action: staleAction });
+
+  expect(refusal.code).toBe('remedy_not_open');
+  await settle(refund, 'paid_outside');
 });
 
 test('a payout that is returned after its account was deleted stays owed', async () => {

@@ -12,7 +12,13 @@ export const stuckKinds = [
   'wrong_amount',
   'payout_returned',
 ] as const;
-export const remedies = ['ask_again', 'retry', 'refund', 'paid_outside'] as const;
+export const remedies = [
+  'ask_again',
+  'retry',
+  'refund',
+  'paid_outside',
+  'settle_difference',
+] as const;
 export type Remedy = (typeof remedies)[number];
 
 const stuckMoneySchema = z.object({

@@ -8,7 +8,7 @@ import { FollowUpsService } from '../follow-ups/follow-ups.service';
 import { PaymentsService } from '../payments/payments.service';
 import { RefundsService } from '../refunds/refunds.service';
 import { TransfersService } from '../transfers/transfers.service';
-import { remediesFor, type StuckItem, StuckMoneyService } from './stuck-money.service';
+import { getRemedies, type StuckItem, StuckMoneyService } from './stuck-money.service';
 import { appliedRemedies } from './stuck-money.tables';
 
 @Injectable()
@@ -39,7 +39,7 @@ export class RemediesService {
 
   private async openTo(remedy: Remedy, itemId: string, reader: Reader): Promise<StuckItem> {
     const item = await this.stuck.find(reader, itemId);
-    if (!item || !remediesFor(item).includes(remedy)) throw new Refusal('remedy_not_open');
+    if (!item || !getRemedies(item).includes(remedy)) throw new Refusal('remedy_not_open');
     return item;
   }
 

@@ -35,8 +35,8 @@ export interface StuckItem {
   orderId: string;
 }
 
-export function remediesFor({ kind, orderKind }: StuckItem): Remedy[] {
-  if (kind === 'wrong_amount') return [orderKind === 'payment' ? 'refund' : 'paid_outside'];
+export function getRemedies({ kind, orderKind }: StuckItem): Remedy[] {
+  if (kind === 'wrong_amount') return [orderKind === 'payment' ? 'refund' : 'settle_difference'];
   if (kind === 'refund_failed' || kind === 'payout_returned') return ['retry', 'paid_outside'];
   return ['ask_again'];
 }
@@ -136,7 +136,7 @@ export class StuckMoneyService {
       .where(order.after(cursor))
       .orderBy(...order.orderBy)
       .limit(limit + 1);
-    const items = rows.map((row) => ({ ...row, actions: remediesFor(row) }));
+    const items = rows.map((row) => ({ ...row, actions: getRemedies(row) }));
     return toPage(items, limit, (last) => [last.since, last.id]);
   }
 

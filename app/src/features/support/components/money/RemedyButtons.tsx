@@ -14,6 +14,7 @@ const settlementStyles: Record<Settlement, DecisionLook> = {
   retry: { icon: 'refresh-outline', hue: 'lime' },
   refund: { icon: 'arrow-undo-outline', hue: 'lime' },
   paid_outside: { icon: 'create-outline', hue: 'yellow' },
+  settle_difference: { icon: 'create-outline', hue: 'yellow' },
 };
 
 /** Orders no payment or transfer, so it needs no confirmation. */
@@ -43,17 +44,16 @@ function SettlementButton({
 }): ReactElement {
   const t = useStuckMoneyStrings();
   const language = useLanguage();
-  const settlesDifference = item.kind === 'wrong_amount' && remedy === 'paid_outside';
-  const key = settlesDifference ? 'difference' : remedy;
-  const amountCents = settlesDifference ? Math.abs(item.differenceCents) : item.amountCents;
+  const amountCents =
+    remedy === 'settle_difference' ? Math.abs(item.differenceCents) : item.amountCents;
   const textValues = { name: item.displayName, amount: formatEuros(amountCents, language) };
   return (
     <DecisionButton
       {...settlementStyles[remedy]}
-      label={t(`${key}.label`)}
-      text={t(`${key}.text`, textValues)}
-      confirmLabel={t(`${key}.confirm`, textValues)}
-      doneText={t(`${key}.done`, textValues)}
+      label={t(`${remedy}.label`)}
+      text={t(`${remedy}.text`, textValues)}
+      confirmLabel={t(`${remedy}.confirm`, textValues)}
+      doneText={t(`${remedy}.done`, textValues)}
       decide={(note) => settleStuckMoney(item.id, remedy, note)}
     />
   );

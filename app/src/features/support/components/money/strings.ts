@@ -46,7 +46,7 @@ export const useStuckMoneyStrings = defineStrings('support-money', {
       confirm: 'Record {{amount}} as paid',
       done: '{{amount}} recorded as paid',
     },
-    difference: {
+    settle_difference: {
       label: 'Settle the difference',
       text: 'Records that the {{amount}} difference has already been settled with {{name}} outside the app. No money is sent. Say how in the note.',
       confirm: 'Record {{amount}} as settled',
@@ -99,7 +99,7 @@ export const useStuckMoneyStrings = defineStrings('support-money', {
       confirm: 'Registar {{amount}} como pagos',
       done: '{{amount}} registados como pagos',
     },
-    difference: {
+    settle_difference: {
       label: 'Acertar a diferença',
       text: 'Regista que a diferença de {{amount}} já foi acertada com {{name}} fora da aplicação. Não é enviado dinheiro. Explica como na nota.',
       confirm: 'Registar acerto de {{amount}}',
