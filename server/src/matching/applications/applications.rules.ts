@@ -5,13 +5,8 @@ import {
   canMove,
 } from '@reforco/contract';
 import type { UserRow } from '../../people/users/users.tables';
-import {
-  ifFrozen,
-  ifHidden,
-  type Objection,
-  unlessIn,
-  unlessOrganizer,
-} from '../call-ups/call-ups.rules';
+import type { Objection } from '../../platform/http/refusal';
+import { ifFrozen, ifHidden, unlessIn, unlessOrganizer } from '../call-ups/call-ups.rules';
 import type { CallUpRow } from '../call-ups/call-ups.tables';
 import type { ApplicationRow } from './applications.tables';
 

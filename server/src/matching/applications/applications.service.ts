@@ -2,11 +2,11 @@ import { Injectable } from '@nestjs/common';
 import type { Actor, ApplicationState } from '@reforco/contract';
 import { and, eq } from 'drizzle-orm';
 import { NotificationsService } from '../../people/notifications/notifications.service';
+import { checkUserActive } from '../../people/users/users.rules';
 import { UsersService } from '../../people/users/users.service';
 import { Clock } from '../../platform/clock';
 import { Database, onlyRow, type Reader, type Transaction } from '../../platform/database/database';
-import { found, Refusal } from '../../platform/http/refusal';
-import { enforce, unlessActive } from '../call-ups/call-ups.rules';
+import { enforceRule, found, Refusal } from '../../platform/http/refusal';
 import { CallUpsService } from '../call-ups/call-ups.service';
 import type { CallUpRow } from '../call-ups/call-ups.tables';
 import { whyNotAccept, whyNotReject } from './applications.rules';
@@ -56,9 +56,9 @@ export class ApplicationsService {
   accept(id: string, viewerId: string): Promise<Candidacy> {
     return this.db.transaction(async (tx) => {
       const { callUp, application } = await this.lock(tx, id);
-      enforce(whyNotAccept(callUp, application, viewerId, this.clock.now()));
+      enforceRule(whyNotAccept(callUp, application, viewerId, this.clock.now()));
       const athlete = await this.users.lock(tx, [application.athleteId]).then(onlyRow);
-      if (unlessActive(athlete)) throw new Refusal('applicant_unavailable');
+      if (checkUserActive(athlete)) throw new Refusal('applicant_unavailable');
       const latest = (await this.roster.accepted(tx, callUp.id)).at(-1);
       await this.notifications.notify(tx, [athlete.id], 'accepted', { callUp });
       return this.move(tx, { callUp, application }, 'organizer', {
@@ -72,7 +72,7 @@ export class ApplicationsService {
   reject(id: string, viewerId: string): Promise<Candidacy> {
     return this.db.transaction(async (tx) => {
       const { callUp, application } = await this.lock(tx, id);
-      enforce(whyNotReject(callUp, application, viewerId, this.clock.now()));
+      enforceRule(whyNotReject(callUp, application, viewerId, this.clock.now()));
       return this.turnDown(tx, callUp, application);
     });
   }

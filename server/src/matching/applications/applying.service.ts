@@ -3,11 +3,12 @@ import { endOf, formatStart } from '@reforco/contract';
 import { and, eq, lt } from 'drizzle-orm';
 import { NotificationsService } from '../../people/notifications/notifications.service';
 import { areBlocked } from '../../people/users/not-blocked';
+import { checkUserActive } from '../../people/users/users.rules';
 import { UsersService } from '../../people/users/users.service';
 import { Clock } from '../../platform/clock';
 import { onlyRow, type Transaction } from '../../platform/database/database';
-import { Refusal } from '../../platform/http/refusal';
-import { asOf, enforce, unlessActive } from '../call-ups/call-ups.rules';
+import { enforceRule, Refusal } from '../../platform/http/refusal';
+import { asOf } from '../call-ups/call-ups.rules';
 import { CallUpsService } from '../call-ups/call-ups.service';
 import { type CallUpRow, callUps } from '../call-ups/call-ups.tables';
 import { whyNotApply } from './applications.rules';
@@ -55,11 +56,11 @@ export class ApplyingService {
   ): Promise<void> {
     // This lock puts an athlete's applications in single file, so two cannot miss each other.
     const athlete = await this.users.lock(tx, [athleteId]).then(onlyRow);
-    enforce(unlessActive(athlete));
+    enforceRule(checkUserActive(athlete));
     if (await areBlocked(tx, athleteId, callUp.organizerId)) throw new Refusal('not_found');
     const earlier = await this.applications.ofAthlete(callUp.id, athleteId, tx);
     const now = this.clock.now();
-    enforce(whyNotApply(callUp, earlier, athlete, now));
+    enforceRule(whyNotApply(callUp, earlier, athlete, now));
     const clash = await this.clashWith(tx, callUp, athleteId, now);
     if (!clash) return;
     throw new Refusal('overlap', {

@@ -7,16 +7,8 @@ import {
   publishDeadline,
   type RefusalCode,
 } from '@reforco/contract';
-import type { UserRow } from '../../people/users/users.tables';
-import { Refusal } from '../../platform/http/refusal';
+import type { Objection } from '../../platform/http/refusal';
 import type { CallUpRow } from './call-ups.tables';
-
-/** Why a viewer may not do something now, or nothing if they may. */
-export type Objection = RefusalCode | undefined;
-
-export function enforce(objection: Objection): void {
-  if (objection) throw new Refusal(objection);
-}
 
 export function isUnpaid({ state }: Pick<CallUpRow, 'state'>): boolean {
   return state === 'open' || state === 'filled';
@@ -49,12 +41,6 @@ export function unlessIn(states: CallUpState[], callUp: CallUpRow, now: Date): O
 
 export function unlessOrganizer(callUp: CallUpRow, viewerId: string): Objection {
   return callUp.organizerId === viewerId ? undefined : 'forbidden';
-}
-
-/** The guard checked this before the user was locked; a deletion or suspension may have come since. */
-export function unlessActive(user: Pick<UserRow, 'deletedAt' | 'suspendedAt'>): Objection {
-  if (user.deletedAt) return 'signed_out';
-  return user.suspendedAt ? 'suspended' : undefined;
 }
 
 export function ifFrozen(callUp: CallUpRow): Objection {

@@ -1,5 +1,5 @@
+import type { Objection } from '../../platform/http/refusal';
 import type { ApplicationRow } from '../applications/applications.tables';
-import type { Objection } from '../call-ups/call-ups.rules';
 import type { CallUpRow } from '../call-ups/call-ups.tables';
 
 /** The chat is for the organizer and the athletes who are accepted now. */

@@ -4,16 +4,16 @@ import { and, desc, eq, lt, type SQL, sql } from 'drizzle-orm';
 import { z } from 'zod';
 import { NotificationsService } from '../../people/notifications/notifications.service';
 import { shownName } from '../../people/users/person';
+import { checkUserActive } from '../../people/users/users.rules';
 import { UsersService } from '../../people/users/users.service';
 import { users } from '../../people/users/users.tables';
 import { Clock } from '../../platform/clock';
 import { Database, onlyRow, type Reader, type Transaction } from '../../platform/database/database';
 import { readCursor, toPage } from '../../platform/database/paging';
 import type { Viewer } from '../../platform/http/call';
-import { found } from '../../platform/http/refusal';
+import { enforceRule, found } from '../../platform/http/refusal';
 import type { Answer } from '../../platform/http/serve';
 import { applications } from '../applications/applications.tables';
-import { enforce, unlessActive } from '../call-ups/call-ups.rules';
 import { CallUpsService } from '../call-ups/call-ups.service';
 import type { CallUpRow } from '../call-ups/call-ups.tables';
 import { whyNotChat } from './chat.rules';
@@ -92,7 +92,7 @@ export class ChatService {
       const [stored] = await selectMessages(tx, language).where(thisMessage);
       if (stored) return stored;
       await this.requireMember(tx, callUp, senderId);
-      enforce(unlessActive(await this.users.lock(tx, [senderId]).then(found)));
+      enforceRule(checkUserActive(await this.users.lock(tx, [senderId]).then(found)));
       const place = sql`${lastPlace(callUpId)} + 1`;
       await tx
         .insert(messages)
@@ -159,7 +159,7 @@ export class ChatService {
       .select({ state: applications.state })
       .from(applications)
       .where(and(eq(applications.callUpId, callUp.id), eq(applications.athleteId, userId)));
-    enforce(whyNotChat(callUp, application, userId));
+    enforceRule(whyNotChat(callUp, application, userId));
   }
 
   private async members(tx: Transaction, callUp: CallUpRow): Promise<string[]> {

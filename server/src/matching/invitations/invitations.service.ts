@@ -8,10 +8,10 @@ import { users } from '../../people/users/users.tables';
 import { Clock } from '../../platform/clock';
 import { Database, onlyRow, type Transaction } from '../../platform/database/database';
 import { timeOrder, toPage } from '../../platform/database/paging';
-import { Refusal } from '../../platform/http/refusal';
+import { enforceRule, Refusal } from '../../platform/http/refusal';
 import { ApplicationsService } from '../applications/applications.service';
 import { applications } from '../applications/applications.tables';
-import { enforce, unlessOrganizer, whyNotInvite } from '../call-ups/call-ups.rules';
+import { unlessOrganizer, whyNotInvite } from '../call-ups/call-ups.rules';
 import { CallUpsService } from '../call-ups/call-ups.service';
 import type { CallUpRow } from '../call-ups/call-ups.tables';
 import { whyNotInvitable } from './invitations.rules';
@@ -34,7 +34,7 @@ export class InvitationsService {
   invite(callUpId: string, organizerId: string, athleteId: string): Promise<InvitationRow> {
     return this.db.transaction(async (tx) => {
       const callUp = await this.callUps.lock(tx, callUpId);
-      enforce(whyNotInvite(callUp, organizerId, this.clock.now()));
+      enforceRule(whyNotInvite(callUp, organizerId, this.clock.now()));
       const both = await this.users.lock(tx, [organizerId, athleteId]);
       const athlete = both.find(({ id }) => id === athleteId);
       if (!athlete || (await areBlocked(tx, organizerId, athleteId)))
@@ -45,7 +45,7 @@ export class InvitationsService {
         .where(and(eq(invitations.callUpId, callUpId), eq(invitations.athleteId, athleteId)));
       if (earlier) return earlier;
       const application = await this.applications.ofAthlete(callUpId, athleteId, tx);
-      enforce(whyNotInvitable(callUp, application, athlete));
+      enforceRule(whyNotInvitable(callUp, application, athlete));
       await this.requireWithinDailyLimit(tx, organizerId);
       return this.send(tx, callUp, [athleteId], organizerId).then(onlyRow);
     });
@@ -76,7 +76,7 @@ export class InvitationsService {
     viewerId: string,
     { cursor, limit }: PageQuery,
   ): Promise<Page<InvitationRow>> {
-    enforce(unlessOrganizer(await this.callUps.get(callUpId), viewerId));
+    enforceRule(unlessOrganizer(await this.callUps.get(callUpId), viewerId));
     const rows = await this.db
       .select()
       .from(invitations)

@@ -1,18 +1,13 @@
 import { Injectable } from '@nestjs/common';
 import { allowedStartSchema, formatEuros, type NewCallUp, priceFor } from '@reforco/contract';
 import { z } from 'zod';
+import { checkUserActive } from '../../people/users/users.rules';
 import { UsersService } from '../../people/users/users.service';
 import { Clock } from '../../platform/clock';
 import { Database, onlyRow, type Transaction } from '../../platform/database/database';
-import { checked, Refusal } from '../../platform/http/refusal';
+import { checked, enforceRule, Refusal } from '../../platform/http/refusal';
 import { RosterService } from '../applications/roster.service';
-import {
-  enforce,
-  spotsToReplace,
-  unlessActive,
-  whyNotRaise,
-  whyNotReplace,
-} from '../call-ups/call-ups.rules';
+import { spotsToReplace, whyNotRaise, whyNotReplace } from '../call-ups/call-ups.rules';
 import { CallUpsService, type Draft } from '../call-ups/call-ups.service';
 import type { CallUpRow } from '../call-ups/call-ups.tables';
 import { InvitationsService } from '../invitations/invitations.service';
@@ -51,7 +46,7 @@ export class PublishingService {
   async findReplacement(tx: Transaction, replacesId: string, organizerId: string): Promise<string> {
     const original = await this.callUps.lock(tx, replacesId);
     const now = this.clock.now();
-    enforce(whyNotReplace(original, organizerId, now));
+    enforceRule(whyNotReplace(original, organizerId, now));
     const spots = spotsToReplace(original, now);
     await this.callUps.change(tx, original, { spotsReplaced: original.spotsReplaced + spots });
     const replacement = await this.announce(tx, replacementFor(original, spots));
@@ -62,7 +57,7 @@ export class PublishingService {
   raisePay(id: string, viewerId: string, payCents: number): Promise<CallUpRow> {
     return this.db.transaction(async (tx) => {
       const callUp = await this.callUps.lock(tx, id);
-      enforce(whyNotRaise(callUp, viewerId, this.clock.now()));
+      enforceRule(whyNotRaise(callUp, viewerId, this.clock.now()));
       if (payCents <= callUp.payCents) {
         throw new Refusal('raise_not_higher', {
           field: 'payCents',
@@ -80,7 +75,7 @@ export class PublishingService {
   }
 
   private async announce(tx: Transaction, draft: Draft): Promise<CallUpRow> {
-    enforce(unlessActive(await this.users.lock(tx, [draft.organizerId]).then(onlyRow)));
+    enforceRule(checkUserActive(await this.users.lock(tx, [draft.organizerId]).then(onlyRow)));
     const callUp = await this.callUps.create(tx, draft);
     await this.waves.announce(tx, 'call_up_nearby', callUp);
     return callUp;

@@ -3,12 +3,13 @@ import { idSchema } from '@reforco/contract';
 import type { FastifyReply } from 'fastify';
 import { Clock } from '../../platform/clock';
 import { type Call, Input } from '../../platform/http/call';
+import { enforceRule } from '../../platform/http/refusal';
 import { Serve } from '../../platform/http/serve';
 import { letterAsHtml } from '../../platform/letter';
 import { SETTINGS, type Settings } from '../../platform/settings';
 import { whyNoCalendar } from '../applications/applications.rules';
 import { ApplicationsService } from '../applications/applications.service';
-import { asOf, enforce } from '../call-ups/call-ups.rules';
+import { asOf } from '../call-ups/call-ups.rules';
 import { CallUpsService } from '../call-ups/call-ups.service';
 import { calendarEntry } from './calendar-entry';
 import { sharePage } from './share-page';
@@ -41,7 +42,7 @@ export class SharingController {
   ): Promise<StreamableFile> {
     const callUp = await this.callUps.get(params.id);
     const application = await this.applications.ofAthlete(callUp.id, viewer.id);
-    enforce(whyNoCalendar(callUp, application, viewer.id, this.clock.now()));
+    enforceRule(whyNoCalendar(callUp, application, viewer.id, this.clock.now()));
     const entry = calendarEntry(callUp, language, `${this.settings.PUBLIC_URL}/c/${callUp.id}`);
     return new StreamableFile(Buffer.from(entry), {
       disposition: 'attachment; filename="reforco.ics"',

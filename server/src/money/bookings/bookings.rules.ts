@@ -1,6 +1,7 @@
 import { type BookingState, bookingTransitions, canMove } from '@reforco/contract';
-import { type Objection, unlessOrganizer } from '../../matching/call-ups/call-ups.rules';
+import { unlessOrganizer } from '../../matching/call-ups/call-ups.rules';
 import type { CallUpRow } from '../../matching/call-ups/call-ups.tables';
+import type { Objection } from '../../platform/http/refusal';
 import type { BookingRow } from './bookings.tables';
 
 /** A booking in one of these still has its pay in the athlete's pending balance. */

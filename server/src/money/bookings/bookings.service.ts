@@ -10,14 +10,13 @@ import {
 } from '@reforco/contract';
 import { and, eq, inArray, lte } from 'drizzle-orm';
 import { RosterService } from '../../matching/applications/roster.service';
-import { enforce } from '../../matching/call-ups/call-ups.rules';
 import { CallUpsService } from '../../matching/call-ups/call-ups.service';
 import type { CallUpRow } from '../../matching/call-ups/call-ups.tables';
 import { NotificationsService } from '../../people/notifications/notifications.service';
 import { UsersService } from '../../people/users/users.service';
 import { Clock } from '../../platform/clock';
 import { Database, onlyRow, type Reader, type Transaction } from '../../platform/database/database';
-import { found } from '../../platform/http/refusal';
+import { enforceRule, found } from '../../platform/http/refusal';
 import { Sweeper } from '../../platform/jobs/sweeper';
 import { athletesOf, isDueForRelease, unsettledStates, whyNotDecide } from './bookings.rules';
 import { type BookingRow, bookings } from './bookings.tables';
@@ -104,7 +103,7 @@ export class BookingsService {
       // Read before locking: if `now` >= `startsAt`, `lock` then moves the call-up to `in_progress`.
       const now = this.clock.now();
       const { callUp, booking } = await this.lock(tx, id);
-      enforce(whyNotDecide('confirmed', callUp, booking, viewerId, now));
+      enforceRule(whyNotDecide('confirmed', callUp, booking, viewerId, now));
       const confirmed = await this.move(tx, [booking], { to: 'confirmed', by: 'organizer' });
       return this.release(tx, { callUp, booking: onlyRow(confirmed) }, 'organizer');
     });
@@ -116,7 +115,7 @@ export class BookingsService {
     { callUp, booking }: LockedBooking,
     viewerId: string,
   ): Promise<void> {
-    enforce(whyNotDecide('disputed', callUp, booking, viewerId, this.clock.now()));
+    enforceRule(whyNotDecide('disputed', callUp, booking, viewerId, this.clock.now()));
     await this.move(tx, [booking], { to: 'disputed', by: 'organizer' });
     await this.notifications.wake(tx, [callUp.organizerId, booking.athleteId]);
   }

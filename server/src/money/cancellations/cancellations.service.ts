@@ -12,13 +12,13 @@ import { whyNotLeave } from '../../matching/applications/applications.rules';
 import { ApplicationsService } from '../../matching/applications/applications.service';
 import type { ApplicationRow } from '../../matching/applications/applications.tables';
 import { RosterService } from '../../matching/applications/roster.service';
-import { enforce, isUnpaid, whyNotCancel } from '../../matching/call-ups/call-ups.rules';
+import { isUnpaid, whyNotCancel } from '../../matching/call-ups/call-ups.rules';
 import { CallUpsService } from '../../matching/call-ups/call-ups.service';
 import { type CallUpRow, callUps } from '../../matching/call-ups/call-ups.tables';
 import { UsersService } from '../../people/users/users.service';
 import { Clock } from '../../platform/clock';
 import { Database } from '../../platform/database/database';
-import { Refusal } from '../../platform/http/refusal';
+import { enforceRule, Refusal } from '../../platform/http/refusal';
 import { Sweeper } from '../../platform/jobs/sweeper';
 import { athletesOf } from '../bookings/bookings.rules';
 import { BookingsService } from '../bookings/bookings.service';
@@ -48,7 +48,7 @@ export class CancellationsService {
     return this.db.transaction(async (tx) => {
       const callUp = await this.callUps.lock(tx, id);
       const now = this.clock.now();
-      enforce(whyNotCancel(callUp, viewerId, now));
+      enforceRule(whyNotCancel(callUp, viewerId, now));
       const held = await this.bookings.heldFor(tx, id);
       const terms = cancelTerms(callUp, held, now);
       if (seenRefundCents !== undefined && seenRefundCents !== terms.refundCents)
@@ -67,7 +67,7 @@ export class CancellationsService {
   leave(id: string, viewerId: string, seenState?: ApplicationState): Promise<ApplicationRow> {
     return this.db.transaction(async (tx) => {
       const { callUp, application } = await this.applications.lock(tx, id);
-      enforce(whyNotLeave(callUp, application, viewerId, this.clock.now()));
+      enforceRule(whyNotLeave(callUp, application, viewerId, this.clock.now()));
       const left = await this.applications.leave(tx, callUp, application, seenState);
       if (left.droppedOut) await this.bookings.refundDropOut(tx, left.callUp, viewerId);
       return left.application;

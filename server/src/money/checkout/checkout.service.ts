@@ -1,12 +1,13 @@
 import { Injectable } from '@nestjs/common';
 import { type NewPayment, priceFor } from '@reforco/contract';
 import { RosterService } from '../../matching/applications/roster.service';
-import { asOf, enforce, isUnpaid, whyNotPay } from '../../matching/call-ups/call-ups.rules';
+import { asOf, isUnpaid, whyNotPay } from '../../matching/call-ups/call-ups.rules';
 import { CallUpsService } from '../../matching/call-ups/call-ups.service';
 import { UsersService } from '../../people/users/users.service';
 import { Clock } from '../../platform/clock';
 import type { Transaction } from '../../platform/database/database';
 import type { Submission } from '../../platform/http/call';
+import { enforceRule } from '../../platform/http/refusal';
 import { Submissions } from '../../platform/http/submissions';
 import { athletesOf } from '../bookings/bookings.rules';
 import { FollowUpsService, type Inquiry } from '../follow-ups/follow-ups.service';
@@ -56,7 +57,7 @@ export class CheckoutService {
     request: NewPayment,
   ): Promise<string> {
     const callUp = await this.callUps.lock(tx, request.callUpId);
-    enforce(whyNotPay(callUp, viewerId, this.clock.now()));
+    enforceRule(whyNotPay(callUp, viewerId, this.clock.now()));
     const pending = await this.payments.pendingOf(tx, callUp.id);
     if (pending) return pending.id;
     const athleteIds = athletesOf(await this.roster.accepted(tx, callUp.id));

@@ -44,6 +44,13 @@ export class Refusal extends Error {
   }
 }
 
+/** The result of a rule check: a refusal code, or `undefined` if the action is allowed. */
+export type Objection = RefusalCode | undefined;
+
+export function enforceRule(objection: Objection): void {
+  if (objection) throw new Refusal(objection);
+}
+
 /** Parses what a client sent, refusing it field by field. */
 export function checked<Schema extends z.ZodType>(schema: Schema, sent: unknown): z.output<Schema> {
   const result = schema.safeParse(sent);

@@ -1,5 +1,5 @@
-import type { Objection } from '../../matching/call-ups/call-ups.rules';
 import type { BookingRow } from '../../money/bookings/bookings.tables';
+import type { Objection } from '../../platform/http/refusal';
 import type { DisputeRow } from './disputes.tables';
 
 type Booked = Pick<BookingRow, 'athleteId'>;

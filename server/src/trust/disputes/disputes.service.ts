@@ -1,14 +1,13 @@
 import { Injectable } from '@nestjs/common';
 import { type Ruling, shareOf, type Verdict } from '@reforco/contract';
 import { and, eq, inArray, isNotNull } from 'drizzle-orm';
-import { enforce } from '../../matching/call-ups/call-ups.rules';
 import { ChatService } from '../../matching/chat/chat.service';
 import { BookingsService, type LockedBooking } from '../../money/bookings/bookings.service';
 import { bookings } from '../../money/bookings/bookings.tables';
 import { NotificationsService } from '../../people/notifications/notifications.service';
 import { Clock } from '../../platform/clock';
 import { Database, onlyRow, type Reader, type Transaction } from '../../platform/database/database';
-import { found } from '../../platform/http/refusal';
+import { enforceRule, found } from '../../platform/http/refusal';
 import { whyNotAnswer, whyNotJudge } from './disputes.rules';
 import { type DisputeRow, disputes } from './disputes.tables';
 
@@ -53,7 +52,7 @@ export class DisputesService {
   answer(id: string, viewerId: string, answer: string): Promise<DisputeRow> {
     return this.db.transaction(async (tx) => {
       const { dispute, callUp, booking } = await this.lock(tx, id);
-      enforce(whyNotAnswer(dispute, booking, viewerId));
+      enforceRule(whyNotAnswer(dispute, booking, viewerId));
       await this.notifications.notify(tx, [dispute.openedBy], 'dispute_answered', {
         callUp,
         personId: viewerId,
@@ -65,7 +64,7 @@ export class DisputesService {
   resolve(id: string, adminId: string, { verdict, note }: Ruling): Promise<DisputeRow> {
     return this.db.transaction(async (tx) => {
       const { dispute, ...locked } = await this.lock(tx, id);
-      enforce(whyNotJudge(dispute, locked.booking, adminId));
+      enforceRule(whyNotJudge(dispute, locked.booking, adminId));
       await this.announce(tx, locked, verdict);
       await this.bookings.settleOnVerdict(tx, locked, verdict);
       const all = await this.bookings.ofCallUp(tx, locked.callUp.id);

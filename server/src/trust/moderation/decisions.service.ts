@@ -1,8 +1,8 @@
 import { Injectable } from '@nestjs/common';
 import type { Language, ReportDecision } from '@reforco/contract';
-import { enforce } from '../../matching/call-ups/call-ups.rules';
 import { NotificationsService } from '../../people/notifications/notifications.service';
 import { Database } from '../../platform/database/database';
+import { enforceRule } from '../../platform/http/refusal';
 import { type LogEntry, ModerationLog } from './moderation-log';
 import { readReport, type ReportFile } from './reports.queries';
 import { whyNotModerate } from './reports.rules';
@@ -29,7 +29,7 @@ export class DecisionsService {
     language: Language,
   ): Promise<void> {
     const report = await readReport(this.db, reportId, language);
-    enforce(whyNotModerate(report, action, adminId));
+    enforceRule(whyNotModerate(report, action, adminId));
     await this[action](report, { adminId, userId: report.reportedId, reportId, note });
   }
 

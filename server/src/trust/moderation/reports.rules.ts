@@ -1,5 +1,5 @@
 import type { ReportAction } from '@reforco/contract';
-import type { Objection } from '../../matching/call-ups/call-ups.rules';
+import type { Objection } from '../../platform/http/refusal';
 import type { ReportFile } from './reports.queries';
 
 export function whyNotModerate(

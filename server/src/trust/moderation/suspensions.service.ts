@@ -1,10 +1,10 @@
 import { Injectable } from '@nestjs/common';
 import type { Language, PageQuery } from '@reforco/contract';
 import { and, eq, gte, isNull } from 'drizzle-orm';
-import { unlessActive } from '../../matching/call-ups/call-ups.rules';
 import { DeparturesService } from '../../money/departures/departures.service';
 import { NotificationsService } from '../../people/notifications/notifications.service';
 import { personColumns } from '../../people/users/person';
+import { checkUserActive } from '../../people/users/users.rules';
 import { UsersService } from '../../people/users/users.service';
 import { users } from '../../people/users/users.tables';
 import { Database, type Transaction } from '../../platform/database/database';
@@ -41,7 +41,7 @@ export class SuspensionsService {
   /** Ends their unpaid games. Paid ones go on, and their money stays theirs. */
   async suspend(tx: Transaction, entry: LogEntry): Promise<void> {
     const user = await this.departures.standDown(tx, entry.userId);
-    if (unlessActive(user)) throw new Refusal('account_inactive');
+    if (checkUserActive(user)) throw new Refusal('account_inactive');
     await this.users.suspend(tx, user.id);
     await this.log.add(tx, 'suspend', entry);
     await this.notifications.notify(tx, [user.id], 'suspended');

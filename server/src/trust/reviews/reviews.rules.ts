@@ -1,6 +1,6 @@
 import { type BookingState, reviewDeadline } from '@reforco/contract';
-import type { Objection } from '../../matching/call-ups/call-ups.rules';
 import type { CallUpRow } from '../../matching/call-ups/call-ups.tables';
+import type { Objection } from '../../platform/http/refusal';
 
 /** What keeps a booking's athlete and its organizer from reviewing each other now. */
 export function whyNotReview(

@@ -1,15 +1,15 @@
 import { Injectable } from '@nestjs/common';
 import type { NewReview } from '@reforco/contract';
 import { and, count, eq, sql } from 'drizzle-orm';
-import { enforce, unlessActive } from '../../matching/call-ups/call-ups.rules';
 import { CallUpsService } from '../../matching/call-ups/call-ups.service';
 import type { CallUpRow } from '../../matching/call-ups/call-ups.tables';
 import { type BookingRow, bookings } from '../../money/bookings/bookings.tables';
 import { NotificationsService } from '../../people/notifications/notifications.service';
+import { checkUserActive } from '../../people/users/users.rules';
 import { UsersService } from '../../people/users/users.service';
 import { Clock } from '../../platform/clock';
 import { onlyRow, type Reader, type Transaction } from '../../platform/database/database';
-import { found, Refusal } from '../../platform/http/refusal';
+import { enforceRule, found, Refusal } from '../../platform/http/refusal';
 import { countsFor } from './reviews.queries';
 import { whyNotReview } from './reviews.rules';
 import { type ReviewRow, reviews } from './reviews.tables';
@@ -37,9 +37,9 @@ export class ReviewsService {
     const pair = [authorId, sent.targetId];
     const callUp = await this.callUps.get(callUpId, tx);
     const createdAt = this.clock.now();
-    enforce(whyNotReview(callUp, await this.bookingBetween(tx, callUp, pair), createdAt));
+    enforceRule(whyNotReview(callUp, await this.bookingBetween(tx, callUp, pair), createdAt));
     const locked = await this.users.lock(tx, pair);
-    enforce(unlessActive(onlyRow(locked.filter(({ id }) => id === authorId))));
+    enforceRule(checkUserActive(onlyRow(locked.filter(({ id }) => id === authorId))));
 
     const [review] = await tx
       .insert(reviews)

@@ -8,12 +8,12 @@ import {
   type Language,
   pathOf,
 } from '@reforco/contract';
-import { asOf, type Objection, spotsToReplace } from '../../matching/call-ups/call-ups.rules';
+import { asOf, spotsToReplace } from '../../matching/call-ups/call-ups.rules';
 import { ChatService } from '../../matching/chat/chat.service';
 import { PaymentsService } from '../../money/payments/payments.service';
 import { Clock } from '../../platform/clock';
 import { Database } from '../../platform/database/database';
-import { Refusal } from '../../platform/http/refusal';
+import { type Objection, Refusal } from '../../platform/http/refusal';
 import type { Answer } from '../../platform/http/serve';
 import { SETTINGS, type Settings } from '../../platform/settings';
 import {

@@ -9,8 +9,6 @@ import {
 import type { ApplicationRow } from '../../matching/applications/applications.tables';
 import {
   ifHidden,
-  type Objection,
-  unlessActive,
   unlessIn,
   unlessOrganizer,
   whyNotCancel,
@@ -22,6 +20,8 @@ import {
 import { whyNotChat } from '../../matching/chat/chat.rules';
 import { whyNotDecide } from '../../money/bookings/bookings.rules';
 import type { BookingRow } from '../../money/bookings/bookings.tables';
+import { checkUserActive } from '../../people/users/users.rules';
+import type { Objection } from '../../platform/http/refusal';
 import { whyNotAnswer } from '../../trust/disputes/disputes.rules';
 import { whyNotReview } from '../../trust/reviews/reviews.rules';
 import type { Participant, Viewing } from './call-up-detail.queries';
@@ -43,7 +43,7 @@ function againstReview(
   { callUp, viewer, now }: Occasion,
 ): Objection {
   if (starsGiven !== null) return 'already_reviewed';
-  return unlessActive(viewer) ?? whyNotReview(callUp, booking, now);
+  return checkUserActive(viewer) ?? whyNotReview(callUp, booking, now);
 }
 
 export function applicationObjections(
@@ -51,7 +51,7 @@ export function applicationObjections(
   { callUp, viewer, now }: Occasion,
 ): Objections<ApplicationAction> {
   return {
-    accept: unlessActive(viewer) ?? whyNotAccept(callUp, application, viewer.id, now),
+    accept: checkUserActive(viewer) ?? whyNotAccept(callUp, application, viewer.id, now),
     reject: whyNotReject(callUp, application, viewer.id, now),
     withdraw: whyNotLeave(callUp, application, viewer.id, now),
   };
@@ -78,7 +78,7 @@ export function callUpObjections(
 ): Objections<CallUpAction> {
   const { callUp, viewer, now } = occasion;
   const own = participants.find(({ athlete }) => athlete.id === viewer.id)?.application;
-  const inactive = unlessActive(viewer);
+  const inactive = checkUserActive(viewer);
   const mayReview = participants.some((participant) => !againstReview(participant, occasion));
   return {
     apply: whyNotApply(callUp, own, viewer, now),
