@@ -5,7 +5,7 @@ import { Database, type Transaction } from '../../../platform/database/database'
 import { Sweeper } from '../../../platform/jobs/sweeper';
 import { gameOf } from '../game';
 import { alertMails } from '../notifications.tables';
-import { audienceOf, type Wave } from './audience';
+import { findWaveRecipients, type Wave } from './audience';
 import { Letters } from './letters';
 
 @Injectable()
@@ -22,7 +22,7 @@ export class AlertMail {
 
   /** Send one wave at a time, or two could together take someone past the daily limit. */
   async send(tx: Transaction, wave: Wave): Promise<void> {
-    const audience = await audienceOf(tx, wave);
+    const audience = await findWaveRecipients(tx, wave);
     if (audience.length === 0) return;
     const callUpId = wave.callUp.id;
     const game = gameOf(wave.callUp);

@@ -1,8 +1,8 @@
 import { boxAround, DAY_MS, limits, shifted } from '@reforco/contract';
-import { and, between, desc, eq, gt, lt, lte, ne, notExists, notInArray, sql } from 'drizzle-orm';
+import { and, desc, eq, gt, lt, lte, ne, notExists, notInArray, sql } from 'drizzle-orm';
 import type { Reader } from '../../../platform/database/database';
 import { distanceKmSql } from '../../../platform/database/distance';
-import { notBlocked } from '../../users/not-blocked';
+import { hiddenFrom } from '../../users/not-blocked';
 import { reaches } from '../../users/reach';
 import { athleteReach, users } from '../../users/users.tables';
 import type { CallUpFacts } from '../game';
@@ -14,7 +14,7 @@ const WAVE_SIZE = 50;
 const MOST_MAILS_PER_DAY = 3;
 
 /** A city fills a wave from the first ring, which spares reading its whole audience. */
-const RINGS_KM = [1, 3, 8, 20, limits.radiusKm.max];
+const RINGS_KM = [0.3, 1, 3, 8, 20, limits.radiusKm.max];
 
 export interface Wave {
   callUp: CallUpFacts;
@@ -23,7 +23,7 @@ export interface Wave {
   now: Date;
 }
 
-function mostReliableWithin(
+function findMostReliableWithin(
   reader: Reader,
   km: number,
   { callUp, skipIds, now }: Wave,
@@ -41,15 +41,15 @@ function mostReliableWithin(
     .leftJoin(inboxes, eq(inboxes.userId, users.id))
     .where(
       and(
-        between(athleteReach.lat, south, north),
-        between(athleteReach.lng, west, east),
+        sql`point(${athleteReach.lng}, ${athleteReach.lat})
+          <@ box(point(${west}, ${south}), point(${east}, ${north}))`,
         reaches(callUp, callUp.sport),
         lte(distance, km),
         ne(athleteReach.userId, callUp.organizerId),
         notInArray(athleteReach.userId, skipIds),
         sql`'callUps' <> all(${users.mutedByMail})`,
         appIsClosed(now),
-        notBlocked(users.id, callUp.organizerId),
+        notInArray(athleteReach.userId, hiddenFrom(callUp.organizerId)),
         notExists(reader.select().from(alertMails).where(mailedThis)),
         lt(reader.$count(alertMails, mailedToday), MOST_MAILS_PER_DAY),
       ),
@@ -59,13 +59,13 @@ function mostReliableWithin(
 }
 
 /** Who gets the next mails: ring by ring from the venue, and in each the most reliable first. */
-export async function audienceOf(reader: Reader, wave: Wave): Promise<Addressee[]> {
+export async function findWaveRecipients(reader: Reader, wave: Wave): Promise<Addressee[]> {
   const chosen: Addressee[] = [];
   for (const km of RINGS_KM) {
     const skipIds = [...wave.skipIds, ...chosen.map(({ userId }) => userId)];
-    const wanted = WAVE_SIZE - chosen.length;
-    if (wanted === 0) break;
-    chosen.push(...(await mostReliableWithin(reader, km, { ...wave, skipIds }, wanted)));
+    const remainingCount = WAVE_SIZE - chosen.length;
+    if (remainingCount === 0) break;
+    chosen.push(...(await findMostReliableWithin(reader, km, { ...wave, skipIds }, remainingCount)));
   }
   return chosen;
 }
