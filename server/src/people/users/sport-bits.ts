@@ -1,7 +1,7 @@
 import type { Sport, SportProfile } from '@reforco/contract';
 import { type SQL, sql, type SQLWrapper } from 'drizzle-orm';
 
-/** These are stored, so a sport keeps its bit for good. */
+/** Stored, so a sport's bit never changes. A new bit needs its own index on `athlete_reach`. */
 const sportBits: Record<Sport, number> = {
   soccer: 1,
   futsal: 2,
