@@ -1,4 +1,5 @@
-import { setTimeout } from 'node:timers/promises';
+import { once } from 'node:events';
+import { createDatabaseIfMissing } from '@reforco/dev/server/database';
 import fc from 'fast-check';
 import { afterAll, expect, test } from 'vitest';
 import { balancesOf, noticesOf } from '../support/books';
@@ -11,12 +12,20 @@ import {
 } from '../support/cluster/recovery';
 import { buildMbWayPayment } from '../support/mb-way';
 import { expectBooksToHold } from '../support/reconcile';
-import { waitUntil } from '../support/wait-until';
+import { dropDatabase, throwawayDatabaseUrl } from '../support/throwaway';
+import { startDatabaseProxy } from './database-proxy';
 
 const KILL_COUNT = Number(process.env.KILL_COUNT ?? 3);
 const SEED = Number(process.env.SEED ?? 9);
+/** About how many database messages the server sends to complete the three orders. */
+const MAX_MESSAGE_COUNT = 200;
 
-const cluster = await Cluster.start(1);
+const databaseUrl = throwawayDatabaseUrl();
+await createDatabaseIfMissing(databaseUrl);
+afterAll(() => dropDatabase(databaseUrl));
+const proxy = await startDatabaseProxy(databaseUrl);
+afterAll(() => proxy.stop());
+const cluster = await Cluster.start(1, { DATABASE_URL: proxy.url });
 const [server] = cluster.servers;
 afterAll(() => cluster.stop());
 
@@ -41,12 +50,10 @@ function sendOrders({ payee, unpaid, paid }) {
   ]);
 }
 
-async function measureOrderDurationMs() {
-  const scenario = await createScenario();
-  const startMs = performance.now();
-  await sendOrders(scenario);
-  await waitUntil(async () => (await countPendingOrders(cluster)) === 0, { intervalMs: 1 });
-  return performance.now() - startMs;
+/** Counts messages and not milliseconds, so that the kill hits work in flight on any machine. */
+async function killAfterMessages(messageCount) {
+  for (let index = 0; index < messageCount; index++) await once(proxy.traffic, 'message');
+  await server.kill();
 }
 
 async function expectOneNotification(user, expectedKind) {
@@ -54,17 +61,17 @@ async function expectOneNotification(user, expectedKind) {
   expect(kinds.filter((kind) => kind === expectedKind)).toEqual([expectedKind]);
 }
 
-// Kills are timed relative to an uninterrupted run, so that they hit work in flight on any machine.
-const orderDurationMs = await measureOrderDurationMs();
-const killPercentages = fc.sample(fc.noBias(fc.nat(100)), { seed: SEED, numRuns: KILL_COUNT });
+const messageCounts = fc.sample(fc.noBias(fc.nat(MAX_MESSAGE_COUNT)), {
+  seed: SEED,
+  numRuns: KILL_COUNT,
+});
 
-test.for(killPercentages)(
-  'a payment, a refund and a payout complete once after SIGKILL at %i percent',
-  async (percentage, { annotate }) => {
+test.for(messageCounts)(
+  'a payment, a refund and a payout complete once after SIGKILL at database message %i',
+  async (messageCount, { annotate }) => {
     const { payee, unpaid, paid } = await createScenario();
     const responses = sendOrders({ payee, unpaid, paid });
-    await setTimeout((orderDurationMs * percentage) / 100);
-    await server.kill();
+    await killAfterMessages(messageCount);
     await annotate(`${await countPendingOrders(cluster)} orders pending at SIGKILL`);
     await server.start();
     await responses;
