@@ -171,6 +171,17 @@ describe('hiding', () => {
     expect(await logOf(organizer)).toMatchObject([{ admin_id: support.id, action: 'hide' }]);
   });
 
+  test("a photo leaves the user's other reports open", async () => {
+    const [user, photoReporter, conductReporter] = await people(3);
+    await user.put('/me/photo', await photoForm());
+    const photoReport = await report(photoReporter, 'user', user, 'Offensive photo');
+    const conductReport = await report(conductReporter, 'user', user, 'He threatened me');
+
+    await support.post(decisionPath(photoReport), { action: 'hide' });
+
+    expect(await asSupportSees(conductReport)).toMatchObject({ actions: ['dismiss', 'suspend'] });
+  });
+
   test('a photo, a message or a review removes it for everyone', async () => {
     const {
       organizer,

@@ -22,7 +22,7 @@ export class DecisionsService {
     private readonly notifications: NotificationsService,
   ) {}
 
-  async decide(
+  async resolveReport(
     reportId: string,
     adminId: string,
     { action, note }: ReportDecision,
@@ -30,35 +30,44 @@ export class DecisionsService {
   ): Promise<void> {
     const report = await readReport(this.db, reportId, language);
     enforceRule(whyNotModerate(report, action, adminId));
-    await this[action](report, { adminId, userId: report.reportedId, reportId, note });
+    const logEntry = { adminId, userId: report.reportedId, reportId, note };
+    switch (action) {
+      case 'dismiss':
+        return this.dismissReport(report, logEntry);
+      case 'hide':
+        return this.hideSubject(report, logEntry);
+      case 'suspend':
+        return this.suspendAuthor(report, logEntry);
+    }
   }
 
-  private dismiss(report: ReportFile, entry: LogEntry): Promise<void> {
+  private dismissReport(report: ReportFile, logEntry: LogEntry): Promise<void> {
     return this.db.transaction(async (tx) => {
-      await this.reports.close(tx, report, { upheld: false });
-      await this.log.add(tx, 'dismiss', entry);
+      await this.reports.closeReport(tx, report, { includeSameSubject: false });
+      await this.log.add(tx, 'dismiss', logEntry);
     });
   }
 
-  private hide(report: ReportFile, entry: LogEntry): Promise<void> {
+  private hideSubject(report: ReportFile, logEntry: LogEntry): Promise<void> {
     return this.db.transaction(async (tx) => {
       await this.subjects.hide(tx, report);
-      await this.reports.close(tx, report, { upheld: true });
-      await this.log.add(tx, 'hide', entry);
+      // For a user only the photo is removed, and their other reports may concern conduct.
+      await this.reports.closeReport(tx, report, { includeSameSubject: report.subject !== 'user' });
+      await this.log.add(tx, 'hide', logEntry);
       await this.notifications.notify(tx, [report.reportedId], 'content_hidden');
     });
   }
 
-  /** Hiding and suspending each start at the top of the lock order, hence two transactions. */
-  private async suspend(report: ReportFile, entry: LogEntry): Promise<void> {
+  /** Uses two transactions, because hiding and suspending each start the lock order anew. */
+  private async suspendAuthor(report: ReportFile, logEntry: LogEntry): Promise<void> {
     if (report.stillShows)
       await this.db.transaction(async (tx) => {
         await this.subjects.hide(tx, report);
-        await this.log.add(tx, 'hide', entry);
+        await this.log.add(tx, 'hide', logEntry);
       });
     await this.db.transaction(async (tx) => {
-      await this.suspensions.suspend(tx, entry);
-      await this.reports.close(tx, report, { upheld: true });
+      await this.suspensions.suspend(tx, logEntry);
+      await this.reports.closeReport(tx, report, { includeSameSubject: true });
     });
   }
 }

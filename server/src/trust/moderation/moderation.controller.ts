@@ -33,7 +33,7 @@ export class ModerationController {
 
   @Serve('resolveReport')
   resolve(@Input() { viewer, params, body, language }: Call<'resolveReport'>): Promise<void> {
-    return this.decisions.decide(params.id, viewer.id, body, language);
+    return this.decisions.resolveReport(params.id, viewer.id, body, language);
   }
 
   @Serve('suspensions')

@@ -70,16 +70,21 @@ export class ReportsService {
     };
   }
 
-  /** Refuses if a colleague got there first. A report that is upheld also answers all others of its subject. */
-  async close(tx: Transaction, report: ReportRow, { upheld }: { upheld: boolean }): Promise<void> {
-    const closed = await tx
+  /** Throws `report_closed` if a concurrent request has already closed `report`. */
+  async closeReport(
+    tx: Transaction,
+    report: ReportRow,
+    { includeSameSubject }: { includeSameSubject: boolean },
+  ): Promise<void> {
+    const isIncluded = includeSameSubject
+      ? eq(reports.subjectId, report.subjectId)
+      : eq(reports.id, report.id);
+    const closedReports = await tx
       .update(reports)
       .set({ closedAt: this.clock.now() })
-      .where(
-        and(isOpen, upheld ? eq(reports.subjectId, report.subjectId) : eq(reports.id, report.id)),
-      )
+      .where(and(isOpen, isIncluded))
       .returning({ id: reports.id });
-    if (!closed.some(({ id }) => id === report.id)) throw new Refusal('report_closed');
+    if (!closedReports.some(({ id }) => id === report.id)) throw new Refusal('report_closed');
   }
 
   /** A deleted person's reviews stay, so reports of those stay open. */
