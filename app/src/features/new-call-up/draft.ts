@@ -22,7 +22,7 @@ export interface Draft {
   sport: Sport | null;
   position: string;
   venue: NamedPoint | null;
-  /** Never sent. It is here so that closing the form asks before losing it. */
+  /** Search text with no result selected yet. Never sent; it makes `venue` invalid. */
   venueSearch: string;
   /** Left blank, the venue goes by the name that it was found under. */
   venueName: string;
@@ -47,6 +47,7 @@ export function draftSchema(now: Date): z.ZodType<CallUpToPublish, Draft> {
   return z.preprocess(
     (draft: Draft) => ({
       ...draft,
+      venue: draft.venueSearch.trim() ? null : draft.venue,
       venueName: draft.venueName.trim() || draft.venue?.name,
       startsAt: { ...draft.startsAt, timeZone: zoneOf(draft.venue) },
     }),

@@ -3,6 +3,7 @@ import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 import { Button, Field, Icon, Text, Touchable } from '@/shared/components/ui';
 import { useHasMap, VenuePreview } from '@/shared/map';
+import type { NamedPoint } from './named-point';
 import { PinSheet } from './PinSheet';
 import { PlaceSearch, type PlaceSearchProps } from './PlaceSearch';
 import { usePlaceStrings } from './strings';
@@ -37,32 +38,31 @@ function MovablePin({
   );
 }
 
-/** A form's place: the search until one is chosen, then the choice with a way to change it. */
+/** Renders the search while `value` is null or being changed, and otherwise the selected place. */
 export function PlaceField({ value, ...search }: PlaceFieldProps): ReactElement {
-  const { purpose, label, hint, error, near, onChange } = search;
+  const { purpose, label, hint, error, near, onChange, onType } = search;
   const t = usePlaceStrings();
   const hasMap = useHasMap();
-  const [changing, setChanging] = useState(false);
+  const [isChanging, setIsChanging] = useState(false);
   const town = usePlaceName(value?.name ? null : value);
   const name = value?.name || town || t('unnamed');
 
-  if (!value || changing) {
+  function selectPlace(place: NamedPoint): void {
+    setIsChanging(false);
+    onType?.('');
+    onChange(place);
+  }
+
+  if (!value || isChanging) {
     return (
       <View className="gap-1">
-        <PlaceSearch
-          {...search}
-          near={value ?? near}
-          onChange={(place) => {
-            setChanging(false);
-            onChange(place);
-          }}
-        />
+        <PlaceSearch {...search} near={value ?? near} onChange={selectPlace} />
         {value && (
           <Button
             label={t('keep', { name })}
             variant="ghost"
             size="small"
-            onPress={() => setChanging(false)}
+            onPress={() => selectPlace({ ...value, name })}
           />
         )}
       </View>
@@ -80,7 +80,7 @@ export function PlaceField({ value, ...search }: PlaceFieldProps): ReactElement 
           aria-label={t('changeNamed', { label })}
           variant="link"
           size="small"
-          onPress={() => setChanging(true)}
+          onPress={() => setIsChanging(true)}
         />
       </View>
       {purpose === 'venue' && hasMap && (

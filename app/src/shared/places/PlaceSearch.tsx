@@ -20,6 +20,7 @@ export interface PlaceSearchProps {
   /** Offered until something is typed. */
   suggestions?: readonly NamedPoint[];
   onChange: (place: NamedPoint) => void;
+  /** A form rejects submission while this text is non-empty, or it would save the previous place. */
   onType?: (text: string) => void;
 }
 

@@ -13,6 +13,7 @@ export function HomeField({ control }: { control: ProfileControl }): ReactElemen
   const t = useProfileStrings();
   const { field: lat, fieldState } = useController({ control, name: 'homeLat' });
   const { field: lng } = useController({ control, name: 'homeLng' });
+  const { field: search } = useController({ control, name: 'homeSearch' });
   const [name, setName] = useState<string>();
   return (
     <PlaceField
@@ -21,9 +22,10 @@ export function HomeField({ control }: { control: ProfileControl }): ReactElemen
       hint={t('home.hint')}
       error={fieldState.error?.message}
       value={lat.value === undefined ? null : { lat: lat.value, lng: lng.value, name }}
+      onType={search.onChange}
       onChange={(place) => {
         setName(place.name);
-        // The latitude goes last, since changing it checks the two together.
+        // homeLat is set last, because its change validates both coordinates.
         lng.onChange(place.lng);
         lat.onChange(place.lat);
       }}

@@ -1,11 +1,21 @@
 import { type Profile, profileSchema } from '@reforco/contract';
 import type { Control } from 'react-hook-form';
-import type { z } from 'zod';
+import { z } from 'zod';
 import { rememberMe, useApiMutation, useMe, useSchemaForm } from '@/shared/api';
 import { saveProfile } from '../api/profile-api';
 import { type PhotoDraft, usePhotoDraft } from './usePhotoDraft';
 
-export type ProfileControl = Control<z.input<typeof profileSchema>, unknown, Profile>;
+interface ProfileDraft extends z.input<typeof profileSchema> {
+  /** Search text with no result selected yet. Never sent; it makes `homeLat` invalid. */
+  homeSearch: string;
+}
+
+const draftSchema: z.ZodType<Profile, ProfileDraft> = z.preprocess(
+  (draft: ProfileDraft) => (draft.homeSearch.trim() ? { ...draft, homeLat: undefined } : draft),
+  profileSchema,
+);
+
+export type ProfileControl = Control<ProfileDraft, unknown, Profile>;
 
 interface ProfileFormState {
   control: ProfileControl;
@@ -18,21 +28,25 @@ interface ProfileFormState {
 export function useProfileForm(onSaved?: () => void): ProfileFormState {
   const { displayName, homeLat, homeLng, radiusKm, sports } = useMe();
   const photo = usePhotoDraft();
-  const form = useSchemaForm(profileSchema, {
+  const form = useSchemaForm(draftSchema, {
     displayName: displayName ?? '',
     homeLat: homeLat ?? undefined,
     homeLng: homeLng ?? undefined,
+    homeSearch: '',
     radiusKm,
     sports,
   });
 
-  // The photo goes first: saving a new user's profile closes the form.
-  async function save(profile: Profile): Promise<void> {
+  // The photo is saved first, because saving a new user's profile unmounts the form.
+  async function savePhotoAndProfile(profile: Profile): Promise<void> {
     await photo.save();
     rememberMe(await saveProfile(profile));
   }
 
-  const { mutate, isPending } = useApiMutation(save, { form, onSuccess: () => onSaved?.() });
+  const { mutate, isPending } = useApiMutation(savePhotoAndProfile, {
+    form,
+    onSuccess: () => onSaved?.(),
+  });
   return {
     control: form.control,
     photo,
