@@ -16,7 +16,7 @@ export const useDiscoveryStrings = defineStrings('discovery', {
       title: 'Favourites',
       emptyTitle: 'No favourites yet',
       emptyText:
-        'Tap the heart on an athlete to keep them here, ready to invite to your next game.',
+        'Tap the heart in Nearby athletes or on a profile to keep an athlete here, ready to invite.',
       noneInSport: 'None of your favourites plays this sport',
     },
     find: {
@@ -30,11 +30,12 @@ export const useDiscoveryStrings = defineStrings('discovery', {
     invite: {
       action: 'Invite',
       named: 'Invite {{name}}',
-      subtitle: 'Choose the call-up. They still have to apply.',
+      title: 'Invite to a call-up',
+      subtitle: '{{name}} is told at once, and can then apply.',
       sent: 'Invitation sent to {{name}}',
       next: 'We will tell you if they apply.',
       emptyTitle: 'Post a call-up first',
-      emptyText: 'You have no open call-up in a sport that {{name}} plays.',
+      emptyText: 'You have no open call-up in a sport that this athlete plays.',
       create: 'New call-up',
     },
   },
@@ -54,7 +55,7 @@ export const useDiscoveryStrings = defineStrings('discovery', {
       title: 'Favoritos',
       emptyTitle: 'Ainda não tens favoritos',
       emptyText:
-        'Toca no coração de um atleta para o teres aqui, pronto a convidar para o próximo jogo.',
+        'Toca no coração em «Atletas por perto» ou num perfil para guardares aqui quem queres voltar a convidar.',
       noneInSport: 'Nenhum dos teus favoritos pratica este desporto',
     },
     find: {
@@ -62,17 +63,18 @@ export const useDiscoveryStrings = defineStrings('discovery', {
       source: 'Atletas a mostrar',
       nearVenue: 'Perto do local',
       emptyText:
-        'Ainda ninguém pratica este desporto a menos de {{km}} km do local. Partilha a ligação da convocatória.',
+        'Ainda ninguém pratica este desporto a menos de {{km}} km do local. Partilha o link da convocatória.',
       closed: 'Esta convocatória já não aceita candidaturas, por isso não podes convidar ninguém.',
     },
     invite: {
       action: 'Convidar',
       named: 'Convidar {{name}}',
-      subtitle: 'Escolhe a convocatória. O convite não dispensa a candidatura.',
+      title: 'Enviar convite',
+      subtitle: '{{name}} recebe um aviso e pode candidatar-se.',
       sent: 'Convite enviado a {{name}}',
       next: 'Avisamos-te se houver candidatura.',
       emptyTitle: 'Publica primeiro uma convocatória',
-      emptyText: 'Não tens nenhuma convocatória aberta num desporto que {{name}} pratique.',
+      emptyText: 'Não tens nenhuma convocatória aberta num desporto que esta pessoa pratique.',
       create: 'Nova convocatória',
     },
   },

@@ -7,7 +7,7 @@ export const usePrivacyStrings = defineStrings('privacy', {
       title: 'My data',
       intro: 'Get a copy of everything Reforço keeps about you, in one JSON file.',
       contents: 'In the file',
-      account: { title: 'Account', detail: 'Profile, photo, settings, passkeys and sign-ins' },
+      account: { title: 'Account', detail: 'Profile, photo, settings, sign-ins and notifications' },
       matches: { title: 'Matches', detail: 'Call-ups, applications, invitations and disputes' },
       money: { title: 'Money', detail: 'Payments, earnings, refunds and withdrawals' },
       people: { title: 'People', detail: 'Your messages, reviews, favourites, blocks and reports' },
@@ -47,25 +47,29 @@ export const usePrivacyStrings = defineStrings('privacy', {
       why: 'You cannot delete your account while it holds money, so that not a cent is lost.',
       pay_held: {
         title: 'Your pay is held',
-        way: 'It is released when the organizer confirms, or by itself: {{when}}.',
+        nextStep:
+          'It is released when the organizer confirms the match, by {{when}} at the latest.',
       },
       match_unconfirmed: {
         title: 'Pay is held for your athletes',
-        way: 'Cancel before the start, or confirm the match after it.',
+        nextStep: 'Cancel before the start, or confirm the match after it.',
       },
       dispute_open: {
         title: 'A dispute is open',
-        way: 'We will tell you as soon as support decides.',
+        nextStep: 'We will tell you as soon as support decides.',
       },
       payment_pending: {
         title: 'A payment is under way',
-        way: 'The bank usually answers within minutes.',
+        nextStep: 'The bank usually answers within minutes.',
       },
       payout_pending: {
         title: 'A withdrawal is on its way',
-        way: 'We will tell you when the bank confirms it.',
+        nextStep: 'We will tell you when the bank confirms it.',
       },
-      balance: { title: 'Money in your wallet', way: 'Withdraw all of it to your bank account.' },
+      balance: {
+        title: 'Money in your wallet',
+        nextStep: 'Withdraw all of it to your bank account.',
+      },
     },
     remainder: {
       title: '{{amount}} is still in your wallet',
@@ -79,7 +83,7 @@ export const usePrivacyStrings = defineStrings('privacy', {
       title: 'Os meus dados',
       intro: 'Recebe uma cópia de tudo o que o Reforço guarda sobre ti, num só ficheiro JSON.',
       contents: 'No ficheiro',
-      account: { title: 'Conta', detail: 'Perfil, foto, definições, chaves de acesso e sessões' },
+      account: { title: 'Conta', detail: 'Perfil, foto, definições, sessões e notificações' },
       matches: { title: 'Jogos', detail: 'Convocatórias, candidaturas, convites e disputas' },
       money: { title: 'Dinheiro', detail: 'Pagamentos, ganhos, reembolsos e levantamentos' },
       people: {
@@ -93,7 +97,7 @@ export const usePrivacyStrings = defineStrings('privacy', {
       title: 'Eliminar conta',
       action: 'Eliminar a minha conta',
       obstacle: {
-        blockers: 'Disponível quando não houver dinheiro por resolver',
+        blockers: 'Ainda tens dinheiro por resolver',
         remainder: 'Escolhe primeiro o que fazer ao teu saldo',
       },
       erased: 'O que é apagado para sempre',
@@ -131,27 +135,27 @@ export const usePrivacyStrings = defineStrings('privacy', {
       why: 'Não podes eliminar a conta enquanto houver dinheiro nela, para que não se perca um cêntimo.',
       pay_held: {
         title: 'Tens um pagamento retido',
-        way: 'É libertado quando o jogo for confirmado, ou automaticamente: {{when}}.',
+        nextStep: 'É libertado quando o jogo for confirmado, o mais tardar até {{when}}.',
       },
       match_unconfirmed: {
         title: 'Há dinheiro retido para atletas',
-        way: 'Cancela antes do início ou confirma o jogo depois dele.',
+        nextStep: 'Cancela antes do início ou confirma o jogo depois dele.',
       },
       dispute_open: {
         title: 'Há uma disputa aberta',
-        way: 'Avisamos-te assim que o apoio decidir.',
+        nextStep: 'Avisamos-te assim que o apoio decidir.',
       },
       payment_pending: {
         title: 'Há um pagamento em curso',
-        way: 'O banco costuma responder em poucos minutos.',
+        nextStep: 'O banco costuma responder em poucos minutos.',
       },
       payout_pending: {
         title: 'Há um levantamento a caminho',
-        way: 'Avisamos-te quando o banco o confirmar.',
+        nextStep: 'Avisamos-te quando o banco o confirmar.',
       },
       balance: {
         title: 'Tens saldo na carteira',
-        way: 'Levanta-o todo para a tua conta bancária.',
+        nextStep: 'Levanta-o todo para a tua conta bancária.',
       },
     },
     remainder: {

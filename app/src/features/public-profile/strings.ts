@@ -9,6 +9,7 @@ export const usePublicProfileStrings = defineStrings('publicProfile', {
     more: 'More options',
     report: 'Report this person',
     block: 'Block this person',
+    unavailable: { title: 'This profile is not available', back: 'Go back' },
     blocked: {
       title: 'You have blocked this person',
       text: 'Neither of you sees the other’s call-ups.',
@@ -24,11 +25,12 @@ export const usePublicProfileStrings = defineStrings('publicProfile', {
   pt: {
     title: 'Perfil',
     own: 'É isto que as outras pessoas veem',
-    since: 'No Reforço desde {{month}}',
+    since: 'Desde {{month}}',
     invite: 'Convidar para um jogo',
     more: 'Mais opções',
     report: 'Denunciar esta pessoa',
     block: 'Bloquear esta pessoa',
+    unavailable: { title: 'Este perfil não está disponível', back: 'Voltar atrás' },
     blocked: {
       title: 'Bloqueaste esta pessoa',
       text: 'Não vês as convocatórias dela, nem ela as tuas.',

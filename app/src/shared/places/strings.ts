@@ -59,9 +59,9 @@ export const usePlaceStrings = defineStrings('places', {
       unknown: 'Não conseguimos obter a tua localização. Escreve uma localidade ou uma morada.',
     },
     pin: {
-      venue: 'Toca no mapa, no sítio exato do jogo.',
-      home: 'Toca no mapa, perto de onde moras.',
-      area: 'Toca no mapa, onde precisas de atletas.',
+      venue: 'Marca o sítio exato do jogo.',
+      home: 'Marca um ponto perto de casa.',
+      area: 'Marca a zona onde precisas de atletas.',
       missing: 'Toca no mapa para marcar o ponto',
       near: 'Perto de: {{name}}',
       confirm: 'Usar este ponto',

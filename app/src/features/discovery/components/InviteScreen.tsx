@@ -43,23 +43,23 @@ function CallUpChoice({ callUp, athlete }: { callUp: CallUp; athlete: Athlete })
 function CallUpChoices({ open, athlete }: { open: CallUp[]; athlete: Athlete }): ReactElement {
   const t = useDiscoveryStrings();
   const navigation = useAppNavigation();
-  const fitting = open.filter((callUp) =>
+  const matchingCallUps = open.filter((callUp) =>
     athlete.sports.some(({ sport }) => sport === callUp.sport),
   );
-  if (fitting.length === 0) {
+  if (matchingCallUps.length === 0) {
     return (
       <EmptyState
         compact
         icon="megaphone-outline"
         title={t('invite.emptyTitle')}
-        text={t('invite.emptyText', { name: athlete.displayName })}
+        text={t('invite.emptyText')}
         action={{ label: t('invite.create'), onPress: () => navigation.replace('NewCallUp') }}
       />
     );
   }
   return (
     <View className="gap-2">
-      {fitting.map((callUp) => (
+      {matchingCallUps.map((callUp) => (
         <CallUpChoice key={callUp.id} callUp={callUp} athlete={athlete} />
       ))}
     </View>
@@ -74,8 +74,8 @@ export function InviteScreen({ route, navigation }: ScreenProps<'Invite'>): Reac
   return (
     <Sheet
       icon="paper-plane-outline"
-      title={name ? t('invite.named', { name }) : t('invite.action')}
-      subtitle={t('invite.subtitle')}
+      title={t('invite.title')}
+      subtitle={name && t('invite.subtitle', { name })}
       onClose={navigation.goBack}
     >
       <QueryView query={invitee}>

@@ -53,22 +53,23 @@ function Amount({ entry }: EntryProps): ReactElement {
 
 function Counterparts({ entry: { counterparts, role } }: EntryProps): ReactElement {
   const t = useHistoryStrings();
-  const nameOf = usePersonName();
+  const getName = usePersonName();
   const [first] = counterparts;
+  const count = counterparts.length;
   return (
     <View className="flex-1 flex-row items-center gap-2.5">
-      {first && counterparts.length === 1 ? (
+      {first && count === 1 ? (
         <Avatar person={first} size={40} hue={role === 'athlete' ? 'cyan' : 'blue'} />
       ) : (
         <IconDisc icon="people-outline" hue={first ? 'blue' : 'grey'} />
       )}
       <View className="flex-1">
         <Text variant="caption" tone="grey">
-          {t(first ? `counterpart.${role}` : 'nobody')}
+          {count > 1 ? t('athleteCount', { count }) : t(first ? `counterpart.${role}` : 'nobody')}
         </Text>
         {first && (
           <Text variant="supporting" weight="semibold" numberOfLines={2}>
-            {counterparts.map(nameOf).join(', ')}
+            {counterparts.map(getName).join(', ')}
           </Text>
         )}
       </View>

@@ -8,11 +8,11 @@ import { useModerationStrings } from '../strings';
 
 function BlockedPerson({ person }: { person: Person }): ReactElement {
   const t = useModerationStrings();
-  const unblocking = useUnblock(person);
+  const unblockMutation = useUnblock(person);
   return (
-    <Card outlined className="flex-row items-center gap-3">
+    <Card outlined className="flex-row flex-wrap items-center justify-end gap-3">
       <Avatar person={person} hue="grey" />
-      <Text variant="cardTitle" numberOfLines={2} className="flex-1">
+      <Text variant="cardTitle" className="min-w-32 flex-1">
         {person.displayName}
       </Text>
       <Button
@@ -20,8 +20,8 @@ function BlockedPerson({ person }: { person: Person }): ReactElement {
         aria-label={t('blocked.undoFor', { name: person.displayName })}
         variant="secondary"
         size="small"
-        busy={unblocking.isPending}
-        onPress={unblocking.mutate}
+        busy={unblockMutation.isPending}
+        onPress={unblockMutation.mutate}
       />
     </Card>
   );

@@ -1,7 +1,6 @@
 import { type DeletionBlocker, formatEuros, sportNames } from '@reforco/contract';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
-import { Icon, type IconName, Notice, Row, RowGroup, Text } from '@/shared/components/ui';
+import { type IconName, Notice, Row, RowGroup } from '@/shared/components/ui';
 import { useLanguage } from '@/shared/i18n';
 import { useAppNavigation } from '@/shared/navigation';
 import type { Hue } from '@/shared/theme';
@@ -17,7 +16,7 @@ const looks: Record<DeletionBlocker['kind'], { icon: IconName; hue: Hue }> = {
   balance: { icon: 'wallet-outline', hue: 'lime' },
 };
 
-/** Leads to where it can be settled: its call-up, or else the wallet. */
+/** Navigates to `callUp`, or to the wallet when `callUp` is null. */
 function BlockerRow({ kind, amountCents, callUp, clearsAt }: DeletionBlocker): ReactElement {
   const t = usePrivacyStrings();
   const language = useLanguage();
@@ -26,24 +25,18 @@ function BlockerRow({ kind, amountCents, callUp, clearsAt }: DeletionBlocker): R
   const game =
     callUp &&
     `${sportNames[callUp.sport][language]} · ${time.dayAndClock(callUp.startsAt, callUp.timeZone)}`;
-  const way = t(`blockers.${kind}.way`, { when: clearsAt ? time.deadline(clearsAt) : '' });
+  const nextStep = t(`blockers.${kind}.nextStep`, {
+    when: clearsAt ? time.deadline(clearsAt) : '',
+  });
   return (
     <Row
       {...looks[kind]}
-      title={t(`blockers.${kind}.title`)}
-      detail={game ? `${game}\n${way}` : way}
+      title={`${t(`blockers.${kind}.title`)}: ${formatEuros(amountCents, language)}`}
+      detail={game ? `${game}\n${nextStep}` : nextStep}
       onPress={() =>
         callUp
           ? navigation.push('CallUp', { id: callUp.id })
           : navigation.popTo('Tabs', { screen: 'Wallet' })
-      }
-      trailing={
-        <View className="flex-row items-center gap-1">
-          <Text variant="supporting" weight="bold" tabular>
-            {formatEuros(amountCents, language)}
-          </Text>
-          <Icon name="chevron-forward" size={18} />
-        </View>
       }
     />
   );

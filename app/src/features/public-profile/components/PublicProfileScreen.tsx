@@ -1,7 +1,8 @@
 import { atVenue } from '@reforco/contract';
 import type { ReactElement } from 'react';
+import { isRefusal } from '@/shared/api';
 import { FavouriteButton } from '@/shared/athletes';
-import { QueryView, shownData } from '@/shared/components/feedback';
+import { EmptyState, QueryView, shownData } from '@/shared/components/feedback';
 import { BackScreen } from '@/shared/components/layout';
 import { Button } from '@/shared/components/ui';
 import { useLanguage } from '@/shared/i18n';
@@ -22,11 +23,15 @@ export function PublicProfileScreen({
   const isOwn = useUserId() === userId;
   const query = usePublicProfile(userId);
   const profile = shownData(query);
-  const other = isOwn ? undefined : profile;
-  const canInvite = other !== undefined && other.sports.length > 0 && !other.blocked;
+  const otherProfile = isOwn ? undefined : profile;
+  const canInvite =
+    otherProfile !== undefined && otherProfile.sports.length > 0 && !otherProfile.blocked;
   const month =
-    other &&
-    atVenue(other.createdAt, 'system', language).toLocaleString({ month: 'long', year: 'numeric' });
+    otherProfile &&
+    atVenue(otherProfile.createdAt, 'system', language).toLocaleString({
+      month: 'long',
+      year: 'numeric',
+    });
 
   return (
     <BackScreen
@@ -34,10 +39,10 @@ export function PublicProfileScreen({
       subtitle={isOwn ? t('own') : month && t('since', { month })}
       scroll={!profile}
       trailing={
-        other && (
+        otherProfile && (
           <>
-            {canInvite && <FavouriteButton athlete={other} />}
-            <SafetyMenu profile={other} />
+            {canInvite && <FavouriteButton athlete={otherProfile} />}
+            <SafetyMenu profile={otherProfile} />
           </>
         )
       }
@@ -51,7 +56,15 @@ export function PublicProfileScreen({
         )
       }
     >
-      <QueryView query={query}>{(loaded) => <ProfileRecord profile={loaded} />}</QueryView>
+      {isRefusal(query.error, 'not_found') ? (
+        <EmptyState
+          icon="person-outline"
+          title={t('unavailable.title')}
+          action={{ label: t('unavailable.back'), onPress: navigation.goBack }}
+        />
+      ) : (
+        <QueryView query={query}>{(loaded) => <ProfileRecord profile={loaded} />}</QueryView>
+      )}
     </BackScreen>
   );
 }

@@ -31,32 +31,34 @@ function Fact({ value, label }: { value: number; label: string }): ReactElement 
 
 export function ReputationCard({ person }: { person: Person | Me }): ReactElement {
   const t = useCommonStrings();
-  const nameOf = usePersonName();
+  const getName = usePersonName();
   const { rating, noShows, organizerMarks } = useReputation(person);
   return (
     <Card feature hue="lime" className="gap-4">
       <View className="flex-row items-center gap-3">
         <Avatar person={person} size={60} hue="lime" />
-        <View className="flex-1 gap-0.5">
+        <View className="flex-1 gap-2">
           <Text variant="section" weight="bold">
-            {nameOf(person)}
+            {getName(person)}
           </Text>
-          <Text variant="supporting" tone="grey">
-            {rating
-              ? t('reputation.reviews', { count: person.ratingCount })
-              : t('reputation.noReviews')}
-          </Text>
-        </View>
-        <View
-          accessible
-          role="img"
-          aria-label={rating ? t('reputation.rated', { rating }) : t('reputation.new')}
-          className="flex-row items-center gap-1 rounded-xl bg-lime px-2.5 py-2"
-        >
-          {rating !== null && <Icon name="star" size={14} tone="ink" />}
-          <Text variant={rating ? 'barTitle' : 'supporting'} weight="heavy" tone="ink">
-            {rating ?? t('reputation.new')}
-          </Text>
+          <View className="flex-row flex-wrap items-center gap-x-2 gap-y-1">
+            <View
+              accessible
+              role="img"
+              aria-label={rating ? t('reputation.rated', { rating }) : t('reputation.new')}
+              className="flex-row items-center gap-1 rounded-lg bg-lime px-2 py-1"
+            >
+              {rating !== null && <Icon name="star" size={14} tone="ink" />}
+              <Text variant={rating ? 'cardTitle' : 'label'} weight="heavy" tone="ink">
+                {rating ?? t('reputation.new')}
+              </Text>
+            </View>
+            <Text variant="supporting" tone="grey">
+              {rating
+                ? t('reputation.reviews', { count: person.ratingCount })
+                : t('reputation.noReviews')}
+            </Text>
+          </View>
         </View>
       </View>
       <Divider />

@@ -72,7 +72,7 @@ export const useDisputeStrings = defineStrings('support-disputes', {
       absent: 'Sim',
       absentCaption: 'Fica com uma falta no perfil',
       present: 'Não',
-      presentCaption: 'Chuva, campo fechado: sem falta',
+      presentCaption: 'Fica sem falta (ex.: choveu)',
     },
     verdict: {
       release: '{{pay}} pagos a {{athlete}}',
