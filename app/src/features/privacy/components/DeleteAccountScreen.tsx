@@ -14,15 +14,10 @@ import { RemainderChoice } from './RemainderChoice';
 export function DeleteAccountScreen({ navigation }: ScreenProps<'DeleteAccount'>): ReactElement {
   const t = usePrivacyStrings();
   const language = useLanguage();
-  const [confirming, setConfirming] = useState(false);
-  const deletion = useDeletion();
+  const [isConfirming, setIsConfirming] = useState(false);
+  const closeSheet = (): void => setIsConfirming(false);
+  const deletion = useDeletion({ onError: closeSheet });
   const { outlook, obstacle, remainderCents } = deletion;
-
-  // The sheet closes first, since the server may ask for a new sign-in in a sheet of its own.
-  function confirm(): void {
-    setConfirming(false);
-    deletion.start();
-  }
 
   return (
     <BackScreen
@@ -34,9 +29,8 @@ export function DeleteAccountScreen({ navigation }: ScreenProps<'DeleteAccount'>
           variant="danger"
           disabled={!outlook.data}
           disabledReason={obstacle && t(`deletion.obstacle.${obstacle}`)}
-          busy={deletion.busy}
           needsConnection
-          onPress={() => setConfirming(true)}
+          onPress={() => setIsConfirming(true)}
         />
       }
     >
@@ -58,8 +52,9 @@ export function DeleteAccountScreen({ navigation }: ScreenProps<'DeleteAccount'>
         size="small"
         onPress={() => navigation.navigate('MyData')}
       />
+      {/* Stays open during the request, because the identity check opens inside it. */}
       <ConfirmSheet
-        visible={confirming}
+        visible={isConfirming}
         icon="trash-outline"
         hue="red"
         title={t('deletion.confirmTitle')}
@@ -69,8 +64,9 @@ export function DeleteAccountScreen({ navigation }: ScreenProps<'DeleteAccount'>
         confirmLabel={t('deletion.confirm')}
         cancelLabel={t('deletion.keep')}
         needsConnection
-        onConfirm={confirm}
-        onClose={() => setConfirming(false)}
+        busy={deletion.busy}
+        onConfirm={deletion.submitDeletion}
+        onClose={closeSheet}
       />
     </BackScreen>
   );

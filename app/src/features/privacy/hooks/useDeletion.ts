@@ -14,15 +14,16 @@ export interface Deletion {
   givingUp: boolean;
   setGivingUp: (givingUp: boolean) => void;
   busy: boolean;
-  start: () => void;
+  submitDeletion: () => void;
 }
 
-export function useDeletion(): Deletion {
+export function useDeletion({ onError }: { onError: () => void }): Deletion {
   const t = usePrivacyStrings();
   const outlook = useQuery(deletionOutlookQuery);
-  // The sum is kept, not a yes, so that the choice lapses if the balance changes.
+  // An amount rather than a boolean, so that a change of balance invalidates the consent.
   const [givenUpCents, setGivenUpCents] = useState(0);
-  const deleting = useApiMutation(deleteAccount, {
+  const deleteMutation = useApiMutation(deleteAccount, {
+    onError,
     onSuccess: async () => {
       await endSession();
       showToast('success', t('deletion.done'));
@@ -38,7 +39,7 @@ export function useDeletion(): Deletion {
     remainderCents,
     givingUp,
     setGivingUp: (chosen) => setGivenUpCents(chosen ? remainderCents : 0),
-    busy: deleting.isPending,
-    start: () => deleting.mutate(givenUpCents),
+    busy: deleteMutation.isPending,
+    submitDeletion: () => deleteMutation.mutate(givenUpCents),
   };
 }
