@@ -59,6 +59,16 @@ test('blocking an organizer removes their call-up from Home', async ({ world, op
   await expect(page.getByText('No call-ups near you yet')).toBeVisible();
 });
 
+test("a blocked user cannot open the blocker's profile", async ({ world, open }) => {
+  const { organizer, athletes, callUp } = await world.paidCallUp({ spots: 1 });
+  await organizer.put(`/me/blocks/${athletes[0].id}`);
+  const page = await open(athletes[0], { path: `/c/${callUp.id}` });
+
+  await getButton(page, /Rui Lopes/).click();
+
+  await expect(page.getByText('This profile is not available')).toBeVisible();
+});
+
 test('a blocked user is unblocked from Settings', async ({ world, open }) => {
   const user = await world.signUp();
   const blockedUser = await world.signUp({ displayName: 'Rui Lopes' });

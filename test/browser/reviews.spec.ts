@@ -13,7 +13,7 @@ test('check 11: a review updates the profile, and a second one is refused', asyn
   await teammate.post(reviews, { targetId: organizer.id, stars: 5 });
   const page = await open(athlete, { path: `/c/${callUp.id}` });
 
-  await page.getByRole('button', { name: 'Rate Rui Lopes' }).click();
+  await page.getByRole('button', { name: 'Rate the organizer' }).click();
   await page.getByRole('button', { name: 'Send review' }).click();
   await expect(page.getByText('Choose from 1 to 5 stars')).toBeVisible();
   await page.getByRole('radio', { name: '4 stars' }).click();
@@ -21,7 +21,7 @@ test('check 11: a review updates the profile, and a second one is refused', asyn
   await expectAccessible(page);
   await page.getByRole('button', { name: 'Send review' }).click();
   await expect(page.getByText('Review sent')).toBeVisible();
-  await expect(page.getByRole('button', { name: 'Rate Rui Lopes' })).toBeHidden();
+  await expect(page.getByRole('button', { name: 'Rate the organizer' })).toBeHidden();
   expect(
     await athlete.refused('POST', reviews, { targetId: organizer.id, stars: 1 }),
   ).toMatchObject({ code: 'already_reviewed' });
@@ -30,6 +30,12 @@ test('check 11: a review updates the profile, and a second one is refused', asyn
   await expect(page.getByRole('img', { name: 'Rated 4.5 out of 5' })).toBeVisible();
   await expect(page.getByRole('group', { name: 'Reviews: 2' })).toBeVisible();
   await expect(page.getByText('A warm welcome')).toBeVisible();
+});
+
+test('a profile with no reviews shows "New" instead of a rating', async ({ world, open }) => {
+  const page = await open(await world.signUp(), { path: '/profile' });
+
+  await expect(page.getByRole('img', { name: 'New', exact: true })).toHaveText('New');
 });
 
 test('History lists both roles, filters them, takes a review and opens a match', async ({
