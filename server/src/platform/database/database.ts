@@ -25,8 +25,13 @@ export function createPool(url: string, connections: number, log: Log): Pool {
 
 const naming = { casing: 'snake_case' } as const;
 
-export function onConnection(client: PoolClient): Database {
-  return drizzle(client, naming);
+/** Kept for each connection, because a new instance converts every column name again. */
+const databasesByClient = new WeakMap<PoolClient, Database>();
+
+export function wrapConnection(client: PoolClient): Database {
+  const db = databasesByClient.get(client) ?? drizzle(client, naming);
+  databasesByClient.set(client, db);
+  return db;
 }
 
 export function createDatabase(pool: Pool): Database {
@@ -35,7 +40,7 @@ export function createDatabase(pool: Pool): Database {
   db.transaction = async (work, config) => {
     const client = await pool.connect();
     try {
-      return await onConnection(client).transaction(work, config);
+      return await wrapConnection(client).transaction(work, config);
     } finally {
       client.release();
     }

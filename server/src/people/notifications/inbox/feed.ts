@@ -4,7 +4,7 @@ import { Inject, Injectable, type OnModuleDestroy, type OnModuleInit } from '@ne
 import { SECOND_MS } from '@reforco/contract';
 import { sql } from 'drizzle-orm';
 import { Pool } from 'pg';
-import { Database, onConnection, onlyRow } from '../../../platform/database/database';
+import { Database, wrapConnection, onlyRow } from '../../../platform/database/database';
 import { LOG, type Log } from '../../../platform/monitoring/log';
 import { type AlertRow, alerts, notices, wakes } from '../notifications.tables';
 import { within } from './entries';
@@ -63,7 +63,7 @@ export class Feed extends EventEmitter<{ news: [News] }> implements OnModuleInit
   private async listen(signal: AbortSignal): Promise<void> {
     const client = await this.pool.connect();
     try {
-      const db = onConnection(client);
+      const db = wrapConnection(client);
       await client.query("set application_name = 'inbox feed'; listen inbox");
       while (!signal.aborted)
         await Promise.all([once(client, 'notification', { signal }), this.catchUp(db)]);
