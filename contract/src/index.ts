@@ -35,6 +35,7 @@ export * from './rules/deadlines';
 export * from './rules/geography';
 export * from './rules/limits';
 export * from './rules/pricing';
+export * from './rules/refunds';
 export * from './rules/sports';
 export * from './rules/states';
 export * from './wording/language';

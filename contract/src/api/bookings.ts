@@ -1,7 +1,6 @@
 import { z } from 'zod';
 import { idParams, instantSchema } from '../http/fields';
 import type { Refusals, Routes } from '../http/route';
-import { fullRefundDeadline } from '../rules/deadlines';
 import { bookingStates } from '../rules/states';
 
 export const bookingSchema = z.object({
@@ -15,37 +14,6 @@ export const bookingSchema = z.object({
   confirmBy: instantSchema,
 });
 export type Booking = z.output<typeof bookingSchema>;
-
-type BookedAmounts = Pick<Booking, 'payCents' | 'feeCents'>;
-
-/** What the organizer paid for one athlete, and gets back after a drop-out or a verdict. */
-export function shareOf({ payCents, feeCents }: BookedAmounts): number {
-  return payCents + feeCents;
-}
-
-/** An organizer's record counts only the games that somebody was keeping free. */
-export function letsSomeoneDown({ spotsFilled }: { spotsFilled: number }): boolean {
-  return spotsFilled > 0;
-}
-
-export interface CancelTerms {
-  isLate: boolean;
-  refundCents: number;
-  keptFeeCents: number;
-}
-
-/** What cancelling now would come to, for the sheet that asks and for the refund itself. */
-export function cancelTerms(
-  callUp: { startsAt: Date | string },
-  bookings: (BookedAmounts & Pick<Booking, 'state'>)[],
-  now: Date,
-): CancelTerms {
-  const isLate = now > fullRefundDeadline(callUp);
-  const held = bookings.filter(({ state }) => state === 'held');
-  const keptFeeCents = isLate ? held.reduce((sum, { feeCents }) => sum + feeCents, 0) : 0;
-  const paidCents = held.reduce((sum, booking) => sum + shareOf(booking), 0);
-  return { isLate, refundCents: paidCents - keptFeeCents, keptFeeCents };
-}
 
 export const bookingRoutes = {
   confirmBooking: {

@@ -1,5 +1,5 @@
 import { Injectable } from '@nestjs/common';
-import { type CancelTerms, shareOf } from '@reforco/contract';
+import { type CancelTerms, getShareCents } from '@reforco/contract';
 import type { CallUpRow } from '../../matching/call-ups/call-ups.tables';
 import type { Transaction } from '../../platform/database/database';
 import { LedgerService } from '../ledger/ledger.service';
@@ -46,7 +46,7 @@ export class HoldsService {
   async refundShare(tx: Transaction, booking: BookingRow): Promise<void> {
     await this.reverse(tx, [booking], 'returned');
     await this.refunds.start(tx, booking.paymentId, {
-      amountCents: shareOf(booking),
+      amountCents: getShareCents(booking),
       counterpartId: booking.athleteId,
       bookingId: booking.id,
     });

@@ -1,9 +1,9 @@
 import { Injectable } from '@nestjs/common';
 import {
   type ApplicationState,
-  cancelTerms,
   formatEuros,
-  letsSomeoneDown,
+  getCancelTerms,
+  hasAcceptedAthletes,
   shifted,
   windowsMs,
 } from '@reforco/contract';
@@ -50,14 +50,14 @@ export class CancellationsService {
       const now = this.clock.now();
       enforceRule(whyNotCancel(callUp, viewerId, now));
       const held = await this.bookings.heldFor(tx, id);
-      const terms = cancelTerms(callUp, held, now);
+      const terms = getCancelTerms(callUp, held, now);
       if (seenRefundCents !== undefined && seenRefundCents !== terms.refundCents)
         throw new Refusal('refund_changed', {
           values: (language) => ({ refund: formatEuros(terms.refundCents, language) }),
         });
       await this.users.lock(tx, [viewerId, ...athletesOf(held)]);
       await this.bookings.refundCancelled(tx, held, terms);
-      if (terms.isLate && letsSomeoneDown(callUp))
+      if (terms.isLate && hasAcceptedAthletes(callUp))
         await this.users.addToRecord(tx, viewerId, 'lateCancellations');
       return this.roster.cancel(tx, callUp, 'organizer');
     });
@@ -86,7 +86,7 @@ export class CancellationsService {
     return this.db.transaction(async (tx) => {
       const callUp = await this.callUps.lock(tx, id);
       if (!isUnpaid(callUp)) return;
-      if (letsSomeoneDown(callUp))
+      if (hasAcceptedAthletes(callUp))
         await this.users.addToRecord(tx, callUp.organizerId, 'unpaidCallUps');
       await this.roster.cancel(tx, callUp, 'unpaid');
     });

@@ -1,5 +1,5 @@
 import { Injectable } from '@nestjs/common';
-import { feeSlices, type PaymentFailure, shareOf } from '@reforco/contract';
+import { feeSlices, getShareCents, type PaymentFailure } from '@reforco/contract';
 import { RosterService } from '../../matching/applications/roster.service';
 import { asOf, isUnpaid } from '../../matching/call-ups/call-ups.rules';
 import { CallUpsService } from '../../matching/call-ups/call-ups.service';
@@ -125,7 +125,7 @@ export class OutcomesService {
     await this.bookings.hold(tx, callUp, shares.filter(isPlaying));
     for (const left of shares.filter((share) => !isPlaying(share)))
       await this.refunds.start(tx, payment.id, {
-        amountCents: shareOf(left),
+        amountCents: getShareCents(left),
         counterpartId: left.athleteId,
       });
     await this.notifications.notify(tx, [payment.organizerId], 'payment_succeeded', {

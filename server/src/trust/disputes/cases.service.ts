@@ -1,9 +1,9 @@
 import { Injectable } from '@nestjs/common';
 import {
   type CaseEvent,
+  getShareCents,
   type Language,
   type PageQuery,
-  shareOf,
   verdicts,
 } from '@reforco/contract';
 import { and, eq } from 'drizzle-orm';
@@ -74,7 +74,7 @@ function caseOf(row: CaseRow, adminId: string): Case {
     athlete,
     judgeName,
     payCents: booking.payCents,
-    refundCents: shareOf(booking),
+    refundCents: getShareCents(booking),
     timeline: timelineOf(row),
     note: objection === 'own_case' ? null : dispute.note,
     actions: objection ? [] : [...verdicts],

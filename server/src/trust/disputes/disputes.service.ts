@@ -1,5 +1,5 @@
 import { Injectable } from '@nestjs/common';
-import { type Ruling, shareOf, type Verdict } from '@reforco/contract';
+import { getShareCents, type Ruling, type Verdict } from '@reforco/contract';
 import { and, eq, inArray, isNotNull } from 'drizzle-orm';
 import { ChatService } from '../../matching/chat/chat.service';
 import { BookingsService, type LockedBooking } from '../../money/bookings/bookings.service';
@@ -119,7 +119,7 @@ export class DisputesService {
     await this.notifications.notify(tx, [organizerId], kind, {
       callUp,
       personId: athleteId,
-      amountCents: isRelease ? payCents : shareOf(booking),
+      amountCents: isRelease ? payCents : getShareCents(booking),
     });
   }
 

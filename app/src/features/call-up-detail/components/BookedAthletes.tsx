@@ -1,4 +1,4 @@
-import { type BookedAthlete, type BookingState, shareOf } from '@reforco/contract';
+import { type BookedAthlete, type BookingState, getShareCents } from '@reforco/contract';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import {
@@ -52,7 +52,7 @@ function BookingCard({ booking, callUp, start }: BookingCardProps): ReactElement
           icon={icon}
           text={t(`booking.${place}`, {
             pay: euros(booking.payCents),
-            share: euros(shareOf(booking)),
+            share: euros(getShareCents(booking)),
           })}
         />
       )}

@@ -1,8 +1,8 @@
 import {
   type CallUpDetail,
   type CancelTerms,
-  cancelTerms,
-  letsSomeoneDown,
+  getCancelTerms,
+  hasAcceptedAthletes,
   SECOND_MS,
 } from '@reforco/contract';
 import type { ReactElement } from 'react';
@@ -34,7 +34,7 @@ export function CancelSheet({ callUp, onClose }: TaskSheetProps): ReactElement {
       refetchedResult: callUp.state === 'cancelled' ? callUp : undefined,
     },
   );
-  const terms = (busy && mutation.variables) || cancelTerms(callUp, callUp.bookings, now);
+  const terms = (busy && mutation.variables) || getCancelTerms(callUp, callUp.bookings, now);
   const { refundCents, keptFeeCents } = terms;
   const situation = situationOf(callUp, terms);
   return (
@@ -55,7 +55,9 @@ export function CancelSheet({ callUp, onClose }: TaskSheetProps): ReactElement {
       onConfirm={() => run(terms)}
       onClose={onClose}
     >
-      {terms.isLate && letsSomeoneDown(callUp) && <Notice hue="yellow" text={t('cancel.mark')} />}
+      {terms.isLate && hasAcceptedAthletes(callUp) && (
+        <Notice hue="yellow" text={t('cancel.mark')} />
+      )}
       {situation === 'late' && (
         <PriceBreakdown
           lines={[

@@ -1,9 +1,9 @@
 import {
   type BookedAthlete,
   type Dispute,
+  getShareCents,
   limits,
   newDisputeSchema,
-  shareOf,
 } from '@reforco/contract';
 import type { ReactElement, ReactNode } from 'react';
 import { useSchemaForm } from '@/shared/api';
@@ -85,7 +85,10 @@ export function ProblemSheet({
     <StatementSheet
       side="dispute"
       subtitle={nameOf(booking.athlete)}
-      terms={t('dispute.terms', { pay: euros(booking.payCents), share: euros(shareOf(booking)) })}
+      terms={t('dispute.terms', {
+        pay: euros(booking.payCents),
+        share: euros(getShareCents(booking)),
+      })}
       send={(reason) => openDispute(booking.id, reason)}
       onClose={onClose}
     />
