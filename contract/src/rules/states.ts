@@ -35,6 +35,10 @@ export const callUpTransitions: readonly Transition<CallUpState>[] = [
   { from: ['in_progress'], to: 'completed', by: ['organizer', 'support', 'clock'] },
 ];
 
+export function isUnpaid({ state }: { state: CallUpState }): boolean {
+  return state === 'open' || state === 'filled';
+}
+
 export function isFinished(state: CallUpState): state is 'completed' | 'cancelled' {
   return state === 'completed' || state === 'cancelled';
 }

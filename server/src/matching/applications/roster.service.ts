@@ -1,11 +1,16 @@
 import { Injectable } from '@nestjs/common';
-import { type Actor, type ApplicationState, type CancelReason, priceFor } from '@reforco/contract';
+import {
+  type Actor,
+  type ApplicationState,
+  type CancelReason,
+  isUnpaid,
+  priceFor,
+} from '@reforco/contract';
 import { and, eq, inArray, lte } from 'drizzle-orm';
 import { NotificationsService } from '../../people/notifications/notifications.service';
 import { Clock } from '../../platform/clock';
 import { Database, type Reader, type Transaction } from '../../platform/database/database';
 import { Sweeper } from '../../platform/jobs/sweeper';
-import { isUnpaid } from '../call-ups/call-ups.rules';
 import { CallUpsService } from '../call-ups/call-ups.service';
 import { type CallUpRow, callUps } from '../call-ups/call-ups.tables';
 import { VenuesService } from '../places/venues.service';

@@ -2,6 +2,7 @@ import {
   type CallUpState,
   callUpTransitions,
   canMove,
+  isUnpaid,
   limits,
   payDeadline,
   publishDeadline,
@@ -9,10 +10,6 @@ import {
 } from '@reforco/contract';
 import type { Objection } from '../../platform/http/refusal';
 import type { CallUpRow } from './call-ups.tables';
-
-export function isUnpaid({ state }: Pick<CallUpRow, 'state'>): boolean {
-  return state === 'open' || state === 'filled';
-}
 
 type Timed = Pick<CallUpRow, 'state' | 'startsAt' | 'cancelReason'>;
 

@@ -1,6 +1,5 @@
-import { callUpTitle, endOf, type Language } from '@reforco/contract';
+import { callUpTitle, endOf, isUnpaid, type Language } from '@reforco/contract';
 import ical, { ICalEventStatus } from 'ical-generator';
-import { isUnpaid } from '../call-ups/call-ups.rules';
 import type { CallUpRow } from '../call-ups/call-ups.tables';
 
 /** Its id is the call-up's, so adding it twice leaves one event. */

@@ -4,6 +4,7 @@ import {
   formatEuros,
   getCancelTerms,
   hasAcceptedAthletes,
+  isUnpaid,
   shifted,
   windowsMs,
 } from '@reforco/contract';
@@ -12,7 +13,7 @@ import { whyNotLeave } from '../../matching/applications/applications.rules';
 import { ApplicationsService } from '../../matching/applications/applications.service';
 import type { ApplicationRow } from '../../matching/applications/applications.tables';
 import { RosterService } from '../../matching/applications/roster.service';
-import { isUnpaid, whyNotCancel } from '../../matching/call-ups/call-ups.rules';
+import { whyNotCancel } from '../../matching/call-ups/call-ups.rules';
 import { CallUpsService } from '../../matching/call-ups/call-ups.service';
 import { type CallUpRow, callUps } from '../../matching/call-ups/call-ups.tables';
 import { UsersService } from '../../people/users/users.service';

@@ -1,7 +1,7 @@
 import { Injectable } from '@nestjs/common';
-import { type NewPayment, priceFor } from '@reforco/contract';
+import { isUnpaid, type NewPayment, priceFor } from '@reforco/contract';
 import { RosterService } from '../../matching/applications/roster.service';
-import { asOf, isUnpaid, whyNotPay } from '../../matching/call-ups/call-ups.rules';
+import { asOf, whyNotPay } from '../../matching/call-ups/call-ups.rules';
 import { CallUpsService } from '../../matching/call-ups/call-ups.service';
 import { UsersService } from '../../people/users/users.service';
 import { Clock } from '../../platform/clock';

@@ -1,7 +1,7 @@
 import { Injectable } from '@nestjs/common';
-import { feeSlices, getShareCents, type PaymentFailure } from '@reforco/contract';
+import { feeSlices, getShareCents, isUnpaid, type PaymentFailure } from '@reforco/contract';
 import { RosterService } from '../../matching/applications/roster.service';
-import { asOf, isUnpaid } from '../../matching/call-ups/call-ups.rules';
+import { asOf } from '../../matching/call-ups/call-ups.rules';
 import { CallUpsService } from '../../matching/call-ups/call-ups.service';
 import type { CallUpRow } from '../../matching/call-ups/call-ups.tables';
 import { NotificationsService } from '../../people/notifications/notifications.service';

@@ -1,5 +1,5 @@
 import { Injectable } from '@nestjs/common';
-import { formatEuros, limits } from '@reforco/contract';
+import { formatEuros, isUnpaid, limits } from '@reforco/contract';
 import { and, eq, inArray, sql } from 'drizzle-orm';
 import { union } from 'drizzle-orm/pg-core';
 import { liveStates } from '../../matching/applications/applications.rules';
@@ -9,7 +9,6 @@ import {
 } from '../../matching/applications/applications.service';
 import { applications } from '../../matching/applications/applications.tables';
 import { RosterService } from '../../matching/applications/roster.service';
-import { isUnpaid } from '../../matching/call-ups/call-ups.rules';
 import { CallUpsService } from '../../matching/call-ups/call-ups.service';
 import { type CallUpRow, callUps } from '../../matching/call-ups/call-ups.tables';
 import { NotificationsService } from '../../people/notifications/notifications.service';

@@ -1,7 +1,7 @@
 import { Injectable } from '@nestjs/common';
-import type { NewReport } from '@reforco/contract';
+import { isUnpaid, type NewReport } from '@reforco/contract';
 import { RosterService } from '../../matching/applications/roster.service';
-import { asOf, isUnpaid } from '../../matching/call-ups/call-ups.rules';
+import { asOf } from '../../matching/call-ups/call-ups.rules';
 import { CallUpsService } from '../../matching/call-ups/call-ups.service';
 import { ChatService } from '../../matching/chat/chat.service';
 import { UsersService } from '../../people/users/users.service';
