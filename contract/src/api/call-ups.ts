@@ -29,7 +29,7 @@ export const newCallUpSchema = z
   .refine(isInPortugal, { error: outsidePortugal, path: ['lat'] });
 export type NewCallUp = z.output<typeof newCallUpSchema>;
 
-export const cancelReasons = ['organizer', 'unpaid', 'support'] as const;
+const cancelReasons = ['organizer', 'unpaid', 'support'] as const;
 export type CancelReason = (typeof cancelReasons)[number];
 
 export const callUpSchema = z.object({

@@ -10,7 +10,7 @@ export const newMessageSchema = z.object({
 });
 export type NewMessage = z.output<typeof newMessageSchema>;
 
-export const messageSchema = z.object({
+const messageSchema = z.object({
   id: z.string(),
   callUpId: z.string(),
   senderId: z.string(),

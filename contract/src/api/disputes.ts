@@ -12,8 +12,8 @@ export const verdicts = ['release', 'refund', 'no_show'] as const;
 export type Verdict = (typeof verdicts)[number];
 
 export const newDisputeSchema = z.object({ reason: paragraph(limits.statement) });
-export const disputeAnswerSchema = z.object({ answer: paragraph(limits.statement) });
-export const rulingSchema = z.object({
+const disputeAnswerSchema = z.object({ answer: paragraph(limits.statement) });
+const rulingSchema = z.object({
   verdict: z.enum(verdicts, problem({ en: 'Choose an answer', pt: 'Escolhe uma resposta' })),
   note: optionalParagraph(limits.supportNote),
 });

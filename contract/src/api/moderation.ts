@@ -14,7 +14,7 @@ import { limits } from '../rules/limits';
 import type { Wording } from '../wording/language';
 import { personSchema } from './users';
 
-export const reportSubjects = ['user', 'call_up', 'message', 'review'] as const;
+const reportSubjects = ['user', 'call_up', 'message', 'review'] as const;
 export type ReportSubject = (typeof reportSubjects)[number];
 
 export const reportReasons = ['abuse', 'scam', 'spam', 'other'] as const;

@@ -4,7 +4,7 @@ import type { Refusals, Routes } from '../http/route';
 import { optionalParagraph } from '../input/text';
 import { limits } from '../rules/limits';
 
-export const stuckKinds = [
+const stuckKinds = [
   'refund_failed',
   'refund_pending',
   'payment_pending',

@@ -6,7 +6,7 @@ import { problem } from '../input/problems';
 import { limits } from '../rules/limits';
 import { transferStates } from '../rules/states';
 
-export const payoutAccountStates = ['none', 'pending', 'ready', 'refused'] as const;
+const payoutAccountStates = ['none', 'pending', 'ready', 'refused'] as const;
 
 const walletSchema = z.object({
   userId: z.string(),
@@ -19,13 +19,7 @@ const walletSchema = z.object({
 });
 export type Wallet = z.output<typeof walletSchema>;
 
-export const walletTxnTypes = [
-  'hold',
-  'release',
-  'refund',
-  'withdrawal',
-  'withdrawal_failed',
-] as const;
+const walletTxnTypes = ['hold', 'release', 'refund', 'withdrawal', 'withdrawal_failed'] as const;
 
 const walletTxnSchema = z.object({
   id: z.string(),
