@@ -83,6 +83,15 @@ describe('raising the pay', () => {
     expect(await noticesOf(athlete)).toEqual(['pay_raised', 'pay_raised', 'call_up_nearby']);
   });
 
+  test('twice to the same amount is a conflict', async () => {
+    const path = `/call-ups/${(await world.publish(organizer)).id}/raise`;
+    await organizer.post(path, { payCents: 1800 });
+
+    const refusal = await organizer.refused('POST', path, { payCents: 1800 });
+
+    expect(refusal).toMatchObject({ status: 409, code: 'raise_not_higher' });
+  });
+
   test('ends when a payment starts', async () => {
     const { organizer, callUp } = await world.filledCallUp({ spots: 1 });
     await organizer.post('/payments', { callUpId: callUp.id, method: 'card' });

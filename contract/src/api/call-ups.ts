@@ -222,7 +222,7 @@ export const callUpRefusals = {
     pt: 'O valor já está no máximo de 200 €',
   },
   raise_not_higher: {
-    status: 400,
+    status: 409,
     en: 'The new pay must be more than {pay}',
     pt: 'O novo valor tem de ser superior a {pay}',
   },
