@@ -1,0 +1,8 @@
+import { defineConfig } from '@playwright/test';
+import browserTestConfig from '../../playwright.config';
+
+export default defineConfig({
+  ...browserTestConfig,
+  testDir: '.',
+  globalSetup: '../browser/support/export-app.ts',
+});
