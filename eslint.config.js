@@ -1,5 +1,6 @@
 import expo from 'eslint-config-expo/flat.js';
 import { defineConfig, globalIgnores } from 'eslint/config';
+import globals from 'globals';
 import typescript from 'typescript-eslint';
 
 const reactCode = ['app/**', 'dev/app/**', 'dev/console/page/**'];
@@ -57,5 +58,10 @@ export default defineConfig(
       '@typescript-eslint/no-misused-promises': 'error',
     },
   },
-  { files: tests, rules: { '@typescript-eslint/no-non-null-assertion': 'off' } },
+  {
+    files: tests,
+    languageOptions: { globals: { ...globals.node, ...globals.browser, NodeJS: 'readonly' } },
+    // tsc does not check tests, so ESLint has to catch their undefined names.
+    rules: { '@typescript-eslint/no-non-null-assertion': 'off', 'no-undef': 'error' },
+  },
 );
