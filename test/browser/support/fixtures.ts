@@ -15,7 +15,10 @@ import { serveApp } from './site';
 
 export { expect };
 
-type Open = (user?: User, options?: BrowserContextOptions & { path?: string }) => Promise<Page>;
+export type Open = (
+  user?: User,
+  options?: BrowserContextOptions & { path?: string },
+) => Promise<Page>;
 
 const PAST_EVERY_CALL_UP_MINUTES = 35 * 24 * 60;
 
