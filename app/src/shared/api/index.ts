@@ -13,7 +13,7 @@ export {
 } from './queries';
 export { fleeting, queryClient } from './query-client';
 export { randomId } from './random-id';
-export { onServerClock, serverNow, useNow } from './server-clock';
+export { onServerClock, serverNow, useClockSelector, useNow } from './server-clock';
 export { type ApiMutation, useApiMutation } from './useApiMutation';
 export { useDownload } from './useDownload';
 export { meQuery, rememberMe, useMe } from './useMe';

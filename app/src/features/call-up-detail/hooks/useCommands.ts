@@ -7,7 +7,7 @@ import {
 import { useMe } from '@/shared/api';
 import type { Action, IconName } from '@/shared/components/ui';
 import { useAppNavigation } from '@/shared/navigation';
-import { useTimeFormat } from '@/shared/time';
+import { useLiveTimeFormat } from '@/shared/time';
 import { awaiting, payOf } from '../standing';
 import { useCallUpStrings } from '../strings/screen';
 import type { StartTask } from '../tasks';
@@ -29,7 +29,7 @@ export type Commands = Partial<Record<CommandName, Command>>;
 export function useCommands(callUp: CallUpDetail, start: StartTask): Commands {
   const t = useCallUpStrings();
   const euros = useEuros();
-  const time = useTimeFormat();
+  const time = useLiveTimeFormat();
   const { navigate } = useAppNavigation();
   const { addToCalendar } = useHandOffs(callUp);
   const isOrganizer = useMe().id === callUp.organizerId;

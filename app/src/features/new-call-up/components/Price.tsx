@@ -11,7 +11,7 @@ import { useWatch } from 'react-hook-form';
 import { View } from 'react-native';
 import { Button, Notice, PriceBreakdown, Text } from '@/shared/components/ui';
 import { useLanguage } from '@/shared/i18n';
-import { useTimeFormat } from '@/shared/time';
+import { useLiveTimeFormat } from '@/shared/time';
 import { typedPaySchema } from '../draft';
 import type { DraftProps } from '../hooks/useCallUpForm';
 import { zoneOf } from '../start';
@@ -28,7 +28,7 @@ function useQuote({ control }: DraftProps): Quote | undefined {
 export function PriceSummary({ control }: DraftProps): ReactElement {
   const t = useNewCallUpStrings();
   const language = useLanguage();
-  const time = useTimeFormat();
+  const time = useLiveTimeFormat();
   const quote = useQuote({ control });
   const [start, venue] = useWatch({ control, name: ['startsAt', 'venue'] });
   const timeZone = zoneOf(venue);

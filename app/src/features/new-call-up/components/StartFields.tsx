@@ -4,7 +4,7 @@ import { useController, useWatch } from 'react-hook-form';
 import { View } from 'react-native';
 import { useAdapters } from '@/shared/adapters';
 import { ChoiceTiles, Field, FieldValue } from '@/shared/components/ui';
-import { useTimeFormat } from '@/shared/time';
+import { useLiveTimeFormat } from '@/shared/time';
 import type { DraftProps } from '../hooks/useCallUpForm';
 import { daysOnOffer, zoneOf } from '../start';
 import { useNewCallUpStrings } from '../strings';
@@ -14,7 +14,7 @@ const occurrences = ['first', 'second'] as const;
 
 export function StartFields({ control }: DraftProps): ReactElement {
   const t = useNewCallUpStrings();
-  const format = useTimeFormat();
+  const format = useLiveTimeFormat();
   const { DatePicker } = useAdapters();
   const timeZone = zoneOf(useWatch({ control, name: 'venue' }));
   const {

@@ -6,7 +6,7 @@ import { BackScreen } from '@/shared/components/layout';
 import { IconButton, Text, TextLink } from '@/shared/components/ui';
 import type { ScreenProps } from '@/shared/navigation';
 import { PushWarning } from '@/shared/push';
-import { useTimeFormat } from '@/shared/time';
+import { useLiveTimeFormat } from '@/shared/time';
 import { useMarkAllRead, useNotifications } from '../hooks/useNotifications';
 import { useOpenNotification } from '../hooks/useOpenNotification';
 import { useNotificationStrings } from '../strings';
@@ -29,7 +29,7 @@ function UnreadLine({ count }: { count: number }): ReactElement {
 
 export function NotificationsScreen({ navigation }: ScreenProps<'Notifications'>): ReactElement {
   const t = useNotificationStrings();
-  const time = useTimeFormat();
+  const time = useLiveTimeFormat();
   const inbox = useNotifications();
   const open = useOpenNotification();
   const newest = inbox.data?.pages[0];

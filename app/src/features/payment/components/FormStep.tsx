@@ -9,7 +9,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Button, Divider, IconLine, Notice } from '@/shared/components/ui';
 import { useLanguage } from '@/shared/i18n';
-import { useTimeFormat } from '@/shared/time';
+import { useLiveTimeFormat } from '@/shared/time';
 import type { Bill } from '../bill';
 import type { PaymentForm } from '../hooks/usePaymentForm';
 import { usePaymentStrings } from '../strings';
@@ -21,7 +21,7 @@ import { PaymentFrame } from './PaymentFrame';
 function Terms({ callUp, bill }: { callUp: CallUp; bill: Bill }): ReactElement {
   const t = usePaymentStrings();
   const language = useLanguage();
-  const time = useTimeFormat();
+  const time = useLiveTimeFormat();
   const freeUntil = fullRefundDeadline(callUp);
   return (
     <View className="gap-2">

@@ -2,7 +2,7 @@ import { type BookedAthlete, endOf } from '@reforco/contract';
 import type { ReactElement } from 'react';
 import { ConfirmSheet } from '@/shared/components/layout';
 import { Notice, PriceBreakdown, usePersonName } from '@/shared/components/ui';
-import { useTimeFormat } from '@/shared/time';
+import { useLiveTimeFormat } from '@/shared/time';
 import { confirmBooking } from '../../api/call-up-api';
 import { useEuros } from '../../hooks/useEuros';
 import { useTaskAction } from '../../hooks/useTaskAction';
@@ -21,7 +21,7 @@ export function ConfirmMatchSheet({
 }: ConfirmMatchSheetProps): ReactElement {
   const t = useSheetStrings();
   const euros = useEuros();
-  const time = useTimeFormat();
+  const time = useLiveTimeFormat();
   const nameOf = usePersonName();
   const totalCents = payOf(bookings);
   const pay = euros(totalCents);

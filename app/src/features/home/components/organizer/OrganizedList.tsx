@@ -1,7 +1,7 @@
 import { type CallUp, isFinished, type OrganizedCallUp } from '@reforco/contract';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { itemsOf } from '@/shared/api';
+import { itemsOf, useClockSelector } from '@/shared/api';
 import { PagedList } from '@/shared/components/feedback';
 import { ActionCard } from '@/shared/components/ui';
 import { useAppNavigation } from '@/shared/navigation';
@@ -16,7 +16,7 @@ function WaysToPublish({ callUps }: { callUps: CallUp[] }): ReactElement {
   const t = useHomeStrings();
   const time = useTimeFormat();
   const navigation = useAppNavigation();
-  const last = worthRepeating(callUps, time.now);
+  const last = useClockSelector((now) => worthRepeating(callUps, now));
   return (
     <View className="gap-2 pb-1">
       <ActionCard

@@ -1,7 +1,7 @@
 import type { DisputeCase, Role } from '@reforco/contract';
 import type { ReactElement } from 'react';
 import { Quote } from '@/shared/components/ui';
-import { useTimeFormat } from '@/shared/time';
+import { useLiveTimeFormat } from '@/shared/time';
 import { useDisputeStrings } from './strings';
 
 export const sides = ['organizer', 'athlete'] as const;
@@ -15,7 +15,7 @@ interface StatementProps {
 
 export function Statement({ dispute, side, numberOfLines }: StatementProps): ReactElement {
   const t = useDisputeStrings();
-  const time = useTimeFormat();
+  const time = useLiveTimeFormat();
   const field = side === 'organizer' ? 'reason' : 'answer';
   const text = dispute[field];
   const source = t(text === null ? 'noAnswer' : field, {

@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Badge, Card, Notice, PersonRow, Quote, Text } from '@/shared/components/ui';
 import { useLanguage } from '@/shared/i18n';
-import { useTimeFormat } from '@/shared/time';
+import { useLiveTimeFormat } from '@/shared/time';
 import { resolveReport } from '../../api/support-api';
 import { DecisionButton, type DecisionLook } from '../DecisionButton';
 import { useReportStrings } from './strings';
@@ -43,7 +43,7 @@ function ReportActions({ report }: { report: ReportCase }): ReactElement {
 export function ReportCard({ report }: { report: ReportCase }): ReactElement {
   const t = useReportStrings();
   const language = useLanguage();
-  const time = useTimeFormat();
+  const time = useLiveTimeFormat();
   const navigation = useNavigation();
   const { reported, content } = report;
   const subject = t(`subject.${report.subject}`);
