@@ -60,7 +60,7 @@ export function HistoryScreen(): ReactElement {
       <PagedList
         key={role}
         query={history}
-        sectionOf={({ startsAt, timeZone }) => time.month(startsAt, timeZone)}
+        getSectionTitle={({ startsAt, timeZone }) => time.month(startsAt, timeZone)}
         renderItem={(entry) => <ResultCard entry={entry} />}
         empty={<NoMatches role={role} />}
       />

@@ -55,7 +55,7 @@ export function WalletScreen(): ReactElement {
             </QueryView>
           )
         }
-        sectionOf={({ createdAt }) => time.month(createdAt)}
+        getSectionTitle={({ createdAt }) => time.month(createdAt)}
         renderItem={(txn) => <TransactionRow txn={txn} when={time.dayAndClock(txn.createdAt)} />}
         empty={<NoTransactions />}
       />

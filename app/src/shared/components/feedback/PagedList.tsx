@@ -22,6 +22,41 @@ function NextPage<Item>({ query }: { query: PagedQuery<Item> }): ReactElement | 
   return <FailedState compact error={query.error} onRetry={() => void query.fetchNextPage()} />;
 }
 
+interface ListRowProps<Item> {
+  item: Item;
+  renderItem: (item: Item) => ReactNode;
+  sectionTitle: string | undefined;
+  isFirstRow: boolean;
+  startsSection: boolean;
+  endsCard: boolean;
+  joined: boolean;
+}
+
+/** FlatList renders every mounted row again as it scrolls. As a component, the row is memoized. */
+function ListRow<Item>({
+  item,
+  renderItem,
+  sectionTitle,
+  isFirstRow,
+  startsSection,
+  endsCard,
+  joined,
+}: ListRowProps<Item>): ReactElement {
+  const joinedClasses = [
+    'border-x border-b border-raised bg-card px-4',
+    startsSection && 'rounded-t-2xl border-t',
+    endsCard && 'mb-2 rounded-b-2xl',
+  ];
+  return (
+    <>
+      {startsSection && sectionTitle ? (
+        <SectionHeading title={sectionTitle} className={clsx('pb-3', !isFirstRow && 'pt-3')} />
+      ) : null}
+      <View className={clsx(joined ? joinedClasses : 'pb-2')}>{renderItem(item)}</View>
+    </>
+  );
+}
+
 interface PagedListProps<Item> {
   query: PagedQuery<Item>;
   renderItem: (item: Item) => ReactNode;
@@ -29,8 +64,7 @@ interface PagedListProps<Item> {
   header?: ReactNode;
   skeleton?: ReactNode;
   /** An item's heading. Neighbours with the same heading make a section. */
-  sectionOf?: (item: Item) => string;
-  keyOf?: (item: Item) => string;
+  getSectionTitle?: (item: Item) => string;
   /** Draws each section's items as rows of one card, rather than as cards of their own. */
   joined?: boolean;
   /** For a header with data of its own. By default, pulling down refetches only the list. */
@@ -44,35 +78,31 @@ export function PagedList<Item extends { id: string }>({
   empty,
   header,
   skeleton,
-  sectionOf,
-  keyOf,
-  joined,
-  onRefresh = query.refetch,
+  getSectionTitle,
+  joined = false,
+  onRefresh,
 }: PagedListProps<Item>): ReactElement {
-  const refreshControl = useRefreshControl(onRefresh);
+  const refreshControl = useRefreshControl(onRefresh ?? query.refetch);
   const items = itemsOf(query.data);
 
   function renderRow({ item, index }: { item: Item; index: number }): ReactElement {
-    const section = sectionOf?.(item);
-    const isOutside = (neighbour: Item | undefined): boolean =>
-      !neighbour || sectionOf?.(neighbour) !== section;
-    const first = isOutside(items[index - 1]);
-    const joinedBox = joined && [
-      'border-x border-b border-raised bg-card px-4',
-      first && 'rounded-t-2xl border-t',
-      isOutside(items[index + 1]) && 'mb-2 rounded-b-2xl',
-    ];
+    const sectionTitle = getSectionTitle?.(item);
+    const isInSection = (neighbour: Item | undefined): boolean =>
+      neighbour !== undefined && getSectionTitle?.(neighbour) === sectionTitle;
     return (
-      <>
-        {first && section ? (
-          <SectionHeading title={section} className={clsx('pb-3', index > 0 && 'pt-3')} />
-        ) : null}
-        <View className={clsx(joinedBox || 'pb-2')}>{renderItem(item)}</View>
-      </>
+      <ListRow
+        item={item}
+        renderItem={renderItem}
+        sectionTitle={sectionTitle}
+        isFirstRow={index === 0}
+        startsSection={!isInSection(items[index - 1])}
+        endsCard={joined && !isInSection(items[index + 1])}
+        joined={joined}
+      />
     );
   }
 
-  function loadMore(): void {
+  function loadNextPage(): void {
     if (query.hasNextPage && !query.isFetchNextPageError)
       void query.fetchNextPage({ cancelRefetch: false });
   }
@@ -80,7 +110,6 @@ export function PagedList<Item extends { id: string }>({
   return (
     <FlatList
       data={items}
-      keyExtractor={keyOf}
       renderItem={renderRow}
       ListHeaderComponent={
         <View className={clsx('gap-4', Boolean(header) && 'pb-4')}>
@@ -92,9 +121,12 @@ export function PagedList<Item extends { id: string }>({
       }
       ListFooterComponent={<NextPage query={query} />}
       // Withheld during a refresh, so that an end reached meanwhile is reported after it.
-      onEndReached={query.hasNextPage && !query.isFetching ? loadMore : undefined}
+      onEndReached={query.hasNextPage && !query.isFetching ? loadNextPage : undefined}
       onEndReachedThreshold={1.5}
-      windowSize={9}
+      // Small batches keep each render short, so that a tap does not wait behind one.
+      initialNumToRender={6}
+      maxToRenderPerBatch={4}
+      windowSize={7}
       refreshControl={refreshControl}
       keyboardShouldPersistTaps="handled"
       contentContainerClassName="p-4"

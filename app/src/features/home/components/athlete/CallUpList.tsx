@@ -30,7 +30,7 @@ export function CallUpList({ filter, empty }: CallUpListProps): ReactElement {
     <PagedList
       query={callUps}
       header={header}
-      sectionOf={dayOf}
+      getSectionTitle={dayOf}
       renderItem={(callUp) => <OfferCard callUp={callUp} />}
       empty={empty}
     />

@@ -51,7 +51,7 @@ export function OrganizedList(): ReactElement {
     <PagedList
       query={callUps}
       header={<WaysToPublish callUps={itemsOf(callUps.data)} />}
-      sectionOf={groupOf}
+      getSectionTitle={groupOf}
       renderItem={(callUp) => <OrganizedCard callUp={callUp} />}
       empty={<HowItWorks />}
     />
