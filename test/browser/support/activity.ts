@@ -1,5 +1,11 @@
 import type { Page } from '@playwright/test';
 
+declare global {
+  interface Window {
+    reactCommitCount: number;
+  }
+}
+
 /** Returns a live list of the API requests that `page` sends from now on. */
 export function recordRequests(page: Page): URL[] {
   const urls: URL[] = [];
@@ -20,15 +26,15 @@ export async function installCommitCounter(page: Page): Promise<void> {
     const hook = {
       supportsFiber: true,
       inject: () => 1,
-      onCommitFiberRoot: () => performance.mark('react-commit'),
+      onCommitFiberRoot: () => window.reactCommitCount++,
     };
-    Object.assign(window, { __REACT_DEVTOOLS_GLOBAL_HOOK__: hook });
+    Object.assign(window, { reactCommitCount: 0, __REACT_DEVTOOLS_GLOBAL_HOOK__: hook });
   });
   await page.reload();
 }
 
 export function getCommitCount(page: Page): Promise<number> {
-  return page.evaluate(() => performance.getEntriesByName('react-commit').length);
+  return page.evaluate(() => window.reactCommitCount);
 }
 
 /** Drives React Native's `AppState`. Headless Chromium never hides a page itself. */
