@@ -1,5 +1,12 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
-import { type ReactElement, type ReactNode, type Ref, use, useState } from 'react';
+import {
+  type ReactElement,
+  type ReactNode,
+  type Ref,
+  use,
+  useDeferredValue,
+  useState,
+} from 'react';
 import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useOnline } from '@/shared/api';
@@ -32,6 +39,8 @@ export function Screen({
   const online = useOnline();
   const [savedAt, setSavedAt] = useState(0);
   const refreshControl = useRefreshControl(onRefresh);
+  // The header is committed first, so that the transition starts while the body renders.
+  const showsBody = useDeferredValue(true, false);
 
   return (
     <View className="flex-1 bg-page" style={{ paddingTop: insets.top, paddingBottom: bottomInset }}>
@@ -46,13 +55,15 @@ export function Screen({
               keyboardShouldPersistTaps="handled"
               contentContainerClassName="grow gap-4 p-4 pb-6"
             >
-              {children}
+              {showsBody && children}
             </ScrollView>
           ) : (
-            <View className="flex-1">{children}</View>
+            <View className="flex-1">{showsBody && children}</View>
           )}
         </ReportSavedAt>
-        {footer ? <View className="gap-2 border-t border-raised px-4 py-3">{footer}</View> : null}
+        {showsBody && footer ? (
+          <View className="gap-2 border-t border-raised px-4 py-3">{footer}</View>
+        ) : null}
       </KeyboardAvoidingView>
     </View>
   );

@@ -1,4 +1,4 @@
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useDeferredValue, useState } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useMe } from '@/shared/api';
 import { EmptyState } from '@/shared/components/feedback';
@@ -33,9 +33,14 @@ export function AthleteHome(): ReactElement {
   const home = homeOf(me);
   const [view, setView] = useState<'list' | 'map'>('list');
   const [filter, setFilter] = useCallUpFilter();
+  // The tab or chip changes at once, and the list or map follows in an interruptible render.
+  const deferredView = useDeferredValue(view);
+  const deferredFilter = useDeferredValue(filter);
   if (!home || me.sports.length === 0) return <NoSportYet />;
 
-  const empty = <NoCallUps compact={view === 'map'} filter={filter} onChange={setFilter} />;
+  const empty = (
+    <NoCallUps compact={deferredView === 'map'} filter={deferredFilter} onChange={setFilter} />
+  );
   return (
     <>
       <View className="gap-1.5 px-4">
@@ -49,10 +54,10 @@ export function AthleteHome(): ReactElement {
         />
         <FilterChips filter={filter} onChange={setFilter} />
       </View>
-      {view === 'list' ? (
-        <CallUpList key={JSON.stringify(filter)} filter={filter} empty={empty} />
+      {deferredView === 'list' ? (
+        <CallUpList key={JSON.stringify(deferredFilter)} filter={deferredFilter} empty={empty} />
       ) : (
-        <CallUpMap home={home} radiusKm={me.radiusKm} filter={filter} empty={empty} />
+        <CallUpMap home={home} radiusKm={me.radiusKm} filter={deferredFilter} empty={empty} />
       )}
     </>
   );

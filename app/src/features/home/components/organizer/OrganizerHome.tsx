@@ -1,4 +1,4 @@
-import { type ComponentType, type ReactElement, useState } from 'react';
+import { type ComponentType, type ReactElement, useDeferredValue, useState } from 'react';
 import { UnderlineTabs } from '@/shared/components/ui';
 import { useHomeStrings } from '../../strings';
 import { OrganizedList } from './OrganizedList';
@@ -10,6 +10,7 @@ export function OrganizerHome({
 }): ReactElement {
   const t = useHomeStrings();
   const [view, setView] = useState<'callUps' | 'athletes'>('callUps');
+  const deferredView = useDeferredValue(view);
   return (
     <>
       <UnderlineTabs
@@ -21,7 +22,7 @@ export function OrganizerHome({
         onChange={setView}
         className="mx-4"
       />
-      {view === 'callUps' ? <OrganizedList /> : <NearbyAthletes />}
+      {deferredView === 'callUps' ? <OrganizedList /> : <NearbyAthletes />}
     </>
   );
 }
