@@ -62,8 +62,8 @@ export const authRoutes = {
 export const authRefusals = {
   wrong_code: {
     status: 400,
-    en: 'That code is wrong or has expired. Check it, or ask for a new one',
-    pt: 'Esse código está errado ou expirou. Confirma-o ou pede um novo',
+    en: 'That code is wrong or has expired. Only the newest works, and only once. You can ask for another',
+    pt: 'Esse código está errado ou expirou. Só o mais recente funciona, e só uma vez. Podes pedir outro',
   },
   recent_sign_in_required: {
     status: 403,

@@ -3,7 +3,7 @@ import type { DownloadedFile, SharedLink } from '@/shared/adapters';
 import { showToast } from '@/shared/components/feedback';
 import { currentLanguage } from '@/shared/i18n';
 
-const copied: Wording = { en: 'Link copied', pt: 'Ligação copiada' };
+const copied: Wording = { en: 'Link copied', pt: 'Link copiado' };
 
 export async function downloadFile({ name, mediaType, content }: DownloadedFile): Promise<void> {
   const href = URL.createObjectURL(new Blob([content], { type: mediaType }));

@@ -13,7 +13,10 @@ export const useSettingsStrings = defineStrings('settings', {
       title: 'Notifications',
       inApp: 'In the app',
       byMail: 'By e-mail',
-      note: 'We e-mail these only while the app is closed. Receipts and notices about your account’s safety always go.',
+      inAppNote: 'A topic that is off raises no alert and stays out of Notifications.',
+      byMailNote:
+        'We e-mail these only while the app is closed. Receipts and notices about your account are always sent.',
+      offlineNote: 'You can change these when the connection returns.',
     },
     topics: {
       callUps: 'New games, raised pay and invitations',
@@ -35,6 +38,8 @@ export const useSettingsStrings = defineStrings('settings', {
       writeTo: 'Write to {{address}}',
       terms: 'Terms',
       privacy: 'Privacy notice',
+      unavailable: 'The contact and the terms could not be loaded',
+      retry: 'Check your connection, then tap to try again',
     },
     account: {
       title: 'Account',
@@ -61,7 +66,10 @@ export const useSettingsStrings = defineStrings('settings', {
       title: 'Notificações',
       inApp: 'Na aplicação',
       byMail: 'Por e-mail',
-      note: 'Só enviamos estes e-mails com a aplicação fechada. Os recibos e os avisos de segurança da conta seguem sempre.',
+      inAppNote: 'Um tema desligado não dá aviso nem aparece nas Notificações.',
+      byMailNote:
+        'Só enviamos estes e-mails com a aplicação fechada. Os recibos e os avisos de segurança da conta seguem sempre.',
+      offlineNote: 'Podes alterar estas opções quando a ligação voltar.',
     },
     topics: {
       callUps: 'Novos jogos, subidas de valor e convites',
@@ -83,6 +91,8 @@ export const useSettingsStrings = defineStrings('settings', {
       writeTo: 'Escreve para {{address}}',
       terms: 'Termos',
       privacy: 'Política de privacidade',
+      unavailable: 'Não foi possível carregar o contacto e os termos',
+      retry: 'Verifica a ligação e toca para tentar de novo',
     },
     account: {
       title: 'Conta',

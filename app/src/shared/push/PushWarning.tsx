@@ -6,12 +6,12 @@ import { usePush } from './usePush';
 const useStrings = defineStrings('push', {
   en: {
     title: 'Push notifications are off',
-    text: 'You may miss call-ups. They still arrive in the list under the bell.',
+    text: 'You may miss call-ups. They still show in Notifications when you open the app.',
     dismiss: 'Got it',
   },
   pt: {
     title: 'As notificações push estão desligadas',
-    text: 'Podes perder convocatórias. Continuam a chegar à lista do sino.',
+    text: 'Podes perder convocatórias. Continuam a aparecer nas Notificações quando abres a aplicação.',
     dismiss: 'Percebi',
   },
 });

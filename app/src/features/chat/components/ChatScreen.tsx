@@ -12,6 +12,7 @@ import { useChatStrings } from '../strings';
 import { Composer } from './Composer';
 import { LineMenu } from './LineMenu';
 import { MessageList } from './MessageList';
+import { ThreadSkeleton } from './ThreadSkeleton';
 
 export function ChatScreen({ route }: ScreenProps<'Chat'>): ReactElement {
   const { callUpId } = route.params;
@@ -52,8 +53,8 @@ export function ChatScreen({ route }: ScreenProps<'Chat'>): ReactElement {
           onShowNewest={showNewest}
         />
       ) : (
-        <ScrollView contentContainerClassName="p-4">
-          <QueryView query={query}>
+        <ScrollView contentContainerClassName="grow p-4">
+          <QueryView query={query} skeleton={<ThreadSkeleton />}>
             {() => (
               <EmptyState icon="chatbubbles-outline" title={t('empty')} text={t('whoReads')} />
             )}

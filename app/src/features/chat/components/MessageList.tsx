@@ -1,6 +1,7 @@
 import { memo, type ReactElement, type Ref, useState } from 'react';
 import { ActivityIndicator, FlatList, View } from 'react-native';
-import { FailedState } from '@/shared/components/feedback';
+import { isRefusal } from '@/shared/api';
+import { FailedState, useReportSavedAt } from '@/shared/components/feedback';
 import { IconButton, Text } from '@/shared/components/ui';
 import { colors } from '@/shared/theme';
 import { type TimeFormat, useTimeFormat } from '@/shared/time';
@@ -52,16 +53,18 @@ const Row = memo(function Row({ line, earlier, time, onChoose }: RowProps): Reac
   );
 });
 
-function Earlier({ query }: Pick<Thread, 'query'>): ReactElement | null {
+function OlderMessagesStatus({ query }: Pick<Thread, 'query'>): ReactElement | null {
   const t = useChatStrings();
   if (query.isFetchNextPageError)
     return <FailedState compact error={query.error} onRetry={() => void query.fetchNextPage()} />;
-  if (query.isFetchingNextPage)
+  if (query.isLoadingError && !isRefusal(query.error, 'not_in_chat'))
+    return <FailedState compact error={query.error} onRetry={() => void query.refetch()} />;
+  if (query.isLoading || query.isFetchingNextPage)
     return <ActivityIndicator aria-label={t('loading')} color={colors.lime} className="py-4" />;
-  if (query.hasNextPage || !query.isSuccess) return null;
+  if (query.hasNextPage || query.isError) return null;
   return (
     <Text variant="caption" tone="quiet" className="px-4 text-center">
-      {t('whoReads')}
+      {t(query.isSuccess ? 'whoReads' : 'notLoaded')}
     </Text>
   );
 }
@@ -83,6 +86,7 @@ export function MessageList({
   const time = useTimeFormat();
   const userId = useUserId();
   const [scrolledBack, setScrolledBack] = useState(false);
+  useReportSavedAt(query);
   const canLoadMore = query.hasNextPage && !query.isFetching && !query.isError;
 
   return (
@@ -99,7 +103,7 @@ export function MessageList({
         renderItem={({ item, index }) => (
           <Row line={item} earlier={lines[index + 1]} time={time} onChoose={onChoose} />
         )}
-        ListFooterComponent={<Earlier query={query} />}
+        ListFooterComponent={<OlderMessagesStatus query={query} />}
         onEndReached={canLoadMore ? () => query.fetchNextPage({ cancelRefetch: false }) : undefined}
         onEndReachedThreshold={2}
         onScroll={({ nativeEvent }) => setScrolledBack(nativeEvent.contentOffset.y > NEAR_NEWEST)}

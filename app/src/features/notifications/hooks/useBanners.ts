@@ -19,6 +19,12 @@ function isOnScreen({ kind, callUpId }: Notification, route: Route<string> | und
   return route?.name === toldByScreen[kind] && Object(route?.params).callUpId === callUpId;
 }
 
+/** A refund follows a drop-out or a verdict within seconds, and would replace that banner. */
+function shouldShowBanner(notification: Notification, route: Route<string> | undefined): boolean {
+  const { read, kind } = notification;
+  return !read && kind !== 'refund_sent' && !isOnScreen(notification, route);
+}
+
 /** Raises one banner for each burst of the Notifier's events. */
 export function useBanners(): void {
   const t = useNotificationStrings();
@@ -27,9 +33,9 @@ export function useBanners(): void {
   const container = use(NavigationContainerRefContext);
   const open = useOpenNotification();
 
-  const announce = useEffectEvent((events: Notification[]) => {
+  const showBanner = useEffectEvent((events: Notification[]) => {
     const route = container?.getCurrentRoute();
-    const [newest, ...others] = events.filter((event) => !event.read && !isOnScreen(event, route));
+    const [newest, ...others] = events.filter((event) => shouldShowBanner(event, route));
     if (!newest) return;
     haptics.tap();
     if (others.length === 0) {
@@ -46,7 +52,7 @@ export function useBanners(): void {
     () =>
       inBursts<Notification>(
         (listener) => notifier.onEvent(listener),
-        (events) => announce(events),
+        (events) => showBanner(events),
       ),
     [notifier],
   );

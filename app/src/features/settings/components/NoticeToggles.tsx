@@ -23,10 +23,11 @@ export function NoticeToggles(): ReactElement {
   const [preferences, change] = usePreferences();
   const [channel, setChannel] = useState<'mutedInApp' | 'mutedByMail'>('mutedInApp');
   const muted = preferences[channel];
+  const channelNote = channel === 'mutedInApp' ? 'inAppNote' : 'byMailNote';
 
-  function toggle(topic: NoticeTopic, on: boolean): void {
+  function setTopicEnabled(topic: NoticeTopic, enabled: boolean): void {
     const others = muted.filter((each) => each !== topic);
-    change({ [channel]: on ? others : [...others, topic] });
+    change({ [channel]: enabled ? others : [...others, topic] });
   }
 
   return (
@@ -41,6 +42,9 @@ export function NoticeToggles(): ReactElement {
         value={channel}
         onChange={setChannel}
       />
+      <Text variant="caption" tone="grey" className="px-1">
+        {t(`notices.${online ? channelNote : 'offlineNote'}`)}
+      </Text>
       <RowGroup>
         {noticeTopics.map((topic) => (
           <ToggleRow
@@ -50,13 +54,10 @@ export function NoticeToggles(): ReactElement {
             detail={t(`topics.${topic}`)}
             value={!muted.includes(topic)}
             disabled={!online}
-            onChange={(on) => toggle(topic, on)}
+            onChange={(enabled) => setTopicEnabled(topic, enabled)}
           />
         ))}
       </RowGroup>
-      <Text variant="caption" tone="grey" className="px-1">
-        {t('notices.note')}
-      </Text>
     </Section>
   );
 }
