@@ -1,3 +1,6 @@
+import { once } from 'node:events';
+import { get as httpGet } from 'node:http';
+import { text as readText } from 'node:stream/consumers';
 import { describe, expect, test } from 'vitest';
 import { startWorld } from '../support/api-world';
 import { noticesOf } from '../support/books';
@@ -156,6 +159,13 @@ describe('sharing', () => {
 
     await organizer.post(`/call-ups/${id}/cancel`);
     expect(await world.anonymous.get(`/c/${id}`)).toContain('not taking applications');
+  });
+
+  test('the preview is in Portuguese for a request without Accept-Language', async () => {
+    const { id } = await world.publish(organizer);
+    // fetch always sends the header.
+    const [response] = await once(httpGet(`${organizer.baseUrl}/c/${id}`), 'response');
+    expect(await readText(response)).toMatch(/og:description[^>]*15\s€ para jogar/);
   });
 
   test('a link that was cut short gets a page that says so', async () => {

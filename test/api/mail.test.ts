@@ -111,6 +111,20 @@ describe('notices', () => {
   });
 });
 
+test('a notice mail lists the game, its start and its venue', async () => {
+  const { athletes } = await world.filledCallUp({ spots: 1, ...pontaDelgada });
+  const [mail] = await noticesMailedTo(athletes[0]);
+  expect(mail.text).toMatch(
+    /Game: Soccer · Goalkeeper\nWhen: .+ \(Azores\)\nWhere: Campo da Boavista/,
+  );
+});
+
+test('a truncated unsubscribe link gets a page that points to Settings', async () => {
+  const { id } = await world.signUp();
+  const { status, body } = await world.anonymous.request('GET', `/unsubscribe/${id}/roster/3f`);
+  expect([status, body]).toEqual([404, expect.stringContaining('under Settings')]);
+});
+
 describe('a call-up', () => {
   const publish = async (changes: Json) =>
     world.publish(await world.signUp({ sports: [] }), changes);

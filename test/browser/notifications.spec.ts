@@ -104,3 +104,18 @@ test('with push denied the user is warned, and the list still updates', async ({
   await expect(getBanner(page)).toHaveCount(0);
   expect((await athlete.get('/me')).pushToken).toBeNull();
 });
+
+test('the unsubscribe link in a mail disables its topic', async ({ world, open }) => {
+  const { organizer } = await world.filledCallUp({ spots: 1 });
+  await world.advance(0);
+  const [mail] = await world.mailTo(organizer.email);
+  const page = await open(undefined, { path: 'about:blank' });
+  await page.setContent(mail.html);
+  await expectAccessible(page);
+
+  await page.getByRole('link', { name: 'Unsubscribe' }).click();
+  await getButton(page, 'Unsubscribe').click();
+
+  await expect(page.getByRole('heading', { name: 'You are unsubscribed' })).toBeVisible();
+  expect((await organizer.get('/me')).mutedByMail).toEqual(['roster']);
+});

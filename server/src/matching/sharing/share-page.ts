@@ -14,14 +14,15 @@ const APP_LINK = 'reforco://';
 
 const wordings = {
   en: {
-    wanted: 'A team is short of players at {venue} on {start}. It pays {pay} a player.',
+    preview: '{pay} to play on {start}. {venue}.',
+    offer: 'A team is short of players. Each one gets:',
     when: 'When',
     where: 'Where',
     duration: 'Duration',
     spotsLeft: 'Spots left',
     apply: 'Apply in the app',
     closed:
-      'If you are part of this game, everything about it is in the app. It is not taking applications now.',
+      'This call-up is not taking applications now. If you are part of it, the latest is in the app.',
     view: 'View it in the app',
     missingTitle: 'We could not find this call-up',
     missing:
@@ -31,19 +32,20 @@ const wordings = {
       'Reforço connects teams that are a player short with athletes nearby, who get paid to play.',
   },
   pt: {
-    wanted: 'Uma equipa precisa de reforços em {venue}, a {start}. Paga {pay} por atleta.',
+    preview: '{pay} para jogar a {start}. {venue}.',
+    offer: 'Uma equipa precisa de reforços. Cada atleta recebe:',
     when: 'Quando',
     where: 'Onde',
     duration: 'Duração',
-    spotsLeft: 'Vagas livres',
-    apply: 'Candidatar-me na aplicação',
+    spotsLeft: 'Vagas',
+    apply: 'Candidatar-me',
     closed:
-      'Se fazes parte deste jogo, tens tudo na aplicação. De momento não aceita candidaturas.',
+      'Esta convocatória não está a aceitar candidaturas. Se fazes parte dela, acompanha-a na aplicação.',
     view: 'Ver na aplicação',
     missingTitle: 'Não encontrámos esta convocatória',
     missing:
       'O link pode estar incompleto, ou a convocatória foi removida. Pode haver outras perto de ti.',
-    browse: 'Ver convocatórias perto de mim',
+    browse: 'Ver convocatórias',
     about: 'O Reforço liga equipas a que falta alguém a atletas da zona, que recebem para jogar.',
   },
 } satisfies Record<Language, Record<string, string>>;
@@ -60,7 +62,7 @@ function missingContent(language: Language): Content {
 }
 
 /** Anyone can open this page, so it leaves out the organizer and the notes, which may name people. */
-function callUpContent(callUp: CallUpRow, language: Language): Content {
+function buildCallUpContent(callUp: CallUpRow, language: Language): Content {
   const words = wordings[language];
   const title = callUpTitle(callUp, language);
   const url = `${APP_LINK}c/${callUp.id}`;
@@ -75,7 +77,8 @@ function callUpContent(callUp: CallUpRow, language: Language): Content {
   const pay = formatShortEuros(callUp.payCents, language);
   return {
     title,
-    paragraphs: [fillIn(words.wanted, { venue: callUp.venueName, start, pay })],
+    previewText: fillIn(words.preview, { venue: callUp.venueName, start, pay }),
+    paragraphs: [words.offer],
     figure: formatEuros(callUp.payCents, language),
     facts: [...facts, [words.spotsLeft, String(callUp.spots - callUp.spotsFilled)]],
     action: { label: words.apply, url },
@@ -89,7 +92,7 @@ export function sharePage(
 ): Letter {
   const stores = Object.entries({ 'App Store': APP_STORE_URL, 'Google Play': PLAY_STORE_URL });
   return {
-    ...(callUp ? callUpContent(callUp, language) : missingContent(language)),
+    ...(callUp ? buildCallUpContent(callUp, language) : missingContent(language)),
     language,
     footnote: wordings[language].about,
     footerLinks: stores.flatMap(([label, url]) => (url ? [{ label, url }] : [])),

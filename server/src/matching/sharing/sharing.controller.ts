@@ -1,4 +1,4 @@
-import { Controller, HttpStatus, Inject, Res, StreamableFile } from '@nestjs/common';
+import { Controller, Headers, HttpStatus, Inject, Res, StreamableFile } from '@nestjs/common';
 import { idSchema } from '@reforco/contract';
 import type { FastifyReply } from 'fastify';
 import { Clock } from '../../platform/clock';
@@ -24,10 +24,13 @@ export class SharingController {
   ) {}
 
   @Serve('sharePage')
-  async page(
-    @Input() { params, language }: Call<'sharePage'>,
+  async renderSharePage(
+    @Input() { params, language: preferredLanguage }: Call<'sharePage'>,
+    @Headers('accept-language') acceptLanguage: string | undefined,
     @Res({ passthrough: true }) reply: FastifyReply,
   ): Promise<string> {
+    // A link-preview crawler may send no Accept-Language, and its readers are in Portugal.
+    const language = acceptLanguage ? preferredLanguage : 'pt';
     const id = idSchema.safeParse(params.id).data;
     const callUp = id ? await this.callUps.findPublic(id) : undefined;
     void reply.status(callUp ? HttpStatus.OK : HttpStatus.NOT_FOUND);

@@ -1,102 +1,96 @@
 import type { Language, NotificationKind } from '@reforco/contract';
 
-/** What each notification says, in the app and by mail. `wordsFor` fills in the braces. */
-export const texts: Record<NotificationKind, Record<Language, [title: string, body: string]>> = {
+/** Templates for the app and for mail. Each channel adds the call-up's details in its own layout. */
+export const texts: Record<NotificationKind, Record<Language, [title: string, detail?: string]>> = {
   call_up_nearby: {
-    en: ['New call-up near you: {pay}', '{game}, {start}, {venue}.'],
-    pt: ['Convocatória perto de ti: {pay}', '{game}, {start}, {venue}.'],
+    en: ['New call-up near you: {pay}'],
+    pt: ['Convocatória perto de ti: {pay}'],
   },
   pay_raised: {
-    en: ['A call-up now pays {pay}', '{game}, {start}, {venue}.'],
-    pt: ['Uma convocatória subiu para {pay}', '{game}, {start}, {venue}.'],
+    en: ['A call-up now pays {pay}'],
+    pt: ['Uma convocatória subiu para {pay}'],
   },
   invited: {
-    en: ['{name} invited you to play', '{game}, {start}, {venue}. It pays {pay}.'],
-    pt: ['{name} convidou-te para jogar', '{game}, {start}, {venue}. Paga {pay}.'],
+    en: ['{name} invited you to play', 'It pays {pay}. Apply if you can play.'],
+    pt: ['{name} convidou-te para jogar', 'Ganhas {pay}. Candidata-te se puderes jogar.'],
   },
   applied: {
-    en: ['{name} applied', '{game}, {start}. Accept or reject the application.'],
-    pt: ['{name} candidatou-se', '{game}, {start}. Aceita ou recusa a candidatura.'],
+    en: ['{name} applied', 'Pick who plays, and pay before {payBy}.'],
+    pt: ['{name} candidatou-se', 'Escolhe quem joga e paga até {payBy}.'],
   },
   application_withdrawn: {
-    en: ['{name} withdrew their application', '{game}, {start}.'],
-    pt: ['{name} retirou a candidatura', '{game}, {start}.'],
+    en: ['{name} withdrew their application'],
+    pt: ['{name} retirou a candidatura'],
   },
   accepted: {
-    en: ['You were accepted', '{game}, {start}. The organizer has until {payBy} to pay.'],
-    pt: [
-      'A tua candidatura foi aceite',
-      '{game}, {start}. O organizador tem até {payBy} para pagar.',
-    ],
+    en: ['You were accepted', 'The organizer has until {payBy} to pay.'],
+    pt: ['A tua candidatura foi aceite', 'O organizador tem até {payBy} para pagar.'],
   },
   rejected: {
-    en: ['You were not picked this time', '{game}, {start}. You are free for another game.'],
-    pt: ['A tua candidatura não foi aceite', '{game}, {start}. Ficas livre para outro jogo.'],
+    en: ['You were not picked this time', 'You are free for another game.'],
+    pt: ['A tua candidatura não foi aceite', 'Ficas livre para outro jogo.'],
   },
   application_expired: {
-    en: ['The team is complete', '{game}, {start}. You are free for another game.'],
-    pt: ['A equipa ficou completa', '{game}, {start}. Ficas livre para outro jogo.'],
+    en: ['The team is complete', 'You are free for another game.'],
+    pt: ['A equipa ficou completa', 'Ficas livre para outro jogo.'],
   },
   dropped_out: {
-    en: ['{name} dropped out', '{game}, {start}. Open the call-up to fill the spot again.'],
-    pt: ['{name} desistiu', '{game}, {start}. Abre a convocatória para preencher a vaga.'],
+    en: ['{name} dropped out', 'Open the call-up to fill the spot again.'],
+    pt: ['{name} desistiu', 'Abre a convocatória para preencher a vaga.'],
   },
   call_up_cancelled: {
-    en: ['The call-up was cancelled', '{game}, {start}, {venue}.'],
-    pt: ['A convocatória foi cancelada', '{game}, {start}, {venue}.'],
+    en: ['The call-up was cancelled'],
+    pt: ['A convocatória foi cancelada'],
   },
   call_up_lapsed: {
-    en: ['Your call-up was cancelled', '{game}, {start}. It was not paid in time.'],
-    pt: ['A tua convocatória foi cancelada', '{game}, {start}. Não foi paga a tempo.'],
+    en: ['Your call-up was cancelled', 'It was not paid in time.'],
+    pt: ['A tua convocatória foi cancelada', 'Não foi paga a tempo.'],
   },
   payment_succeeded: {
-    en: ['You paid {amount}', '{game}, {start}. It is held until you confirm the match.'],
-    pt: ['Pagaste {amount}', '{game}, {start}. O valor fica retido até confirmares o jogo.'],
+    en: ['You paid {amount}', 'It is held until you confirm the match.'],
+    pt: ['Pagaste {amount}', 'O valor fica retido até confirmares o jogo.'],
   },
   payment_failed: {
-    en: ['Your payment did not go through', '{game}, {venue}. Try again before {payBy}.'],
-    pt: ['O pagamento não foi concluído', '{game}, {venue}. Tenta de novo até {payBy}.'],
+    en: ['Your payment did not go through', 'Try again before {payBy}.'],
+    pt: ['O pagamento não foi concluído', 'Tenta de novo até {payBy}.'],
   },
   pay_held: {
-    en: [
-      'The game is paid: {amount} is held for you',
-      '{game}, {start}, {venue}. Have a good game.',
-    ],
-    pt: ['O jogo está pago: {amount} retidos para ti', '{game}, {start}, {venue}. Bom jogo.'],
+    en: ['The game is paid: {amount} is held for you'],
+    pt: ['O jogo está pago: {amount} retidos para ti'],
   },
   pay_released: {
-    en: ['You earned {amount}', '{game}, {start}. The money is available in your wallet.'],
-    pt: ['Ganhaste {amount}', '{game}, {start}. O valor está disponível na tua carteira.'],
+    en: ['You earned {amount}', 'The money is available in your wallet.'],
+    pt: ['Ganhaste {amount}', 'O valor está disponível na tua carteira.'],
   },
   refund_sent: {
-    en: ['{amount} was refunded', '{game}, {start}. It goes back the way that you paid.'],
-    pt: ['Reembolso de {amount} enviado', '{game}, {start}. Volta pelo meio com que pagaste.'],
+    en: ['{amount} was refunded', 'It goes back the way that you paid.'],
+    pt: ['Reembolso de {amount} enviado', 'Volta pelo meio com que pagaste.'],
   },
   refund_delayed: {
-    en: ['Your refund of {amount} is delayed', '{game}, {start}. We will send it again.'],
-    pt: ['O reembolso de {amount} está atrasado', '{game}, {start}. Vamos enviá-lo de novo.'],
+    en: ['Your refund of {amount} is delayed', 'We will send it again.'],
+    pt: ['O reembolso de {amount} está atrasado', 'Vamos enviá-lo de novo.'],
   },
   dispute_opened: {
     en: [
       'The organizer reported a problem',
-      '{game}, {start}. Your pay stays held until support decides. Give your side.',
+      'Your pay stays held until support decides. Give your side.',
     ],
     pt: [
       'O organizador comunicou um problema',
-      '{game}, {start}. O valor fica retido até o apoio decidir. Dá a tua versão.',
+      'O valor fica retido até o apoio decidir. Dá a tua versão.',
     ],
   },
   dispute_answered: {
-    en: ['{name} gave their side', '{game}, {start}. Support decides next.'],
-    pt: ['{name} deu a sua versão', '{game}, {start}. Segue-se a decisão do apoio.'],
+    en: ['{name} gave their side', 'Support decides next.'],
+    pt: ['{name} deu a sua versão', 'Segue-se a decisão do apoio.'],
   },
   dispute_released: {
-    en: ['Support released the pay to the athlete', '{game}, {start}. The dispute is closed.'],
-    pt: ['O apoio decidiu pagar ao atleta', '{game}, {start}. A disputa está encerrada.'],
+    en: ['Support released the pay to the athlete', 'The dispute is closed.'],
+    pt: ['O apoio decidiu pagar ao atleta', 'A disputa está encerrada.'],
   },
   dispute_refunded: {
-    en: ['Support refunded the organizer', '{game}, {start}. The dispute is closed.'],
-    pt: ['O apoio reembolsou o organizador', '{game}, {start}. A disputa está encerrada.'],
+    en: ['Support refunded the organizer', 'The dispute is closed.'],
+    pt: ['O apoio reembolsou o organizador', 'A disputa está encerrada.'],
   },
   payout_account_ready: {
     en: ['Your bank account is verified', 'You can withdraw your winnings from the wallet.'],
@@ -115,40 +109,28 @@ export const texts: Record<NotificationKind, Record<Language, [title: string, bo
     pt: ['O levantamento falhou', '{amount} voltaram à carteira. Confirma a tua conta bancária.'],
   },
   review_open: {
-    en: ['How was the game?', '{game}, {start}. You have 14 days to leave a review.'],
-    pt: ['Como correu o jogo?', '{game}, {start}. Tens 14 dias para deixar uma avaliação.'],
+    en: ['How was the game?', 'You have 14 days to leave a review.'],
+    pt: ['Como correu o jogo?', 'Tens 14 dias para deixar uma avaliação.'],
   },
   reviewed: {
     en: ['{name} reviewed you', 'The review is on your profile.'],
     pt: ['{name} avaliou-te', 'A avaliação está no teu perfil.'],
   },
   message: {
-    en: ['New message from {name}', '{game}, {start}.'],
-    pt: ['Nova mensagem de {name}', '{game}, {start}.'],
+    en: ['New message from {name}'],
+    pt: ['Nova mensagem de {name}'],
   },
   pay_reminder: {
-    en: [
-      'Pay to keep your players',
-      '{game}, {venue}. The call-up is cancelled unless you pay before {payBy}.',
-    ],
-    pt: [
-      'Paga para garantir os atletas',
-      '{game}, {venue}. A convocatória é cancelada se não pagares até {payBy}.',
-    ],
+    en: ['Pay to keep your players', 'The call-up is cancelled unless you pay before {payBy}.'],
+    pt: ['Paga para garantir os atletas', 'A convocatória é cancelada se não pagares até {payBy}.'],
   },
   game_reminder: {
-    en: ['Your game is soon', '{game}, {start}, {venue}.'],
-    pt: ['O teu jogo é daqui a pouco', '{game}, {start}, {venue}.'],
+    en: ['Your game is soon'],
+    pt: ['O teu jogo é daqui a pouco'],
   },
   confirm_reminder: {
-    en: [
-      'Confirm the match',
-      '{game}, {venue}. Unless you report a problem, the pay is released on {confirmBy}.',
-    ],
-    pt: [
-      'Confirma o jogo',
-      '{game}, {venue}. Se não comunicares um problema, o valor é libertado a {confirmBy}.',
-    ],
+    en: ['Confirm the match', 'Unless you report a problem, the pay is released on {confirmBy}.'],
+    pt: ['Confirma o jogo', 'Se não comunicares um problema, o valor é libertado a {confirmBy}.'],
   },
   content_hidden: {
     en: ['Support removed something that you posted', 'It went against the terms of use.'],

@@ -24,28 +24,33 @@ export interface Words {
   body: string;
 }
 
-function gameValues(game: Game, language: Language): Record<string, string> {
-  const at = (startsAt: Date | string): string =>
-    formatStart({ startsAt, timeZone: game.timeZone }, language);
+function formatGameValues(game: Game, language: Language): Record<string, string> {
+  const { payCents, timeZone } = game;
   return {
-    game: callUpTitle(game, language),
-    venue: game.venueName,
-    pay: formatEuros(game.payCents, language),
-    start: at(game.startsAt),
-    payBy: at(payDeadline(game)),
-    confirmBy: at(confirmDeadline(game)),
+    pay: formatEuros(payCents, language),
+    payBy: formatStart({ startsAt: payDeadline(game), timeZone }, language),
+    confirmBy: formatStart({ startsAt: confirmDeadline(game), timeZone }, language),
   };
 }
 
-export function wordsFor(
+export function fillTemplates(
   { kind, game, personName, amountCents }: Happening,
   language: Language,
-): Words {
-  const [title, body] = texts[kind][language];
+): { title: string; detail?: string } {
+  const [title, detail] = texts[kind][language];
   const values = {
     name: personName ?? formerUserName[language],
     ...(typeof amountCents === 'number' && { amount: formatEuros(amountCents, language) }),
-    ...(game && gameValues(game, language)),
+    ...(game && formatGameValues(game, language)),
   };
-  return { title: fillIn(title, values), body: fillIn(body, values) };
+  return { title: fillIn(title, values), detail: detail && fillIn(detail, values) };
+}
+
+/** The in-app text. The body has a line for the call-up and a line for the detail or the venue. */
+export function formatNotification(happening: Happening, language: Language): Words {
+  const { game } = happening;
+  const { title, detail } = fillTemplates(happening, language);
+  if (!game) return { title, body: detail ?? '' };
+  const gameLine = `${callUpTitle(game, language)}, ${formatStart(game, language)}`;
+  return { title, body: `${gameLine}\n${detail ?? game.venueName}` };
 }

@@ -7,7 +7,7 @@ import { readCursor, toPage } from '../../../platform/database/paging';
 import { found } from '../../../platform/http/refusal';
 import type { Answer } from '../../../platform/http/serve';
 import { alertReads, alerts, inboxes, notices } from '../notifications.tables';
-import { type Words, wordsFor } from '../wording';
+import { type Words, formatNotification } from '../wording';
 import { countUnread, type Entry, newestAlerts, newestNotices } from './entries';
 import { head } from './head';
 import { prepareRecipients, type Recipient } from './recipient';
@@ -49,7 +49,7 @@ export class InboxService {
     const shown = recipient.alertsMuted ? own : [...own, ...nearby];
     const isAllThereIs = !cursor && shown.length <= limit;
     return {
-      ...pageOfEntries(recipient.id, shown, limit, (entry) => wordsFor(entry, language)),
+      ...pageOfEntries(recipient.id, shown, limit, (entry) => formatNotification(entry, language)),
       latest: String(recipient.head),
       changed: after ? recipient.lastAddressed > news.after || nearby.length > 0 : shown.length > 0,
       unreadCount: isAllThereIs

@@ -3,7 +3,7 @@ import { type Language, MOST_WAITING_POLLS } from '@reforco/contract';
 import { Refusal } from '../../../platform/http/refusal';
 import { Metrics } from '../../../platform/monitoring/metrics';
 import type { AlertRow } from '../notifications.tables';
-import { type Words, wordsFor } from '../wording';
+import { type Words, formatNotification } from '../wording';
 import { Feed, type News } from './feed';
 
 /** Worded once, however many athletes it goes to. */
@@ -78,7 +78,7 @@ export class WaitingRoom implements OnModuleDestroy {
     const alerts = news.alerts.map((alert): FreshAlert => ({
       ...alert,
       read: false,
-      words: { en: wordsFor(alert, 'en'), pt: wordsFor(alert, 'pt') },
+      words: { en: formatNotification(alert, 'en'), pt: formatNotification(alert, 'pt') },
     }));
     for (const userId of alerts.length > 0 ? this.waiters.keys() : addressed)
       this.waiters.get(userId)?.forEach((waiter) => waiter.hear(alerts, addressed.has(userId)));

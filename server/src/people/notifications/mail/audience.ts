@@ -65,7 +65,9 @@ export async function findWaveRecipients(reader: Reader, wave: Wave): Promise<Ad
     const skipIds = [...wave.skipIds, ...chosen.map(({ userId }) => userId)];
     const remainingCount = WAVE_SIZE - chosen.length;
     if (remainingCount === 0) break;
-    chosen.push(...(await findMostReliableWithin(reader, km, { ...wave, skipIds }, remainingCount)));
+    chosen.push(
+      ...(await findMostReliableWithin(reader, km, { ...wave, skipIds }, remainingCount)),
+    );
   }
   return chosen;
 }

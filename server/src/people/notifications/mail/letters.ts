@@ -12,7 +12,8 @@ import { KeyedHash } from '../../../platform/keyed-hash';
 import { type AddressedLetter, Outbox } from '../../../platform/mail/outbox';
 import { SETTINGS, type Settings } from '../../../platform/settings';
 import { handling } from '../topics';
-import { type Happening, wordsFor } from '../wording';
+import type { Happening } from '../wording';
+import { buildNoticeLetter } from './notice-letter';
 
 export interface Addressee {
   userId: string;
@@ -27,12 +28,10 @@ export interface Delivery {
 
 const wording = {
   en: {
-    open: 'Open the call-up',
     why: 'You get this because “{topic}” is switched on for e-mail in your settings.',
     stop: 'Unsubscribe',
   },
   pt: {
-    open: 'Abrir a convocatória',
     why: 'Recebes este e-mail porque tens a opção «{topic}» ativa nas definições.',
     stop: 'Deixar de receber',
   },
@@ -56,18 +55,11 @@ export class Letters {
   private composeLetter({ addressee, happening }: Delivery): AddressedLetter | undefined {
     const { email, language } = addressee;
     if (!email) return undefined;
-    const { title, body } = wordsFor(happening, language);
     const { topic } = handling[happening.kind];
-    const link = happening.callUpId && pathOf('sharePage', { id: happening.callUpId });
     return {
       to: email,
-      language,
-      title,
-      paragraphs: [body],
-      ...(link && {
-        action: { label: wording[language].open, url: this.settings.PUBLIC_URL + link },
-      }),
-      ...(topic && this.wayOut(addressee, topic)),
+      ...buildNoticeLetter(happening, language, this.settings),
+      ...(topic && this.buildUnsubscribeParts(addressee, topic)),
     };
   }
 
@@ -76,7 +68,10 @@ export class Letters {
   }
 
   /** A link for the reader, and RFC 8058's headers for their mail app. */
-  private wayOut({ userId, language }: Addressee, topic: NoticeTopic): Partial<AddressedLetter> {
+  private buildUnsubscribeParts(
+    { userId, language }: Addressee,
+    topic: NoticeTopic,
+  ): Partial<AddressedLetter> {
     const signature = this.hash.of(PURPOSE, `${userId} ${topic}`);
     const url = this.settings.PUBLIC_URL + pathOf('unsubscribe', { userId, topic, signature });
     return {
