@@ -31,6 +31,10 @@ export const useWalletStrings = defineStrings('wallet', {
       all: 'All',
       remainder: 'This leaves {{left}}, which you cannot withdraw until it reaches {{minimum}}.',
       takeAll: 'Take the whole {{amount}}',
+      unconfirmed: 'Not confirmed yet',
+      retryIsSafe:
+        'The connection failed, and your withdrawal may have gone through. Try again to be sure: it is not sent twice.',
+      retry: 'Try again',
       missing: 'Earn {{amount}} more and you can withdraw.',
       arrival: 'It usually reaches your bank account in 1 to 2 working days.',
       arrivalEnding:
@@ -102,6 +106,10 @@ export const useWalletStrings = defineStrings('wallet', {
       all: 'Tudo',
       remainder: 'Ficam {{left}}, que só podes levantar quando chegarem a {{minimum}}.',
       takeAll: 'Levantar o total de {{amount}}',
+      unconfirmed: 'Ainda sem confirmação',
+      retryIsSafe:
+        'A ligação falhou e o levantamento pode ter sido feito. Tenta de novo para confirmar: não é enviado duas vezes.',
+      retry: 'Tentar de novo',
       missing: 'Ganha mais {{amount}} e já podes levantar.',
       arrival: 'Costuma chegar à tua conta bancária em 1 a 2 dias úteis.',
       arrivalEnding: 'Costuma chegar à conta terminada em {{lastDigits}} em 1 a 2 dias úteis.',

@@ -35,7 +35,7 @@ export function PayoutSheet({ wallet, onClose }: PayoutSheetProps): ReactElement
   const t = useWalletStrings();
   const language = useLanguage();
   const { availableCents, payoutAccount } = wallet;
-  const { control, amountCents, requestedCents, dirty, busy, chooseAll, submit } =
+  const { control, amountCents, requestedCents, isUnconfirmed, dirty, busy, chooseAll, submit } =
     usePayoutForm(availableCents);
   const onboarding = useOnboarding();
 
@@ -55,6 +55,21 @@ export function PayoutSheet({ wallet, onClose }: PayoutSheetProps): ReactElement
       >
         <Destination account={payoutAccount} />
         <IconLine icon="return-down-back" text={t('payout.ifReturned')} />
+      </Sheet>
+    );
+  }
+
+  // The amount field is hidden, because another amount would get a new Idempotency-Key.
+  if (isUnconfirmed) {
+    return (
+      <Sheet
+        icon="cloud-offline-outline"
+        hue="yellow"
+        title={t('payout.unconfirmed')}
+        onClose={onClose}
+        footer={<Button label={t('payout.retry')} size="large" needsConnection onPress={submit} />}
+      >
+        <IconLine icon="shield-checkmark-outline" text={t('payout.retryIsSafe')} />
       </Sheet>
     );
   }

@@ -1,14 +1,8 @@
-import {
-  amountAsTyped,
-  formatEuros,
-  limits,
-  payoutCentsSchema,
-  typedAmountSchema,
-} from '@reforco/contract';
+import { amountAsTyped, limits, payoutCentsSchema, typedAmountSchema } from '@reforco/contract';
 import { useEffect, useState } from 'react';
 import { type Control, useWatch } from 'react-hook-form';
 import { z } from 'zod';
-import { useApiMutation, useSchemaForm } from '@/shared/api';
+import { isRefusal, useApiMutation, useSchemaForm } from '@/shared/api';
 import { haptics } from '@/shared/components/ui';
 import { useLanguage } from '@/shared/i18n';
 import { requestPayout } from '../api/wallet-api';
@@ -21,6 +15,8 @@ interface PayoutForm {
   amountCents: number | null;
   /** Set once the server has taken the request. */
   requestedCents?: number;
+  /** The last request got no response, so the payout may or may not exist. */
+  isUnconfirmed: boolean;
   dirty: boolean;
   busy: boolean;
   chooseAll: () => void;
@@ -37,6 +33,7 @@ export function usePayoutForm(availableCents: number): PayoutForm {
   const [requestedCents, setRequestedCents] = useState<number>();
   const requesting = useApiMutation(requestPayout, {
     form,
+    quiet: ['unreachable'],
     onSuccess: ({ amountCents }) => {
       haptics.success();
       setRequestedCents(amountCents);
@@ -53,6 +50,7 @@ export function usePayoutForm(availableCents: number): PayoutForm {
     control,
     amountCents: typedCents && typedCents <= availableCents ? typedCents : null,
     requestedCents,
+    isUnconfirmed: isRefusal(requesting.error, 'unreachable'),
     dirty: form.formState.isDirty,
     busy: requesting.isPending,
     chooseAll: () => form.setValue('amountCents', all, { shouldValidate: true, shouldDirty: true }),
