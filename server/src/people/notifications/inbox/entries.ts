@@ -51,13 +51,13 @@ export async function newestNotices(
     .limit(limit);
 }
 
-export async function newestAlerts(
+export async function readNewestAlerts(
   db: Database,
   recipient: Recipient,
   span: Span,
   limit: number,
 ): Promise<Entry[]> {
-  if (!recipient.catchment || span.through <= span.after) return [];
+  if (!recipient.catchment || recipient.lastAlertSeq <= span.after) return [];
   const { id, seq, kind, callUpId, game, createdAt } = alerts;
   return db
     .select({ id, seq, kind, callUpId, game, createdAt, read: alertIsRead(recipient) })

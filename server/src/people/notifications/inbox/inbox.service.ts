@@ -8,7 +8,7 @@ import { found } from '../../../platform/http/refusal';
 import type { Answer } from '../../../platform/http/serve';
 import { alertReads, alerts, inboxes, notices } from '../notifications.tables';
 import { type Words, formatNotification } from '../wording';
-import { countUnread, type Entry, newestAlerts, newestNotices } from './entries';
+import { countUnread, type Entry, readNewestAlerts, newestNotices } from './entries';
 import { head } from './head';
 import { prepareRecipients, type Recipient } from './recipient';
 
@@ -44,7 +44,7 @@ export class InboxService {
     const span = cursor ? { ...news, through: readCursor(cursor, seqKey)[0] - 1 } : news;
     const [own, nearby] = await Promise.all([
       newestNotices(this.db, recipient, span, limit + 1),
-      newestAlerts(this.db, recipient, span, limit + 1),
+      readNewestAlerts(this.db, recipient, span, limit + 1),
     ]);
     const shown = recipient.alertsMuted ? own : [...own, ...nearby];
     const isAllThereIs = !cursor && shown.length <= limit;

@@ -3,7 +3,7 @@ import { and, between, eq, gte, inArray, lte, notInArray, type SQL, sql } from '
 import type { Database } from '../../../platform/database/database';
 import { distanceKmSql } from '../../../platform/database/distance';
 import { found } from '../../../platform/http/refusal';
-import { blocks } from '../../users/blocks.tables';
+import { hiddenFrom } from '../../users/not-blocked';
 import { users } from '../../users/users.tables';
 import { type AlertRow, alerts, inboxes, notices, wakes } from '../notifications.tables';
 import { head } from './head';
@@ -25,6 +25,8 @@ export interface Recipient {
   head: number;
   /** The place of their last notice or wake. */
   lastAddressed: number;
+  /** The `seq` of the newest alert in any location. */
+  lastAlertSeq: number;
   catchment?: Catchment;
   alertsMuted: boolean;
   alertsReadThrough: number;
@@ -60,9 +62,8 @@ export function prepareRecipients(db: Database): (id: string) => Promise<Recipie
       lastAddressed: sql`greatest(0,
         (select max(seq) from ${notices} where ${notices.userId} = ${users.id}),
         (select max(seq) from ${wakes} where ${wakes.userId} = ${users.id}))`.mapWith(Number),
-      blocked: sql<string[]>`array(
-        select ${blocks.blockedId} from ${blocks} where ${blocks.blockerId} = ${users.id} union all
-        select ${blocks.blockerId} from ${blocks} where ${blocks.blockedId} = ${users.id})`,
+      lastAlertSeq: sql`(select coalesce(max(seq), 0) from ${alerts})`.mapWith(Number),
+      blocked: sql<string[]>`array${hiddenFrom(users.id)}`,
       lat: users.homeLat,
       lng: users.homeLng,
       radiusKm: users.radiusKm,
@@ -85,6 +86,7 @@ export function prepareRecipients(db: Database): (id: string) => Promise<Recipie
       id,
       head: row.head,
       lastAddressed: row.lastAddressed,
+      lastAlertSeq: row.lastAlertSeq,
       alertsMuted: row.mutedInApp.includes('callUps'),
       alertsReadThrough: row.alertsReadThrough ?? 0,
       polledAt: row.polledAt,
