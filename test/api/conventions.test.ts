@@ -1,4 +1,4 @@
-import { routes } from '@reforco/contract';
+import { routes, sports } from '@reforco/contract';
 import { expect, test } from 'vitest';
 import { startWorld } from '../support/api-world';
 
@@ -72,4 +72,11 @@ test.each([
 test('an answer holds instants as ISO text', async () => {
   const user = await world.signUp();
   expect((await user.get('/me')).createdAt).toMatch(/^\d{4}-\d\d-\d\dT[\d:.]+Z$/);
+});
+
+test('each sport has its own audience index', async () => {
+  const indexes = await world.sql(
+    "select from pg_indexes where starts_with(indexname, 'athlete_reach_sport_')",
+  );
+  expect(indexes).toHaveLength(sports.length);
 });
