@@ -2,6 +2,7 @@ import type { Page } from '@playwright/test';
 import type { Json } from '../support/client';
 import { pontaDelgada } from '../support/places';
 import { expect, expectAccessible, test } from './support/fixtures';
+import { getButton } from './support/locators';
 
 /** With push denied, no banner covers what a test is about to tap. */
 const at = (callUp: Json) => ({ path: `/c/${callUp.id}?push=denied` });
@@ -80,6 +81,18 @@ test('check 8: confirming the match moves €15 from pending to available', asyn
   await expect(balance('Pending')).toContainText('€0.00');
 });
 
+test('a match cannot be confirmed while offline', async ({ world, open }) => {
+  const { organizer, callUp } = await world.paidCallUp({ spots: 1 });
+  await world.advanceTo(callUp.startsAt, 10);
+  const page = await open(organizer, { path: `/c/${callUp.id}` });
+  await expect(getButton(page, 'Confirm match')).toBeEnabled();
+
+  await page.context().setOffline(true);
+
+  await expect(getButton(page, 'Confirm match')).toBeDisabled();
+  await expect(getButton(page, 'Confirm match · €15.00')).toBeDisabled();
+});
+
 test('cancelling states its refund first, and asks again if the refund has shrunk', async ({
   world,
   open,
@@ -143,6 +156,34 @@ test('after a drop-out, one confirmation calls a replacement and invites the res
 
   await button(page, 'Open the original call-up').click();
   await expect(page.getByText('You called a replacement')).toBeVisible();
+});
+
+test('a call-up whose only athlete dropped out reads "No athletes"', async ({ world, open }) => {
+  const { organizer, athletes, applications, callUp } = await world.paidCallUp({ spots: 1 });
+  await athletes[0].post(`/applications/${applications[0].id}/withdraw`);
+
+  const page = await open(organizer);
+
+  await expect(page.getByRole('button', { name: callUp.venueName })).toContainText('No athletes');
+});
+
+test('an unconfirmed call-up reads "Match over" after its end', async ({ world, open }) => {
+  const { organizer, callUp } = await world.paidCallUp({ spots: 1 });
+  await world.advanceTo(callUp.startsAt, callUp.durationMin + 5);
+
+  const page = await open(organizer, { path: `/c/${callUp.id}` });
+
+  await expect(page.getByRole('group', { name: 'Call-up' })).toContainText('Match over');
+});
+
+test('on a short screen, the organizer can accept without scrolling', async ({ world, open }) => {
+  const [organizer, athlete] = await Promise.all([world.signUp(), world.signUp()]);
+  const { id } = await world.publish(organizer);
+  await athlete.post(`/call-ups/${id}/applications`);
+
+  const page = await open(organizer, { path: `/c/${id}`, viewport: { width: 320, height: 568 } });
+
+  await expect(getButton(page, 'Accept')).toBeInViewport({ ratio: 1 });
 });
 
 test('inside the last hour, a drop-out says why there is no replacement', async ({

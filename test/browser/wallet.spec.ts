@@ -1,5 +1,7 @@
 import { readFile } from 'node:fs/promises';
 import type { Page } from '@playwright/test';
+import { DateTime } from 'luxon';
+import { pontaDelgada } from '../support/places';
 import { waitUntil } from '../support/wait-until';
 import { expect, expectAccessible, test } from './support/fixtures';
 
@@ -36,6 +38,21 @@ test('check 9: pay is released by itself 48 h after the match', async ({ world, 
   expect(statement.suggestedFilename()).toBe(`reforco-earnings-${year}.csv`);
   expect(await readFile(await statement.path(), 'utf8')).toMatch(
     /^\uFEFFReceived;.*;Rui Lopes;15,00;/s,
+  );
+});
+
+test("a held payment shows its game's start in the venue's time", async ({ world, open }) => {
+  const { callUp, athletes } = await world.paidCallUp({
+    spots: 1,
+    startsAt: await world.hoursFromNow(96),
+    ...pontaDelgada,
+  });
+  const start = DateTime.fromISO(callUp.startsAt, { zone: 'Atlantic/Azores' });
+
+  const page = await open(athletes[0], { path });
+
+  await expect(page.getByText(/^Game: /)).toHaveText(
+    new RegExp(` ${start.day} .*, ${start.toFormat('HH:mm')} \\(Azores\\)$`),
   );
 });
 

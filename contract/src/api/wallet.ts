@@ -34,6 +34,9 @@ const walletTxnSchema = z.object({
   /** On a refund: the payment that it returns. */
   paymentId: z.string().nullable(),
   sport: sportSchema.nullable(),
+  /** The call-up's start, and its venue's time zone. */
+  startsAt: instantSchema.nullable(),
+  timeZone: z.string().nullable(),
   counterpartName: z.string().nullable(),
   createdAt: instantSchema,
 });

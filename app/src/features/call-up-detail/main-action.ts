@@ -1,15 +1,27 @@
-import type { CallUpDetail } from '@reforco/contract';
-import { hasWaitingApplicants, isOver } from './standing';
+import { type CallUpDetail, isFinished } from '@reforco/contract';
+import { hasWaitingApplicants } from './standing';
 
-const byUrgency = ['answer', 'confirm', 'replace', 'pay', 'apply', 'review', 'invite'] as const;
+const actionsByPriority = [
+  'answer',
+  'confirm',
+  'replace',
+  'pay',
+  'apply',
+  'review',
+  'invite',
+] as const;
 
-type MainAction = (typeof byUrgency)[number] | 'chat' | 'repeat' | 'withdraw';
+type MainAction = (typeof actionsByPriority)[number] | 'chat' | 'repeat' | 'withdraw';
 
-/** Of the actions open to the viewer, the one for the footer. */
-export function mainActionOf(callUp: CallUpDetail): MainAction | undefined {
-  // The way on is to accept and then pay, so that button waits there with its reason.
+/** The viewer's highest-priority action, which the footer shows. */
+export function getMainAction(callUp: CallUpDetail): MainAction | undefined {
+  // Until an applicant is accepted, the pay button shows disabled with its reason.
   if (hasWaitingApplicants(callUp)) return 'pay';
-  const open = [...callUp.actions, ...callUp.bookings.flatMap(({ actions }) => actions)];
-  const lesser: MainAction[] = isOver(callUp) ? ['repeat'] : ['chat', 'withdraw'];
-  return [...byUrgency, ...lesser].find((action) => open.includes(action));
+  const allowedActions = [...callUp.actions, ...callUp.bookings.flatMap(({ actions }) => actions)];
+  const fallbackActions: MainAction[] = isFinished(callUp.state)
+    ? ['repeat']
+    : ['chat', 'withdraw'];
+  return [...actionsByPriority, ...fallbackActions].find((action) =>
+    allowedActions.includes(action),
+  );
 }

@@ -1,5 +1,5 @@
-import type { BookedAthlete, CallUpDetail } from '@reforco/contract';
-import { awaiting, hasWaitingApplicants, isUnpaid } from './standing';
+import { type BookedAthlete, type CallUpDetail, isUnpaid } from '@reforco/contract';
+import { awaiting, hasWaitingApplicants } from './standing';
 
 type SharedStep = 'cancelledUnpaid' | 'cancelledBySupport' | 'withSupport';
 

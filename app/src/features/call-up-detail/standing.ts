@@ -1,14 +1,6 @@
 import type { Applicant, BookedAthlete, BookingAction, CallUpDetail } from '@reforco/contract';
 import type { ShownState } from '@/shared/components/ui';
 
-export function isUnpaid({ state }: CallUpDetail): boolean {
-  return state === 'open' || state === 'filled';
-}
-
-export function isOver({ state }: CallUpDetail): boolean {
-  return state === 'completed' || state === 'cancelled';
-}
-
 /** An athlete's place in a call-up, in one word. */
 export function standingOf({ state, droppedOut }: Applicant, booking?: BookedAthlete): ShownState {
   return droppedOut ? 'dropped_out' : (booking?.state ?? state);

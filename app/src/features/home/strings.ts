@@ -16,7 +16,7 @@ export const useHomeStrings = defineStrings('home', {
       noMatch: 'No call-ups match these filters',
       clear: 'Clear filters',
     },
-    games: { title: 'Your games', all: 'Show all', fewer: 'Show fewer' },
+    games: { title: 'Your games', all: 'Show all ({{total}})', fewer: 'Show fewer' },
     showMore: 'Show more',
     addSports: 'Add sports',
     nothingNear: {
@@ -73,21 +73,21 @@ export const useHomeStrings = defineStrings('home', {
       noMatch: 'Nenhuma convocatória com estes filtros',
       clear: 'Limpar filtros',
     },
-    games: { title: 'Os teus jogos', all: 'Ver todos', fewer: 'Ver menos' },
+    games: { title: 'Os teus jogos', all: 'Ver todos ({{total}})', fewer: 'Ver menos' },
     showMore: 'Ver mais',
     addSports: 'Adicionar desportos',
     nothingNear: {
       title: 'Ainda sem convocatórias perto de ti',
-      text: 'Avisamos-te assim que uma equipa até {{radiusKm}}\u00A0km precisar de alguém num dos teus desportos.',
+      text: 'Avisamos-te assim que uma equipa num raio de {{radiusKm}}\u00A0km precisar de alguém num dos teus desportos.',
       widen: 'Alargar o meu raio',
     },
     noSport: {
-      title: 'Recebe para jogar',
+      title: 'Ganha dinheiro a jogar',
       text: 'Diz-nos o que jogas e as convocatórias das equipas perto de ti aparecem aqui.',
     },
     publish: {
       title: 'Nova convocatória',
-      text: 'Os atletas por perto sabem logo',
+      text: 'Avisamos logo os atletas da zona',
       repeat: 'Repetir o último jogo',
     },
     groups: {
@@ -101,9 +101,9 @@ export const useHomeStrings = defineStrings('home', {
     steps: {
       choose_one: '{{count}} candidatura à espera de resposta',
       choose_other: '{{count}} candidaturas à espera de resposta',
-      pay: 'Falta pagar. Prazo: {{deadline}}',
-      replace: 'Alguém desistiu. Prazo para substituir: {{deadline}}',
-      confirm: 'Confirma o jogo. Prazo: {{deadline}}',
+      pay: 'Paga até {{deadline}}',
+      replace: 'Alguém desistiu. Procura substituto até {{deadline}}',
+      confirm: 'Confirma o jogo até {{deadline}}',
     },
     first: {
       title: 'Falta-te alguém?',

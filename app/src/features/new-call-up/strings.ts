@@ -24,9 +24,6 @@ export const useNewCallUpStrings = defineStrings('newCallUp', {
     pay: { label: 'Pay per player', hint: 'From {{min}} to {{max}}. The athlete gets all of it.' },
     notes: { label: 'Notes (optional)', example: 'Level, kit colour, where to meet' },
     price: {
-      players_one: '{{count}} player × {{pay}}',
-      players_other: '{{count}} players × {{pay}}',
-      fee: 'Service fee ({{feePercent}}%)',
       total: 'Total with fee',
       nothingNow: 'Publishing costs nothing',
       payLater: 'You pay later, and only for the athletes you accept.',
@@ -37,7 +34,7 @@ export const useNewCallUpStrings = defineStrings('newCallUp', {
   },
   pt: {
     title: 'Nova convocatória',
-    subtitle: 'Avisamos logo os atletas por perto',
+    subtitle: 'Avisamos logo os atletas da zona',
     repeating: 'O mesmo jogo, no mesmo dia da semana',
     sport: 'Desporto',
     position: 'Posição',
@@ -61,13 +58,10 @@ export const useNewCallUpStrings = defineStrings('newCallUp', {
     },
     notes: { label: 'Notas (opcional)', example: 'Nível, cor do equipamento, ponto de encontro' },
     price: {
-      players_one: '{{count}} atleta × {{pay}}',
-      players_other: '{{count}} atletas × {{pay}}',
-      fee: 'Taxa de serviço ({{feePercent}}%)',
       total: 'Total com taxa',
       nothingNow: 'Publicar não custa nada',
       payLater: 'Pagas mais tarde, e só pelos atletas que aceitares.',
-      payBy: 'Pagas só pelos atletas que aceitares. Prazo: {{deadline}}.',
+      payBy: 'Só pagas pelos atletas que aceitares, até {{deadline}}.',
     },
     publish: 'Publicar',
     publishing: 'A publicar',

@@ -3,7 +3,6 @@ import { defineStrings } from '@/shared/i18n';
 export const usePaymentStrings = defineStrings('payment', {
   en: {
     title: 'Payment',
-    fee: 'Service fee ({{percent}}%)',
     held: 'The money is held until you confirm the match.',
     method: { mbway: 'MB Way', card: 'Card' },
     backToCallUp: 'Back to the call-up',
@@ -95,7 +94,6 @@ export const usePaymentStrings = defineStrings('payment', {
   },
   pt: {
     title: 'Pagamento',
-    fee: 'Taxa de serviço ({{percent}}%)',
     held: 'O dinheiro fica retido até confirmares o jogo.',
     method: { mbway: 'MB Way', card: 'Cartão' },
     backToCallUp: 'Voltar à convocatória',
@@ -109,11 +107,11 @@ export const usePaymentStrings = defineStrings('payment', {
         'Os dados do cartão vão para a página segura do serviço de pagamentos. Nunca os vemos.',
       overLimit:
         'O MB Way costuma permitir {{limit}} por dia, por isso o teu banco pode recusar este pagamento.',
-      useCard: 'Pagar antes com cartão',
+      useCard: 'Pagar com cartão',
       emptySpots_one: 'Ainda há {{count}} vaga livre. Se pagares agora, sai da convocatória.',
       emptySpots_other: 'Ainda há {{count}} vagas livres. Se pagares agora, saem da convocatória.',
-      payBy: 'Prazo para pagar: {{deadline}}. Depois, a convocatória é cancelada.',
-      freeUntil: 'Prazo para cancelar com reembolso total: {{deadline}}.',
+      payBy: 'Paga até {{deadline}}, senão a convocatória é cancelada.',
+      freeUntil: 'Se cancelares até {{deadline}}, recebes tudo de volta.',
       feeKept: 'Se cancelares, recebes tudo menos a taxa de {{fee}}.',
       pay: 'Pagar {{amount}}',
       retry: 'Tentar de novo · {{amount}}',
@@ -124,12 +122,12 @@ export const usePaymentStrings = defineStrings('payment', {
       contacting: 'Estamos a contactar o banco. Este ecrã atualiza-se sozinho.',
       sentTo: 'Enviámos um pedido para o',
       approve: 'Abre a app do teu banco para o aprovar.',
-      enterCard: 'Introduz o cartão na página segura. O resultado aparece aqui sozinho.',
+      enterCard: 'Introduz os dados do cartão na página segura. O resultado aparece aqui sozinho.',
       openCardPage: 'Abrir a página do cartão',
       timeLeft: 'Tempo restante',
       needless: 'Já não precisas de aprovar o pagamento. Se for cobrado, reembolsamos tudo.',
       ifLate:
-        'Sem aprovação dentro do prazo ({{deadline}}), a convocatória é cancelada e qualquer cobrança é reembolsada por inteiro.',
+        'Sem aprovação até {{deadline}}, a convocatória é cancelada e qualquer cobrança é reembolsada por inteiro.',
     },
     overdue: {
       title: 'Ainda pendente',
@@ -138,7 +136,7 @@ export const usePaymentStrings = defineStrings('payment', {
     paid: {
       title: 'Pagamento recebido',
       text: 'A equipa está fechada e já avisámos os atletas.',
-      next: 'O dinheiro fica retido até confirmares o jogo. Se não fizeres nada, é libertado no fim do prazo: {{deadline}}.',
+      next: 'O dinheiro fica retido até confirmares o jogo. Se não fizeres nada, é libertado automaticamente até {{deadline}}.',
       dropOut:
         'Houve uma desistência, por isso devolvemos {{refund}} pelo mesmo meio de pagamento.',
       nobodyBooked: 'Ninguém ficou confirmado',

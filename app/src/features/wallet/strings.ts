@@ -7,19 +7,23 @@ export const useWalletStrings = defineStrings('wallet', {
     pending: 'Pending',
     pendingHint: 'Unless disputed, held pay is yours within 48 h of the match.',
     withdraw: 'Withdraw',
+    holdDetail: 'Game: {{when}}',
     refundDetail: '{{when}}\nTo your card or MB Way',
     account: {
       none: {
         title: 'Add your bank account',
         text: 'Verify your identity and IBAN once, then withdraw at any time.',
+        action: 'Set up my bank account',
       },
       pending: {
         title: 'Verification under way',
         text: 'We will tell you the result. If you stopped halfway, pick it up again.',
+        action: 'Resume the verification',
       },
       refused: {
         title: 'Your account was not verified',
         text: 'Check your details and IBAN, and try again. Your balance is safe.',
+        action: 'Try the verification again',
       },
       ready: 'Your bank account is verified',
       readyEnding: 'Bank account ending {{lastDigits}} is verified',
@@ -39,7 +43,6 @@ export const useWalletStrings = defineStrings('wallet', {
       arrival: 'It usually reaches your bank account in 1 to 2 working days.',
       arrivalEnding:
         'It usually reaches your account ending {{lastDigits}} in 1 to 2 working days.',
-      setUpFirst: 'Set up my bank account',
       confirm: 'Withdraw {{amount}}',
       requested: '{{amount}} is on its way',
       ifReturned: 'If the bank returns it, it goes back into your wallet and we tell you.',
@@ -82,19 +85,23 @@ export const useWalletStrings = defineStrings('wallet', {
     pending: 'Pendente',
     pendingHint: 'Se não houver disputa, recebes o valor retido até 48 h após o jogo.',
     withdraw: 'Levantar',
+    holdDetail: 'Jogo: {{when}}',
     refundDetail: '{{when}}\nPara o cartão ou MB Way',
     account: {
       none: {
         title: 'Adiciona a tua conta bancária',
         text: 'Verifica a identidade e o IBAN uma vez e levanta quando quiseres.',
+        action: 'Adicionar conta bancária',
       },
       pending: {
         title: 'Verificação em curso',
         text: 'Avisamos-te do resultado. Se ficaste a meio, podes retomar.',
+        action: 'Retomar a verificação',
       },
       refused: {
         title: 'A conta não foi verificada',
         text: 'Confirma os teus dados e o IBAN e tenta de novo. O teu saldo está seguro.',
+        action: 'Repetir a verificação',
       },
       ready: 'A tua conta bancária está verificada',
       readyEnding: 'Conta terminada em {{lastDigits}} verificada',
@@ -113,7 +120,6 @@ export const useWalletStrings = defineStrings('wallet', {
       missing: 'Ganha mais {{amount}} e já podes levantar.',
       arrival: 'Costuma chegar à tua conta bancária em 1 a 2 dias úteis.',
       arrivalEnding: 'Costuma chegar à conta terminada em {{lastDigits}} em 1 a 2 dias úteis.',
-      setUpFirst: 'Configurar a conta bancária',
       confirm: 'Levantar {{amount}}',
       requested: '{{amount}} a caminho',
       ifReturned: 'Se o banco o devolver, volta para a tua carteira e avisamos-te.',

@@ -1,4 +1,5 @@
 export { ApiError, errorMessage, isRefusal } from './api-error';
+export { createCallUpQuery } from './call-up-query';
 export { api, type ApiRequest } from './client';
 export { checkConnection, useOnline } from './connection';
 export { apiUrl, REQUEST_TIMEOUT_MS } from './http';

@@ -44,6 +44,11 @@ export const useCommonStrings = defineStrings('common', {
       unread_one: '{{count}} new message',
       unread_other: '{{count}} new messages',
     },
+    price: {
+      players_one: '{{count}} player × {{pay}}',
+      players_other: '{{count}} players × {{pay}}',
+      fee: 'Service fee ({{feePercent}}%)',
+    },
     reputation: {
       new: 'New',
       rated: 'Rated {{rating}} out of 5',
@@ -80,7 +85,7 @@ export const useCommonStrings = defineStrings('common', {
     stars_other: '{{count}} estrelas',
     offline: {
       banner: 'Sem ligação',
-      savedAt: 'Atualizado: {{time}}',
+      savedAt: 'Atualizado {{time}}',
       reason: 'Estás sem ligação',
       nothingSaved: 'Isto aparece assim que a ligação voltar.',
     },
@@ -108,6 +113,11 @@ export const useCommonStrings = defineStrings('common', {
       unread_one: '{{count}} mensagem nova',
       unread_other: '{{count}} mensagens novas',
     },
+    price: {
+      players_one: '{{count}} atleta × {{pay}}',
+      players_other: '{{count}} atletas × {{pay}}',
+      fee: 'Taxa de serviço ({{feePercent}}%)',
+    },
     reputation: {
       new: 'Novo',
       rated: 'Classificação de {{rating}} em 5',
@@ -124,7 +134,7 @@ export const useCommonStrings = defineStrings('common', {
       lateCancellations_other: '{{count}} cancelamentos tardios',
       unpaid_one: '{{count}} convocatória não paga',
       unpaid_other: '{{count}} convocatórias não pagas',
-      asOrganizer: 'A organizar: {{record}}',
+      asOrganizer: 'Como organizador: {{record}}',
       cleanRecord: 'sem cancelamentos tardios, nada ficou por pagar',
       labels: { matches: 'Jogos', reviews: 'Avaliações', noShows: 'Faltas' },
     },

@@ -49,7 +49,9 @@ export interface TimeFormat {
   clock: (instant: Instant, zone?: string) => string;
   /** `Today, 21:00`. */
   dayAndClock: (instant: Instant, zone?: string) => string;
-  /** For the middle of a sentence: `20:30` today, else `tomorrow, 20:30` or `Sat 9 Jan, 20:30`. */
+  /** For the middle of a sentence: `today, 20:30` or `hoje às 20:30`. */
+  formatInline: (instant: Instant, zone?: string) => string;
+  /** Follows "by" or "até". Like `formatInline`, but today is `20:30` or `às 20:30`. */
   deadline: (instant: Instant, zone?: string) => string;
   /** `Today, 21:00–22:00`. */
   range: (slot: Slot) => string;
@@ -87,12 +89,18 @@ export function timeFormat(now: Date, language: Language, phoneZone = 'system'):
       return local(instant, zone).toFormat('HH:mm') + (label ? ` (${label})` : '');
     },
     dayAndClock: (instant, zone) => `${format.day(instant, zone)}, ${format.clock(instant, zone)}`,
+    formatInline(instant, zone) {
+      const nearDay = nearDays[format.daysAhead(instant, zone)]?.[language].toLowerCase();
+      const clock = format.clock(instant, zone);
+      if (language === 'en') return `${nearDay ?? format.day(instant, zone)}, ${clock}`;
+      // No weekday: its abbreviation reads as a word in a sentence, as in "até ter 12 jan".
+      const moment = local(instant, zone);
+      return `${nearDay ?? `${moment.day} de ${formatMonthName(moment)}`} às ${clock}`;
+    },
     deadline(instant, zone) {
-      const days = format.daysAhead(instant, zone);
-      if (days === 0) return format.clock(instant, zone);
-      const day = format.day(instant, zone);
-      const lowerCased = language === 'pt' || days in nearDays;
-      return `${lowerCased ? day.toLowerCase() : day}, ${format.clock(instant, zone)}`;
+      if (format.daysAhead(instant, zone) !== 0) return format.formatInline(instant, zone);
+      const clock = format.clock(instant, zone);
+      return language === 'pt' ? `às ${clock}` : clock;
     },
     range({ startsAt, durationMin, timeZone }) {
       const from = local(startsAt, timeZone).toFormat('HH:mm');

@@ -32,12 +32,16 @@ export class WalletService {
     const older = cursor
       ? lt(walletTxns.position, readCursor(cursor, positionKeySchema)[0])
       : undefined;
-    const rows = await this.shown(and(eq(walletTxns.userId, userId), older), limit + 1, language);
+    const rows = await this.selectTransactions(
+      and(eq(walletTxns.userId, userId), older),
+      limit + 1,
+      language,
+    );
     return toPage(rows, limit, ({ position }) => [position]);
   }
 
   transaction(id: string, language: Language): Promise<ShownTxn> {
-    return this.shown(eq(walletTxns.id, id), 1, language).then(onlyRow);
+    return this.selectTransactions(eq(walletTxns.id, id), 1, language).then(onlyRow);
   }
 
   async record(tx: Transaction, ...txns: NewWalletTxn[]): Promise<void> {
@@ -57,21 +61,27 @@ export class WalletService {
       .where(and(inArray(walletTxns.bookingId, bookingIds), isOpenHold));
   }
 
-  private async shown(
-    which: SQL | undefined,
+  private async selectTransactions(
+    condition: SQL | undefined,
     limit: number,
     language: Language,
   ): Promise<ShownTxn[]> {
     const name: SQL<string | null> =
       sql`case when ${users.id} is not null then ${shownName(language)} end`;
     const rows = await this.db
-      .select({ txn: walletTxns, sport: callUps.sport, counterpartName: name })
+      .select({
+        txn: walletTxns,
+        sport: callUps.sport,
+        startsAt: callUps.startsAt,
+        timeZone: callUps.timeZone,
+        counterpartName: name,
+      })
       .from(walletTxns)
       .leftJoin(callUps, eq(callUps.id, walletTxns.callUpId))
       .leftJoin(users, eq(users.id, walletTxns.counterpartId))
-      .where(which)
+      .where(condition)
       .orderBy(desc(walletTxns.position))
       .limit(limit);
-    return rows.map(({ txn, ...about }) => ({ ...txn, ...about }));
+    return rows.map(({ txn, ...joinedColumns }) => ({ ...txn, ...joinedColumns }));
   }
 }

@@ -1,9 +1,5 @@
 import type { Application, Booking, CallUp, Dispute } from '@reforco/contract';
-import { api, type RouteQuery, routeQuery } from '@/shared/api';
-
-export function callUpQuery(id: string): RouteQuery<'callUp'> {
-  return routeQuery('callUp', { params: { id } });
-}
+import { api } from '@/shared/api';
 
 export async function applyTo(id: string, message: string | null): Promise<Application> {
   const request = { params: { id }, body: { message } };

@@ -1,21 +1,19 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { useCommonStrings } from '@/shared/components/strings';
 import { IconLine, PersonCard, Quote, SectionHeading } from '@/shared/components/ui';
 import { useAppNavigation } from '@/shared/navigation';
 import { useCallUpStrings } from '../strings/screen';
 import { BookingRecord } from './BookingRecord';
 import type { SectionProps } from './props';
 
-/** Whom an athlete is dealing with, and what has passed between them. */
+/** The organizer's card, with the athlete's application message, dispute and review. */
 export function AthleteSide({ callUp }: SectionProps): ReactElement {
   const t = useCallUpStrings();
-  const common = useCommonStrings();
   const navigation = useAppNavigation();
   const { organizer } = callUp;
   const message = callUp.applications[0]?.message;
   const [booking] = callUp.bookings;
-  const marks = organizer.lateCancellations + organizer.unpaidCallUps;
+  const markCount = organizer.lateCancellations + organizer.unpaidCallUps;
   return (
     <View className="gap-3">
       <SectionHeading title={t('organizer')} />
@@ -24,11 +22,8 @@ export function AthleteSide({ callUp }: SectionProps): ReactElement {
         as="organizer"
         onPress={() => navigation.push('PublicProfile', { userId: organizer.id })}
       >
-        {marks === 0 && !organizer.deleted && (
-          <IconLine
-            icon="shield-checkmark-outline"
-            text={common('reputation.asOrganizer', { record: common('reputation.cleanRecord') })}
-          />
+        {markCount === 0 && !organizer.deleted && (
+          <IconLine icon="shield-checkmark-outline" text={t('cleanRecord')} />
         )}
         {booking && <BookingRecord booking={booking} />}
         {message && !booking ? <Quote source={t('yourMessage')} text={message} /> : null}

@@ -1,6 +1,6 @@
 import { callUpTitle } from '@reforco/contract';
 import { type ReactElement, useState } from 'react';
-import { isRefusal, useMe } from '@/shared/api';
+import { isRefusal } from '@/shared/api';
 import {
   EmptyState,
   QueryView,
@@ -16,16 +16,10 @@ import { useBrowse } from '../hooks/useBrowse';
 import { useCallUp } from '../hooks/useCallUp';
 import { useCallUpStrings } from '../strings/screen';
 import type { Task } from '../tasks';
-import { Applicants } from './Applicants';
-import { AthleteSide } from './AthleteSide';
-import { BookedAthletes } from './BookedAthletes';
+import { CallUpSections } from './CallUpSections';
 import { HeaderButtons } from './HeaderButtons';
 import { MainButton } from './MainButton';
-import { NextStep } from './NextStep';
-import { Options } from './Options';
-import { PaymentRows } from './PaymentRows';
 import { TaskSheet } from './sheets/TaskSheet';
-import { Summary } from './Summary';
 
 const skeleton = (
   <>
@@ -54,7 +48,6 @@ export function CallUpScreen({ route }: ScreenProps<'CallUp'>): ReactElement {
   const t = useCallUpStrings();
   const language = useLanguage();
   const time = useTimeFormat();
-  const me = useMe();
   const query = useCallUp(route.params.id);
   const [task, setTask] = useState<Task | null>(null);
 
@@ -70,22 +63,7 @@ export function CallUpScreen({ route }: ScreenProps<'CallUp'>): ReactElement {
         onRefresh={query.refetch}
       >
         <QueryView query={query} skeleton={skeleton}>
-          {(callUp) => {
-            const Roster = callUp.bookings.length > 0 ? BookedAthletes : Applicants;
-            return (
-              <>
-                <Summary callUp={callUp} />
-                <NextStep callUp={callUp} />
-                {callUp.organizerId === me.id ? (
-                  <Roster callUp={callUp} start={setTask} />
-                ) : (
-                  <AthleteSide callUp={callUp} />
-                )}
-                <PaymentRows callUp={callUp} />
-                <Options callUp={callUp} start={setTask} />
-              </>
-            );
-          }}
+          {(callUp) => <CallUpSections callUp={callUp} start={setTask} />}
         </QueryView>
       </BackScreen>
       {data && task && <TaskSheet task={task} callUp={data} onClose={() => setTask(null)} />}

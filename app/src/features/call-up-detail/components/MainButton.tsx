@@ -3,7 +3,7 @@ import { Button } from '@/shared/components/ui';
 import { useAppNavigation } from '@/shared/navigation';
 import { useBrowse } from '../hooks/useBrowse';
 import { useCommands } from '../hooks/useCommands';
-import { mainActionOf } from '../main-action';
+import { getMainAction } from '../main-action';
 import { useCallUpStrings } from '../strings/screen';
 import type { ActingSectionProps } from './props';
 
@@ -12,7 +12,7 @@ export function MainButton({ callUp, start }: ActingSectionProps): ReactElement 
   const { navigate } = useAppNavigation();
   const browse = useBrowse();
   const commands = useCommands(callUp, start);
-  const action = mainActionOf(callUp);
+  const action = getMainAction(callUp);
   const command = action && commands[action];
   const { whyNot } = callUp;
 

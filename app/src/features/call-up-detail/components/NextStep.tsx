@@ -1,10 +1,4 @@
-import {
-  confirmDeadline,
-  payDeadline,
-  reviewDeadline,
-  shifted,
-  windowsMs,
-} from '@reforco/contract';
+import { confirmDeadline, payDeadline, publishDeadline, reviewDeadline } from '@reforco/contract';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useMe } from '@/shared/api';
@@ -58,27 +52,27 @@ const looks: Record<Step, [Hue, IconName]> = {
 
 export function NextStep({ callUp }: SectionProps): ReactElement {
   const t = useCallUpStrings();
-  const stepText = useStepStrings();
-  const euros = useEuros();
+  const translateStep = useStepStrings();
+  const formatAmount = useEuros();
   const time = useTimeFormat();
-  const nameOf = usePersonName();
+  const getPersonName = usePersonName();
   const navigation = useAppNavigation();
   const step = stepOf(callUp, useMe().id);
 
   const { completedAt, replacementId, whyNot } = callUp;
-  const by = (instant: Date): string => time.deadline(instant, callUp.timeZone);
+  const formatDeadline = (instant: Date): string => time.deadline(instant, callUp.timeZone);
   const values = {
-    pay: euros(callUp.payCents),
-    organizer: nameOf(callUp.organizer),
-    payBy: by(payDeadline(callUp)),
-    replaceBy: by(shifted(callUp.startsAt, -windowsMs.shortestNotice)),
-    confirmBy: by(confirmDeadline(callUp)),
-    reviewBy: completedAt ? by(reviewDeadline(completedAt)) : '',
+    pay: formatAmount(callUp.payCents),
+    organizer: getPersonName(callUp.organizer),
+    payBy: formatDeadline(payDeadline(callUp)),
+    replaceBy: formatDeadline(publishDeadline(callUp)),
+    confirmBy: formatDeadline(confirmDeadline(callUp)),
+    reviewBy: completedAt ? formatDeadline(reviewDeadline(completedAt)) : '',
     whyNotApply: whyNot.apply?.message ?? '',
     whyNotReplace: whyNot.replace?.message ?? '',
   };
 
-  function link(): Action | undefined {
+  function getLinkAction(): Action | undefined {
     if (step === 'released' || step === 'reviewOrganizer')
       return {
         label: t('do.wallet'),
@@ -97,9 +91,9 @@ export function NextStep({ callUp }: SectionProps): ReactElement {
       <Notice
         hue={hue}
         icon={icon}
-        title={stepText(`${step}.title`, values)}
-        text={stepText(`${step}.text`, values)}
-        action={link()}
+        title={translateStep(`${step}.title`, values)}
+        text={translateStep(`${step}.text`, values)}
+        action={getLinkAction()}
       />
     </View>
   );

@@ -4,7 +4,7 @@ import { useCommonStrings } from '@/shared/components/strings';
 import { Row, RowGroup } from '@/shared/components/ui';
 import { useAppNavigation } from '@/shared/navigation';
 import { type Command, useCommands } from '../hooks/useCommands';
-import { mainActionOf } from '../main-action';
+import { getMainAction } from '../main-action';
 import { useCallUpStrings } from '../strings/screen';
 import type { ActingSectionProps } from './props';
 
@@ -27,7 +27,7 @@ export function Options({ callUp, start }: ActingSectionProps): ReactElement | n
   const navigation = useAppNavigation();
   const commands = useCommands(callUp, start);
   const { actions, whyNot, replacesId } = callUp;
-  const mainAction = mainActionOf(callUp);
+  const mainAction = getMainAction(callUp);
 
   const options = inOrder.flatMap((action): Option[] => {
     const command = commands[action];

@@ -1,4 +1,4 @@
-import { payDeadline } from '@reforco/contract';
+import { isFinished, isUnpaid, payDeadline } from '@reforco/contract';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { useMe } from '@/shared/api';
@@ -6,6 +6,7 @@ import {
   Card,
   Divider,
   formatTenths,
+  getCallUpStatus,
   Icon,
   IconButton,
   IconLine,
@@ -16,10 +17,10 @@ import {
 } from '@/shared/components/ui';
 import { useLanguage } from '@/shared/i18n';
 import { useHasMap, VenuePreview } from '@/shared/map';
-import { useTimeFormat } from '@/shared/time';
+import { useLiveTimeFormat } from '@/shared/time';
 import { useEuros } from '../hooks/useEuros';
 import { useHandOffs } from '../hooks/useHandOffs';
-import { isOver, isUnpaid, standingOf } from '../standing';
+import { standingOf } from '../standing';
 import { useCallUpStrings } from '../strings/screen';
 import type { SectionProps } from './props';
 
@@ -85,20 +86,20 @@ function Spots({ callUp: { spots, spotsFilled } }: SectionProps): ReactElement {
 
 export function Summary({ callUp }: SectionProps): ReactElement {
   const t = useCallUpStrings();
-  const euros = useEuros();
-  const time = useTimeFormat();
+  const formatAmount = useEuros();
+  const time = useLiveTimeFormat();
   const isOrganizer = useMe().id === callUp.organizerId;
   const ownApplication = isOrganizer ? undefined : callUp.applications[0];
   return (
     <Card
       feature
-      hue={isOver(callUp) ? undefined : 'lime'}
+      hue={isFinished(callUp.state) ? undefined : 'lime'}
       role="group"
       aria-label={t('title')}
       className="gap-3"
     >
       <View className="flex-row flex-wrap items-center justify-between gap-2">
-        <StatusPill state={callUp.state} />
+        <StatusPill state={getCallUpStatus(callUp, time.now)} />
         {isOrganizer && isUnpaid(callUp) && (
           <Text variant="label" tone="yellow" className="shrink">
             {t('payBefore', { deadline: time.deadline(payDeadline(callUp), callUp.timeZone) })}
@@ -109,7 +110,7 @@ export function Summary({ callUp }: SectionProps): ReactElement {
         )}
       </View>
       <View accessible className="flex-row flex-wrap items-baseline gap-x-2">
-        <Text variant="hero">{euros(callUp.payCents)}</Text>
+        <Text variant="hero">{formatAmount(callUp.payCents)}</Text>
         <Text variant="supporting" tone="grey">
           {t('perPlayer')}
         </Text>

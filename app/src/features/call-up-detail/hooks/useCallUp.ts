@@ -1,12 +1,12 @@
 import { useIsFocused } from '@react-navigation/native';
-import { type CallUpDetail, SECOND_MS } from '@reforco/contract';
+import { type CallUpDetail, MINUTE_MS } from '@reforco/contract';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
-import { callUpQuery } from '../api/call-up-api';
+import { createCallUpQuery } from '@/shared/api';
 
-/** Its parties hear of a change at once. This is for onlookers, and for deadlines that pass in silence. */
-const LOOK_AGAIN_MS = 30 * SECOND_MS;
+/** Participants get live updates. Polling covers other viewers, and deadlines that raise no event. */
+const POLL_INTERVAL_MS = MINUTE_MS;
 
 export function useCallUp(id: string): UseQueryResult<CallUpDetail> {
-  const inFront = useIsFocused();
-  return useQuery({ ...callUpQuery(id), refetchInterval: inFront && LOOK_AGAIN_MS });
+  const isFocused = useIsFocused();
+  return useQuery({ ...createCallUpQuery(id), refetchInterval: isFocused && POLL_INTERVAL_MS });
 }

@@ -11,7 +11,7 @@ export const useStepStrings = defineStrings('callUpSteps', {
       title: 'Pay now, or wait for more',
       text: 'Paying removes the spots still empty.',
     },
-    pay: { title: 'Pay to secure your team', text: 'If unpaid at the deadline, it is cancelled.' },
+    pay: { title: 'Pay to secure your team', text: 'You have until {{payBy}}.' },
     paying: {
       title: 'Your payment is waiting for approval',
       text: 'The team stays as it is meanwhile. Approval must come before {{payBy}}.',
@@ -25,8 +25,8 @@ export const useStepStrings = defineStrings('callUpSteps', {
       text: 'We hold the money until you confirm the match, which you can do once it starts.',
     },
     replace: {
-      title: 'You are short again after a drop-out',
-      text: 'That share goes back to you. You can call a replacement until {{replaceBy}}.',
+      title: 'Someone dropped out',
+      text: 'What you paid for them is refunded. You can call a replacement until {{replaceBy}}.',
     },
     cannotReplace: {
       title: 'We cannot call a replacement',
@@ -120,14 +120,17 @@ export const useStepStrings = defineStrings('callUpSteps', {
   pt: {
     awaitApplicants: {
       title: 'À espera de candidaturas',
-      text: 'Os atletas da zona já foram alertados e aparecem aqui assim que se candidatarem. Convidar ou partilhar a ligação ajuda.',
+      text: 'Os atletas da zona já foram alertados e aparecem aqui assim que se candidatarem. Convidar ou partilhar o link ajuda.',
     },
     pick: { title: 'Escolhe quem joga', text: 'Só pagas pelos atletas que aceitares.' },
     payOrWait: {
       title: 'Paga já ou espera por mais',
       text: 'Ao pagar, as vagas livres são retiradas.',
     },
-    pay: { title: 'Paga para garantir a equipa', text: 'Sem pagamento a tempo, é cancelada.' },
+    pay: {
+      title: 'Paga para garantir a equipa',
+      text: 'Tens até {{payBy}}.',
+    },
     paying: {
       title: 'O pagamento aguarda aprovação',
       text: 'Entretanto, a equipa fica como está. A aprovação tem de chegar até {{payBy}}.',
@@ -141,8 +144,8 @@ export const useStepStrings = defineStrings('callUpSteps', {
       text: 'O dinheiro fica retido até confirmares o jogo, o que podes fazer assim que ele começar.',
     },
     replace: {
-      title: 'Falta gente depois de uma desistência',
-      text: 'Essa parte volta para ti. Podes procurar substituto até {{replaceBy}}.',
+      title: 'Houve uma desistência',
+      text: 'Devolvemos o que pagaste por essa vaga. Podes procurar substituto até {{replaceBy}}.',
     },
     cannotReplace: {
       title: 'Não é possível procurar substituto',
@@ -160,7 +163,7 @@ export const useStepStrings = defineStrings('callUpSteps', {
       title: 'Como correu?',
       text: 'As tuas avaliações ajudam outros organizadores a escolher. Tens até {{reviewBy}}.',
     },
-    settled: { title: 'Contas fechadas', text: 'Não há mais nada a fazer neste jogo.' },
+    settled: { title: 'Contas feitas', text: 'Não há mais nada a fazer neste jogo.' },
     youCancelled: {
       title: 'Cancelaste esta convocatória',
       text: 'Quem contava com ela já foi avisado.',
@@ -179,12 +182,12 @@ export const useStepStrings = defineStrings('callUpSteps', {
       text: 'Avisamos-te assim que {{organizer}} decidir, o mais tardar até {{payBy}}.',
     },
     reserve: {
-      title: 'Estás de reserva',
+      title: 'Estás como suplente',
       text: 'As vagas estão ocupadas, mas pode abrir uma enquanto o organizador não pagar. Ficas a saber até {{payBy}}.',
     },
     passedOver: {
       title: 'Desta vez não deu',
-      text: 'O organizador não te escolheu para este jogo. O teu registo fica igual.',
+      text: 'O organizador não te escolheu para este jogo. O teu perfil não é afetado.',
     },
     accepted: {
       title: 'Estás na equipa',
@@ -196,7 +199,7 @@ export const useStepStrings = defineStrings('callUpSteps', {
       text: 'Recebes quando o organizador confirmar o jogo, ou automaticamente até {{confirmBy}}.',
     },
     awaitRelease: {
-      title: 'À espera de que o organizador confirme',
+      title: 'À espera da confirmação do jogo',
       text: 'Se não for reportado nenhum problema, os teus {{pay}} são libertados até {{confirmBy}}.',
     },
     answer: {
@@ -210,7 +213,7 @@ export const useStepStrings = defineStrings('callUpSteps', {
     released: { title: 'Ganhaste {{pay}}', text: 'O valor já entrou na tua carteira.' },
     refunded: {
       title: 'O apoio reembolsou o organizador',
-      text: 'Não recebes por este jogo e o teu registo fica igual.',
+      text: 'Não recebes por este jogo e o teu perfil não é afetado.',
     },
     absent: {
       title: 'O apoio concluiu que faltaste',
@@ -218,11 +221,11 @@ export const useStepStrings = defineStrings('callUpSteps', {
     },
     organizerCancelled: {
       title: 'O organizador cancelou',
-      text: 'Não há jogo nem pagamento. O teu registo fica igual.',
+      text: 'Não há jogo nem pagamento. O teu perfil não é afetado.',
     },
     withSupport: {
       title: 'O apoio está a analisar',
-      text: 'O valor fica congelado até haver decisão. Avisamos-te logo que a houver.',
+      text: 'O valor fica congelado até haver decisão. Depois avisamos-te.',
     },
     cancelledUnpaid: {
       title: 'Não foi paga a tempo',

@@ -1,22 +1,10 @@
 import type { Message, NewMessage } from '@reforco/contract';
-import {
-  api,
-  itemsOf,
-  type PagedQuery,
-  pagedQuery,
-  queryClient,
-  type RouteQuery,
-  routeQuery,
-} from '@/shared/api';
+import { api, itemsOf, type PagedQuery, pagedQuery, queryClient } from '@/shared/api';
 
 const PAGE_SIZE = 50;
 
 export function threadQuery(id: string): PagedQuery<'messages'> {
   return pagedQuery('messages', { params: { id }, query: { limit: PAGE_SIZE } });
-}
-
-export function callUpQuery(id: string): RouteQuery<'callUp'> {
-  return routeQuery('callUp', { params: { id } });
 }
 
 export function markThreadRead(id: string): Promise<void> {

@@ -7,9 +7,9 @@ import {
   useQuery,
 } from '@tanstack/react-query';
 import { useEffect } from 'react';
-import { isRefusal, itemsOf, useApiMutation, useOnline } from '@/shared/api';
+import { createCallUpQuery, isRefusal, itemsOf, useApiMutation, useOnline } from '@/shared/api';
 import { useUserId } from '@/state/session';
-import { callUpQuery, forgetOlderMessages, markThreadRead, threadQuery } from '../api/chat-api';
+import { forgetOlderMessages, markThreadRead, threadQuery } from '../api/chat-api';
 import { type Unsent, useOutbox } from '../outbox';
 
 export type Line = Message | Unsent;
@@ -54,5 +54,5 @@ export function useThread(callUpId: string): Thread {
 }
 
 export function useChatSubject(callUpId: string): CallUp | undefined {
-  return useQuery(callUpQuery(callUpId)).data;
+  return useQuery(createCallUpQuery(callUpId)).data;
 }

@@ -22,10 +22,6 @@ export function athleteQuery(id: string): RouteQuery<'publicProfile'> {
   return routeQuery('publicProfile', { params: { id } });
 }
 
-export function callUpQuery(id: string): RouteQuery<'callUp'> {
-  return routeQuery('callUp', { params: { id } });
-}
-
 export function invitationsQuery(id: string): RouteQuery<'invitations'> {
   return routeQuery('invitations', { params: { id }, query: wholeList });
 }

@@ -1,8 +1,8 @@
 import type { ApplicationState, CallUp, CallUpDetail, Page, Person } from '@reforco/contract';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
-import { useApiMutation } from '@/shared/api';
+import { createCallUpQuery, useApiMutation } from '@/shared/api';
 import { showToast } from '@/shared/components/feedback';
-import { callUpQuery, invitationsQuery, invite, openCallUpsQuery } from '../api/discovery-api';
+import { invitationsQuery, invite, openCallUpsQuery } from '../api/discovery-api';
 import { useDiscoveryStrings } from '../strings';
 
 export function useOpenCallUps(): UseQueryResult<Page<CallUp>> {
@@ -10,7 +10,7 @@ export function useOpenCallUps(): UseQueryResult<Page<CallUp>> {
 }
 
 export function useCallUp(id: string): UseQueryResult<CallUpDetail> {
-  return useQuery(callUpQuery(id));
+  return useQuery(createCallUpQuery(id));
 }
 
 interface Invitation {

@@ -1,15 +1,8 @@
-import {
-  feePercent,
-  formatEuros,
-  payDeadline,
-  type Price,
-  priceFor,
-  wallTimeSchema,
-} from '@reforco/contract';
+import { formatEuros, payDeadline, type Price, priceFor, wallTimeSchema } from '@reforco/contract';
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { View } from 'react-native';
-import { Button, Notice, PriceBreakdown, Text } from '@/shared/components/ui';
+import { Button, CallUpPrice, Notice, Text } from '@/shared/components/ui';
 import { useLanguage } from '@/shared/i18n';
 import { useLiveTimeFormat } from '@/shared/time';
 import { typedPaySchema } from '../draft';
@@ -27,7 +20,6 @@ function useQuote({ control }: DraftProps): Quote | undefined {
 
 export function PriceSummary({ control }: DraftProps): ReactElement {
   const t = useNewCallUpStrings();
-  const language = useLanguage();
   const time = useLiveTimeFormat();
   const quote = useQuote({ control });
   const [start, venue] = useWatch({ control, name: ['startsAt', 'venue'] });
@@ -37,21 +29,7 @@ export function PriceSummary({ control }: DraftProps): ReactElement {
 
   return (
     <View className="gap-3">
-      {quote && (
-        <PriceBreakdown
-          lines={[
-            {
-              label: t('price.players', {
-                count: quote.spots,
-                pay: formatEuros(quote.payCents, language),
-              }),
-              cents: quote.totalCents - quote.feeCents,
-            },
-            { label: t('price.fee', { feePercent }), cents: quote.feeCents },
-          ]}
-          totalCents={quote.totalCents}
-        />
-      )}
+      {quote && <CallUpPrice payCents={quote.payCents} spots={quote.spots} />}
       <Notice
         hue="cyan"
         title={t('price.nothingNow')}

@@ -1,12 +1,11 @@
 import { anyPosition, positionName, sportNames, sports, usualPositions } from '@reforco/contract';
 import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
-import { FormTextField, Select, sportLooks } from '@/shared/components/ui';
+import { FieldAnchor, FormTextField, Select, sportLooks } from '@/shared/components/ui';
 import { useLanguage } from '@/shared/i18n';
 import { positionIn } from '../draft';
 import type { DraftProps } from '../hooks/useCallUpForm';
 import { useNewCallUpStrings } from '../strings';
-import { FieldAnchor } from './FieldAnchor';
 
 export function SportFields({ control }: DraftProps): ReactElement {
   const t = useNewCallUpStrings();

@@ -3,12 +3,11 @@ import type { ReactElement } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 import { View } from 'react-native';
 import { useAdapters } from '@/shared/adapters';
-import { ChoiceTiles, Field, FieldValue } from '@/shared/components/ui';
+import { ChoiceTiles, Field, FieldAnchor, FieldValue } from '@/shared/components/ui';
 import { useLiveTimeFormat } from '@/shared/time';
 import type { DraftProps } from '../hooks/useCallUpForm';
 import { daysOnOffer, zoneOf } from '../start';
 import { useNewCallUpStrings } from '../strings';
-import { FieldAnchor } from './FieldAnchor';
 
 const occurrences = ['first', 'second'] as const;
 

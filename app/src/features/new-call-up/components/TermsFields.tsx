@@ -2,14 +2,14 @@ import { formatShortEuros, limits } from '@reforco/contract';
 import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { View } from 'react-native';
-import { FormTextField, Select, Stepper } from '@/shared/components/ui';
+import { AmountField, Select, Stepper } from '@/shared/components/ui';
 import { useLanguage } from '@/shared/i18n';
 import type { DraftProps } from '../hooks/useCallUpForm';
 import { useNewCallUpStrings } from '../strings';
 
 const usualDurations = [30, 40, 45, 50, 60, 75, 90, 120, 150, 180, 240, 360, 480];
 
-function durationName(minutes: number): string {
+function formatDuration(minutes: number): string {
   return minutes % 60 === 0 ? `${minutes / 60} h` : `${minutes} min`;
 }
 
@@ -26,7 +26,7 @@ export function TermsFields({ control }: DraftProps): ReactElement {
         <Select
           label={t('duration')}
           icon="hourglass-outline"
-          options={durations.map((value) => ({ value, label: durationName(value) }))}
+          options={durations.map((value) => ({ value, label: formatDuration(value) }))}
           value={duration.value}
           onChange={duration.onChange}
           className="flex-[5]"
@@ -39,7 +39,7 @@ export function TermsFields({ control }: DraftProps): ReactElement {
           {...limits.spots}
         />
       </View>
-      <FormTextField
+      <AmountField
         control={control}
         name="payCents"
         label={t('pay.label')}
@@ -47,8 +47,6 @@ export function TermsFields({ control }: DraftProps): ReactElement {
           min: formatShortEuros(limits.payCents.min, language),
           max: formatShortEuros(limits.payCents.max, language),
         })}
-        prefix="€"
-        inputMode="decimal"
       />
     </>
   );

@@ -1,12 +1,11 @@
 import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { useMe } from '@/shared/api';
-import { FormTextField } from '@/shared/components/ui';
+import { FieldAnchor, FormTextField } from '@/shared/components/ui';
 import { homeOf, PlaceField } from '@/shared/places';
 import type { DraftProps } from '../hooks/useCallUpForm';
 import { useRecentVenues } from '../hooks/useEarlierCallUps';
 import { useNewCallUpStrings } from '../strings';
-import { FieldAnchor } from './FieldAnchor';
 
 export function VenueFields({ control }: DraftProps): ReactElement {
   const t = useNewCallUpStrings();

@@ -1,10 +1,11 @@
 import type { CallUp } from '@reforco/contract';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { createCallUpQuery } from '@/shared/api';
 import type { NamedPoint } from '@/shared/places';
-import { callUpQuery, recentVenuesQuery } from '../api/new-call-up-api';
+import { recentVenuesQuery } from '../api/new-call-up-api';
 
 export function useEarlierCallUp(id: string): UseQueryResult<CallUp> {
-  return useQuery(callUpQuery(id));
+  return useQuery(createCallUpQuery(id));
 }
 
 export function useRecentVenues(): NamedPoint[] {

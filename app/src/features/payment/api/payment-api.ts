@@ -1,9 +1,5 @@
 import type { NewPayment, Payment } from '@reforco/contract';
-import { api, queryClient, type RouteQuery, routeQuery } from '@/shared/api';
-
-export function callUpQuery(id: string): RouteQuery<'callUp'> {
-  return routeQuery('callUp', { params: { id } });
-}
+import { api, createCallUpQuery, queryClient, type RouteQuery, routeQuery } from '@/shared/api';
 
 export function paymentQuery(id: string): RouteQuery<'payment'> {
   return routeQuery('payment', { params: { id } });
@@ -13,7 +9,7 @@ export function paymentQuery(id: string): RouteQuery<'payment'> {
 export async function startPayment(body: NewPayment): Promise<Payment> {
   const payment = await api('pay', { body });
   queryClient.setQueryData(
-    callUpQuery(body.callUpId).queryKey,
+    createCallUpQuery(body.callUpId).queryKey,
     (callUp) => callUp && { ...callUp, payment },
   );
   return payment;

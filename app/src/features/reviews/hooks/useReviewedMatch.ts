@@ -1,6 +1,6 @@
 import type { CallUp, Person, Role } from '@reforco/contract';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
-import { matchQuery } from '../api/reviews-api';
+import { createCallUpQuery } from '@/shared/api';
 
 export interface ReviewedMatch {
   callUp: CallUp;
@@ -13,7 +13,7 @@ export function useReviewedMatch(
   targetId: string,
 ): UseQueryResult<ReviewedMatch> {
   return useQuery({
-    ...matchQuery(callUpId),
+    ...createCallUpQuery(callUpId),
     select: (callUp): ReviewedMatch => {
       const booking = callUp.bookings.find(({ athleteId }) => athleteId === targetId);
       return booking

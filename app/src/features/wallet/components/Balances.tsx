@@ -7,6 +7,9 @@ import { useLanguage } from '@/shared/i18n';
 import { useWalletStrings } from '../strings';
 import { PayoutAccount } from './PayoutAccount';
 
+/** Longer amounts, such as `1234,50 €`, need the compact font to fit half of a narrow screen. */
+const FULL_SIZE_AMOUNT_LENGTH = 7;
+
 interface BalancesProps {
   wallet: Wallet;
   onWithdraw: () => void;
@@ -15,6 +18,9 @@ interface BalancesProps {
 export function Balances({ wallet, onWithdraw }: BalancesProps): ReactElement {
   const t = useWalletStrings();
   const language = useLanguage();
+  const available = formatEuros(wallet.availableCents, language);
+  const pending = formatEuros(wallet.pendingCents, language);
+  const isCompact = Math.max(available.length, pending.length) > FULL_SIZE_AMOUNT_LENGTH;
   return (
     <View className="gap-3">
       <View className="flex-row gap-3">
@@ -22,13 +28,15 @@ export function Balances({ wallet, onWithdraw }: BalancesProps): ReactElement {
           icon="wallet-outline"
           hue="lime"
           label={t('available')}
-          value={formatEuros(wallet.availableCents, language)}
+          value={available}
+          compact={isCompact}
         />
         <FigureTile
           icon="hourglass-outline"
           hue="cyan"
           label={t('pending')}
-          value={formatEuros(wallet.pendingCents, language)}
+          value={pending}
+          compact={isCompact}
         />
       </View>
       <Button label={t('withdraw')} icon="arrow-up" needsConnection onPress={onWithdraw} />

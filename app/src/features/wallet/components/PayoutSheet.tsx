@@ -2,10 +2,10 @@ import { formatEuros, formatShortEuros, limits, type Wallet } from '@reforco/con
 import type { ReactElement } from 'react';
 import { Sheet } from '@/shared/components/layout';
 import {
+  AmountField,
   Button,
   type ButtonProps,
   Chip,
-  FormTextField,
   IconLine,
   Notice,
 } from '@/shared/components/ui';
@@ -39,7 +39,7 @@ export function PayoutSheet({ wallet, onClose }: PayoutSheetProps): ReactElement
     usePayoutForm(availableCents);
   const onboarding = useOnboarding();
 
-  const euros = (cents: number): string => formatEuros(cents, language);
+  const formatAmount = (cents: number): string => formatEuros(cents, language);
   const minimum = formatShortEuros(limits.minPayoutCents, language);
   const missingCents = limits.minPayoutCents - availableCents;
   const leftCents = amountCents ? availableCents - amountCents : 0;
@@ -49,7 +49,7 @@ export function PayoutSheet({ wallet, onClose }: PayoutSheetProps): ReactElement
       <Sheet
         icon="checkmark"
         hue="green"
-        title={t('payout.requested', { amount: euros(requestedCents) })}
+        title={t('payout.requested', { amount: formatAmount(requestedCents) })}
         onClose={onClose}
         footer={<Button label={t('payout.done')} size="large" onPress={onClose} />}
       >
@@ -77,9 +77,15 @@ export function PayoutSheet({ wallet, onClose }: PayoutSheetProps): ReactElement
   // The amount is checked first, as on the server: nobody is sent to onboarding for nothing.
   const nextStep: ButtonProps =
     amountCents && payoutAccount.state !== 'ready'
-      ? { label: t('payout.setUpFirst'), busy: onboarding.isPending, onPress: onboarding.mutate }
+      ? {
+          label: t(`account.${payoutAccount.state}.action`),
+          busy: onboarding.isPending,
+          onPress: onboarding.mutate,
+        }
       : {
-          label: amountCents ? t('payout.confirm', { amount: euros(amountCents) }) : t('withdraw'),
+          label: amountCents
+            ? t('payout.confirm', { amount: formatAmount(amountCents) })
+            : t('withdraw'),
           busy,
           onPress: submit,
         };
@@ -88,18 +94,16 @@ export function PayoutSheet({ wallet, onClose }: PayoutSheetProps): ReactElement
     <Sheet
       icon="arrow-up"
       title={t('withdraw')}
-      subtitle={t('payout.available', { amount: euros(availableCents) })}
+      subtitle={t('payout.available', { amount: formatAmount(availableCents) })}
       dirty={dirty}
       busy={busy}
       onClose={onClose}
       footer={<Button size="large" needsConnection {...nextStep} />}
     >
-      <FormTextField
+      <AmountField
         control={control}
         name="amountCents"
         label={t('payout.amount')}
-        {...(language === 'pt' ? { suffix: '€' } : { prefix: '€' })}
-        keyboardType="decimal-pad"
         selectTextOnFocus
         editable={!busy}
         trailing={<Chip label={t('payout.all')} onPress={chooseAll} />}
@@ -107,15 +111,18 @@ export function PayoutSheet({ wallet, onClose }: PayoutSheetProps): ReactElement
       {leftCents > 0 && leftCents < limits.minPayoutCents && (
         <Notice
           hue="yellow"
-          text={t('payout.remainder', { left: euros(leftCents), minimum })}
+          text={t('payout.remainder', { left: formatAmount(leftCents), minimum })}
           action={{
-            label: t('payout.takeAll', { amount: euros(availableCents) }),
+            label: t('payout.takeAll', { amount: formatAmount(availableCents) }),
             onPress: chooseAll,
           }}
         />
       )}
       {missingCents > 0 ? (
-        <IconLine icon="trending-up" text={t('payout.missing', { amount: euros(missingCents) })} />
+        <IconLine
+          icon="trending-up"
+          text={t('payout.missing', { amount: formatAmount(missingCents) })}
+        />
       ) : (
         <Destination account={payoutAccount} />
       )}

@@ -5,10 +5,11 @@ import { View } from 'react-native';
 import { Row, Text } from '@/shared/components/ui';
 import { useLanguage } from '@/shared/i18n';
 import { type AppNavigation, useAppNavigation } from '@/shared/navigation';
+import { useTimeFormat } from '@/shared/time';
 import { useWalletStrings } from '../strings';
 import { looks, standingOf } from './transaction-looks';
 
-function opener(
+function createPressHandler(
   { type, paymentId, callUpId }: WalletTxn,
   navigation: AppNavigation,
 ): (() => void) | undefined {
@@ -16,12 +17,23 @@ function opener(
   return callUpId ? () => navigation.navigate('CallUp', { id: callUpId }) : undefined;
 }
 
-export function TransactionRow({ txn, when }: { txn: WalletTxn; when: string }): ReactElement {
+export function TransactionRow({ txn }: { txn: WalletTxn }): ReactElement {
   const t = useWalletStrings();
   const language = useLanguage();
+  const time = useTimeFormat();
   const navigation = useAppNavigation();
   const standing = standingOf(txn);
   const { icon, hue, sign, amountTone } = looks[standing];
+
+  function formatDetail(): string {
+    const { type, createdAt, startsAt, timeZone } = txn;
+    // A hold is released relative to its game, so the game's date is the useful one.
+    if (type === 'hold' && startsAt && timeZone)
+      return t('holdDetail', { when: time.dayAndClock(startsAt, timeZone) });
+    const when = time.dayAndClock(createdAt);
+    return type === 'refund' ? t('refundDetail', { when }) : when;
+  }
+
   return (
     <Row
       icon={icon}
@@ -30,8 +42,8 @@ export function TransactionRow({ txn, when }: { txn: WalletTxn; when: string }):
         sport: sportNames[txn.sport ?? 'other'][language],
         name: txn.counterpartName ?? '',
       })}
-      detail={txn.type === 'refund' ? t('refundDetail', { when }) : when}
-      onPress={opener(txn, navigation)}
+      detail={formatDetail()}
+      onPress={createPressHandler(txn, navigation)}
       trailing={
         <View className="items-end">
           <Text

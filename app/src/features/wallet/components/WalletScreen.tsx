@@ -39,7 +39,7 @@ export function WalletScreen(): ReactElement {
   const wallet = useWallet();
   const transactions = useTransactions();
   const [withdrawing, setWithdrawing] = useState(false);
-  // When neither could be loaded, the list's message speaks for both.
+  // When neither could be loaded, only the list's error is shown.
   const showsBalances = wallet.data ?? transactions.data ?? wallet.isLoading;
 
   return (
@@ -56,7 +56,7 @@ export function WalletScreen(): ReactElement {
           )
         }
         getSectionTitle={({ createdAt }) => time.month(createdAt)}
-        renderItem={(txn) => <TransactionRow txn={txn} when={time.dayAndClock(txn.createdAt)} />}
+        renderItem={(txn) => <TransactionRow txn={txn} />}
         empty={<NoTransactions />}
       />
       {withdrawing && wallet.data && (

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import type { Hue } from '@/shared/theme';
+import { type Hue, useScreenSize } from '@/shared/theme';
 import { Button } from '../ui/Button';
 import type { IconName } from '../ui/Icon';
 import { IconDisc } from '../ui/IconDisc';
@@ -26,20 +26,22 @@ export function EmptyState({
   action,
   compact,
 }: EmptyStateProps): ReactElement {
+  // On a short screen, the full size would push the action below the fold.
+  const isSmall = useScreenSize().isShort || compact;
   return (
     <View
       className={
-        compact
+        isSmall
           ? 'items-center gap-3 rounded-2xl bg-card p-5'
           : 'items-center gap-5 rounded-3xl border border-raised bg-card px-6 py-9'
       }
     >
-      <IconDisc icon={icon} hue={hue ?? (compact ? 'grey' : 'lime')} size={compact ? 48 : 80} />
+      <IconDisc icon={icon} hue={hue ?? (compact ? 'grey' : 'lime')} size={isSmall ? 48 : 80} />
       <View className="w-full max-w-[300px] gap-2">
         <Text
           role="heading"
           aria-level={2}
-          variant={compact ? 'cardTitle' : 'barTitle'}
+          variant={isSmall ? 'cardTitle' : 'barTitle'}
           className="text-center"
         >
           {title}

@@ -1,11 +1,12 @@
 import type { ReactElement, ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
-import type { Hue } from '@/shared/theme';
+import { View } from 'react-native';
+import { type Hue, useScreenSize } from '@/shared/theme';
 import { useCommonStrings } from '../strings';
 import { Button, type ButtonProps } from '../ui/Button';
 import type { IconName } from '../ui/Icon';
 import { IconDisc } from '../ui/IconDisc';
 import { Text } from '../ui/Text';
+import { FieldScrollView } from './FieldScrollView';
 import { type SheetControlProps, SheetShell } from './SheetShell';
 
 interface ConfirmSheetProps
@@ -36,20 +37,22 @@ export function ConfirmSheet({
   ...button
 }: ConfirmSheetProps): ReactElement {
   const t = useCommonStrings();
+  const { isShort } = useScreenSize();
   return (
     <SheetShell label={title} visible={visible} onClose={onClose} busy={button.busy}>
       {({ dismiss }) => (
         <>
-          <ScrollView
-            keyboardShouldPersistTaps="handled"
+          <FieldScrollView
             alwaysBounceVertical={false}
             tabIndex={0}
             className="web:outline-none"
-            contentContainerClassName="gap-4 px-5 py-2"
+            contentClassName="gap-4 px-5 py-2"
           >
-            <View className="items-center">
-              <IconDisc icon={icon} hue={hue} size={68} />
-            </View>
+            {!isShort && (
+              <View className="items-center">
+                <IconDisc icon={icon} hue={hue} size={68} />
+              </View>
+            )}
             <View className="gap-2">
               <Text role="heading" variant="sheetTitle" className="text-center">
                 {title}
@@ -59,7 +62,7 @@ export function ConfirmSheet({
               </Text>
             </View>
             {children}
-          </ScrollView>
+          </FieldScrollView>
           <View className="gap-1 px-5 pb-2 pt-3">
             <Button
               label={confirmLabel}

@@ -2,24 +2,25 @@ import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import {
   type ReactElement,
   type ReactNode,
-  type Ref,
+  type RefObject,
   use,
   useDeferredValue,
   useState,
 } from 'react';
-import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { KeyboardAvoidingView, type ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useOnline } from '@/shared/api';
 import { OfflineBanner } from '../feedback/OfflineBanner';
 import { ReportSavedAt } from '../feedback/saved-copy';
 import { useRefreshControl } from '../feedback/useRefreshControl';
+import { FieldScrollView } from './FieldScrollView';
 
 export interface ScreenBodyProps {
   /** Stays in view, above the keyboard too. */
   footer?: ReactNode;
   /** False for a list or a map, which then gets the whole body with no gutter. */
   scroll?: boolean;
-  scrollRef?: Ref<ScrollView>;
+  scrollRef?: RefObject<ScrollView | null>;
   onRefresh?: () => Promise<unknown>;
   children?: ReactNode;
 }
@@ -49,14 +50,13 @@ export function Screen({
         {!online && <OfflineBanner savedAt={savedAt} />}
         <ReportSavedAt value={setSavedAt}>
           {scroll ? (
-            <ScrollView
-              ref={scrollRef}
+            <FieldScrollView
+              scrollRef={scrollRef}
               refreshControl={refreshControl}
-              keyboardShouldPersistTaps="handled"
-              contentContainerClassName="grow gap-4 p-4 pb-6"
+              contentClassName="grow gap-4 p-4 pb-6"
             >
               {showsBody && children}
-            </ScrollView>
+            </FieldScrollView>
           ) : (
             <View className="flex-1">{showsBody && children}</View>
           )}

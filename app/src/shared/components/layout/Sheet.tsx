@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 import type { Hue } from '@/shared/theme';
 import { useCommonStrings } from '../strings';
 import { Button } from '../ui/Button';
@@ -7,6 +7,7 @@ import type { IconName } from '../ui/Icon';
 import { IconButton } from '../ui/IconButton';
 import { IconDisc } from '../ui/IconDisc';
 import { Text } from '../ui/Text';
+import { FieldScrollView } from './FieldScrollView';
 import { type SheetControlProps, SheetShell } from './SheetShell';
 import type { Titled } from './TitleBar';
 
@@ -87,13 +88,9 @@ export function Sheet({
               onPress={dismiss}
             />
           </View>
-          <ScrollView
-            keyboardShouldPersistTaps="handled"
-            alwaysBounceVertical={false}
-            contentContainerClassName="gap-4 px-5 pb-5 pt-2"
-          >
+          <FieldScrollView alwaysBounceVertical={false} contentClassName="gap-4 px-5 pb-5 pt-2">
             {children}
-          </ScrollView>
+          </FieldScrollView>
           {stay || footer ? (
             <View className="gap-2 border-t border-raised px-5 py-3">
               {stay ? <DiscardQuestion onKeep={stay} onDiscard={close} /> : footer}

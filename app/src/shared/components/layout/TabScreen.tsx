@@ -6,13 +6,13 @@ import { Screen, type ScreenBodyProps } from './Screen';
 interface TabScreenProps extends ScreenBodyProps {
   title?: string;
   trailing?: ReactNode;
-  /** Takes the place of the title bar, and brings its own gutter. */
+  /** Replaces the title bar, and sets its own padding. */
   header?: ReactNode;
 }
 
 export function TabScreen({ title, trailing, header, ...body }: TabScreenProps): ReactElement {
   const titleBar = (
-    <View className="min-h-14 flex-row items-center gap-2 px-4 pt-3">
+    <View className="min-h-14 flex-row items-center gap-2 px-4 pb-1 pt-2">
       <Text role="heading" variant="screenTitle" className="flex-1">
         {title}
       </Text>

@@ -1,10 +1,11 @@
 import { clsx } from 'clsx';
 import type { ReactElement, ReactNode } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
+import { useScreenSize } from '@/shared/theme';
 import { Text } from '../ui/Text';
 
-/** Below this, a usual title would take two lines between the buttons. */
-const NARROW_PHONE = 360;
+/** The most characters that fit on one line between the buttons at the full font size. */
+const FULL_SIZE_TITLE_LENGTH = 22;
 
 export interface Titled {
   title: string;
@@ -17,12 +18,12 @@ interface TitleBarProps extends Titled {
 }
 
 export function TitleBar({ title, subtitle, leading, trailing }: TitleBarProps): ReactElement {
-  const isNarrow = useWindowDimensions().width < NARROW_PHONE;
+  const isCompact = useScreenSize().isNarrow || title.length > FULL_SIZE_TITLE_LENGTH;
   return (
     <View className="min-h-16 flex-row items-center border-b border-raised px-1.5 py-2">
       {leading}
       <View className={clsx('flex-1 gap-0.5 pr-1', !leading && 'pl-2.5')}>
-        <Text role="heading" variant={isNarrow ? 'cardTitle' : 'barTitle'} numberOfLines={2}>
+        <Text role="heading" variant={isCompact ? 'cardTitle' : 'barTitle'}>
           {title}
         </Text>
         {subtitle ? (

@@ -9,12 +9,11 @@ import type { Action } from './types';
 interface ChipProps extends Action {
   selected?: boolean;
   icon?: IconName;
-  count?: number;
   /** `button` for a chip that opens something. A chip that is never selected is one already. */
   role?: SelectableProps['role'];
 }
 
-export function Chip({ label, selected, onPress, icon, count, role }: ChipProps): ReactElement {
+export function Chip({ label, selected, onPress, icon, role }: ChipProps): ReactElement {
   const tone = selected ? 'ink' : 'grey';
   return (
     <Selectable
@@ -39,18 +38,6 @@ export function Chip({ label, selected, onPress, icon, count, role }: ChipProps)
         >
           {label}
         </Text>
-        {count !== undefined && (
-          <View
-            className={clsx(
-              'min-w-[18px] items-center rounded-full px-1 py-0.5',
-              selected ? 'bg-ink/20' : 'bg-raised',
-            )}
-          >
-            <Text variant="tiny" tone={tone}>
-              {count}
-            </Text>
-          </View>
-        )}
       </View>
     </Selectable>
   );

@@ -12,8 +12,6 @@ interface ChoiceTilesProps<Value> extends FieldProps {
   selected: readonly NoInfer<Value | null | undefined>[];
   onPress: (value: NoInfer<Value>) => void;
   multiple?: boolean;
-  /** One tile a row, for options with long captions. */
-  stacked?: boolean;
 }
 
 export function ChoiceTiles<const Value>({
@@ -21,7 +19,6 @@ export function ChoiceTiles<const Value>({
   selected,
   onPress,
   multiple,
-  stacked,
   ...field
 }: ChoiceTilesProps<Value>): ReactElement {
   return (
@@ -32,27 +29,26 @@ export function ChoiceTiles<const Value>({
         className="flex-row flex-wrap gap-2.5"
       >
         {options.map(({ value, label, icon, caption }) => {
-          const chosen = selected.includes(value);
+          const isSelected = selected.includes(value);
           return (
             <Selectable
               key={label}
               role={multiple ? 'checkbox' : 'radio'}
-              selected={chosen}
+              selected={isSelected}
               onPress={() => onPress(value)}
               className={clsx(
-                'min-h-14 grow items-start justify-center gap-2 rounded-2xl border p-3.5',
-                stacked ? 'basis-full' : 'basis-2/5',
-                chosen ? 'border-lime bg-lime/[0.12]' : 'border-raised bg-raised',
+                'min-h-14 grow basis-2/5 items-start justify-center gap-2 rounded-2xl border p-3.5',
+                isSelected ? 'border-lime bg-lime/[0.12]' : 'border-raised bg-raised',
               )}
             >
               {icon && (
                 <View className="flex-row justify-between self-stretch">
-                  <Icon name={icon} size={24} tone={chosen ? 'lime' : 'grey'} />
-                  {chosen && <Icon name="checkmark-circle" size={18} tone="lime" />}
+                  <Icon name={icon} size={24} tone={isSelected ? 'lime' : 'grey'} />
+                  {isSelected && <Icon name="checkmark-circle" size={18} tone="lime" />}
                 </View>
               )}
               <View className="self-stretch">
-                <Text variant="cardTitle" tone={chosen ? 'lime' : 'white'}>
+                <Text variant="cardTitle" tone={isSelected ? 'lime' : 'white'}>
                   {label}
                 </Text>
                 {caption ? (

@@ -1,5 +1,5 @@
 import { clsx } from 'clsx';
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement, ReactNode, Ref } from 'react';
 import { View } from 'react-native';
 import { Text } from './Text';
 
@@ -29,11 +29,12 @@ export function Field({
   error,
   className,
   counter,
+  ref,
   children,
-}: FieldProps & { counter?: ReactNode; children: ReactNode }): ReactElement {
+}: FieldProps & { counter?: ReactNode; ref?: Ref<View>; children: ReactNode }): ReactElement {
   const note = error || hint;
   return (
-    <View className={clsx('gap-2', className)}>
+    <View ref={ref} collapsable={false} className={clsx('gap-2', className)}>
       {!hideLabel && (
         <View className="flex-row items-end justify-between gap-3">
           <Text variant="label" tone="grey" className="shrink">

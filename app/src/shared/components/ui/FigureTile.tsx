@@ -4,18 +4,16 @@ import type { Hue } from '@/shared/theme';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 
-/** Longer figures, such as `1234,50 €`, take smaller type to fit half a small phone. */
-const SHORT_FIGURE = 7;
-
 interface FigureTileProps {
   icon: IconName;
   hue: Hue;
   label: string;
   value: string;
+  compact: boolean;
 }
 
-/** Shares a row equally with its neighbours. */
-export function FigureTile({ icon, hue, label, value }: FigureTileProps): ReactElement {
+/** Takes an equal share of its row's width. */
+export function FigureTile({ icon, hue, label, value, compact }: FigureTileProps): ReactElement {
   return (
     <View
       role="group"
@@ -33,7 +31,7 @@ export function FigureTile({ icon, hue, label, value }: FigureTileProps): ReactE
       </Text>
       <View className="min-h-9 justify-end">
         <Text
-          variant={value.length > SHORT_FIGURE ? 'barTitle' : 'figure'}
+          variant={compact ? 'barTitle' : 'figure'}
           tabular
           numberOfLines={1}
           adjustsFontSizeToFit

@@ -1,9 +1,10 @@
 import { characterCount } from '@reforco/contract';
 import { clsx } from 'clsx';
-import { type ReactElement, type ReactNode, type Ref, useState } from 'react';
-import { TextInput, type TextInputProps, View } from 'react-native';
-import { colors, typeScale } from '@/shared/theme';
+import { type ReactElement, type ReactNode, type Ref, use, useRef, useState } from 'react';
+import { Platform, TextInput, type TextInputProps, View } from 'react-native';
+import { colors, typeScale, withOpacity } from '@/shared/theme';
 import { Field, fieldBox, type FieldProps } from './Field';
+import { FieldScrollContext } from './field-scroll-context';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 
@@ -13,6 +14,9 @@ const inputFace = {
   fontFamily: typeScale.body.fontFamily,
   fontSize: typeScale.body.fontSize,
 };
+
+// iOS also tints the caret with this colour. Android draws it opaque behind the selected text.
+const selectionColor = Platform.OS === 'ios' ? colors.lime : withOpacity('lime', 0.35);
 
 export interface TextFieldProps extends FieldProps, TextInputProps {
   value: string;
@@ -50,10 +54,12 @@ export function TextField({
   style,
   ...input
 }: TextFieldProps): ReactElement {
+  const scroller = use(FieldScrollContext);
+  const fieldRef = useRef<View>(null);
   const [focused, setFocused] = useState(false);
   const counter = maxCharacters !== undefined && <Counter text={input.value} max={maxCharacters} />;
   return (
-    <Field {...{ label, hideLabel, hint, error, className, counter }}>
+    <Field ref={fieldRef} {...{ label, hideLabel, hint, error, className, counter }}>
       <View className={fieldBox({ error, focused })}>
         {icon && <Icon name={icon} size={18} tone={focused ? 'lime' : 'grey'} />}
         {prefix ? <Text tone="grey">{prefix}</Text> : null}
@@ -65,6 +71,8 @@ export function TextField({
           maxFontSizeMultiplier={2}
           placeholderTextColor={colors.quiet}
           cursorColor={colors.lime}
+          selectionColor={selectionColor}
+          selectionHandleColor={colors.lime}
           textAlignVertical={input.multiline ? 'top' : 'center'}
           className={clsx(
             'min-w-0 flex-1 self-stretch web:outline-none',
@@ -74,10 +82,12 @@ export function TextField({
           style={[inputFace, style]}
           onFocus={(event) => {
             setFocused(true);
+            scroller?.setFocusedField(fieldRef.current);
             onFocus?.(event);
           }}
           onBlur={(event) => {
             setFocused(false);
+            scroller?.setFocusedField(null);
             onBlur?.(event);
           }}
           {...input}

@@ -1,13 +1,17 @@
 export { ActionCard } from './ActionCard';
+export { AmountField } from './AmountField';
 export { Avatar } from './Avatar';
 export { Badge } from './Badge';
 export { Button, type ButtonProps } from './Button';
+export { getCallUpStatus } from './call-up-status';
 export { CallUpCard } from './CallUpCard';
+export { CallUpPrice } from './CallUpPrice';
 export { Card } from './Card';
 export { Chip, ChipRow } from './Chip';
 export { ChoiceTiles } from './ChoiceTiles';
 export { Divider } from './Divider';
 export { Field } from './Field';
+export { FieldAnchor } from './FieldAnchor';
 export { FieldButton, FieldValue } from './FieldButton';
 export { FigureTile } from './FigureTile';
 export { formatTenths } from './format-tenths';

@@ -16,6 +16,8 @@ export type ShownState =
   | BookingState
   | TransferState
   | DisputeState
+  | 'ended'
+  | 'no_athletes'
   | 'invited'
   | 'dropped_out';
 
@@ -24,7 +26,9 @@ export const stateLooks: Record<ShownState, Wording & { hue: Hue }> = {
   filled: { hue: 'yellow', en: 'Filled', pt: 'Preenchida' },
   paid: { hue: 'cyan', en: 'Paid', pt: 'Paga' },
   in_progress: { hue: 'lime', en: 'In progress', pt: 'Em curso' },
+  ended: { hue: 'yellow', en: 'Match over', pt: 'Jogo terminado' },
   completed: { hue: 'green', en: 'Completed', pt: 'Concluída' },
+  no_athletes: { hue: 'yellow', en: 'No athletes', pt: 'Sem atletas' },
   cancelled: { hue: 'grey', en: 'Cancelled', pt: 'Cancelada' },
 
   invited: { hue: 'cyan', en: 'Invited', pt: 'Convite' },

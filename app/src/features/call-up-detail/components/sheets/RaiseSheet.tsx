@@ -1,10 +1,8 @@
 import {
   amountAsTyped,
-  feePercent,
   formatShortEuros,
   limits,
   payCentsSchema,
-  priceFor,
   typedAmountSchema,
 } from '@reforco/contract';
 import { type ReactElement, useState } from 'react';
@@ -12,7 +10,7 @@ import { useWatch } from 'react-hook-form';
 import { z } from 'zod';
 import { useSchemaForm } from '@/shared/api';
 import { Sheet } from '@/shared/components/layout';
-import { Button, Chip, ChipRow, FormTextField, PriceBreakdown } from '@/shared/components/ui';
+import { AmountField, Button, CallUpPrice, Chip, ChipRow } from '@/shared/components/ui';
 import { useLanguage } from '@/shared/i18n';
 import { raisePay } from '../../api/call-up-api';
 import { useEuros } from '../../hooks/useEuros';
@@ -24,25 +22,9 @@ const raiseSchema = z.object({ payCents: typedAmountSchema.pipe(payCentsSchema) 
 
 const usualRaisesCents = [200, 500, 1000];
 
-function NewTotal({ payCents, spots }: { payCents: number; spots: number }): ReactElement {
-  const t = useSheetStrings();
-  const euros = useEuros();
-  const { feeCents, totalCents } = priceFor(payCents, spots);
-  const players = t('raise.players', { count: spots, pay: euros(payCents) });
-  return (
-    <PriceBreakdown
-      lines={[
-        { label: players, cents: totalCents - feeCents },
-        { label: t('raise.fee', { percent: feePercent }), cents: feeCents },
-      ]}
-      totalCents={totalCents}
-    />
-  );
-}
-
 export function RaiseSheet({ callUp, onClose }: TaskSheetProps): ReactElement {
   const t = useSheetStrings();
-  const euros = useEuros();
+  const formatAmount = useEuros();
   const language = useLanguage();
   const [oldCents] = useState(callUp.payCents);
   const form = useSchemaForm(raiseSchema, { payCents: '' });
@@ -56,20 +38,22 @@ export function RaiseSheet({ callUp, onClose }: TaskSheetProps): ReactElement {
     usualRaisesCents.map((cents) => Math.min(oldCents + cents, limits.payCents.max)),
   );
 
-  function choose(cents: number): void {
+  function selectAmount(cents: number): void {
     form.setValue('payCents', amountAsTyped(cents, language), { shouldValidate: true });
   }
 
   return (
     <Sheet
       title={t('raise.title')}
-      subtitle={t('raise.now', { pay: euros(oldCents) })}
+      subtitle={t('raise.now', { pay: formatAmount(oldCents) })}
       icon="trending-up"
       busy={busy}
       onClose={onClose}
       footer={
         <Button
-          label={t(newCents > oldCents ? 'raise.confirm' : 'raise.title', { pay: euros(newCents) })}
+          label={t(newCents > oldCents ? 'raise.confirm' : 'raise.title', {
+            pay: formatAmount(newCents),
+          })}
           size="large"
           busy={busy}
           needsConnection
@@ -77,13 +61,11 @@ export function RaiseSheet({ callUp, onClose }: TaskSheetProps): ReactElement {
         />
       }
     >
-      <FormTextField
+      <AmountField
         control={form.control}
         name="payCents"
         label={t('raise.field')}
         hint={t('raise.hint')}
-        suffix="€"
-        inputMode="decimal"
       />
       <ChipRow wrap>
         {[...suggestions].map((cents) => (
@@ -92,11 +74,11 @@ export function RaiseSheet({ callUp, onClose }: TaskSheetProps): ReactElement {
             role="radio"
             label={formatShortEuros(cents, language)}
             selected={cents === newCents}
-            onPress={() => choose(cents)}
+            onPress={() => selectAmount(cents)}
           />
         ))}
       </ChipRow>
-      <NewTotal payCents={Math.max(oldCents, newCents)} spots={callUp.spots} />
+      <CallUpPrice payCents={Math.max(oldCents, newCents)} spots={callUp.spots} />
     </Sheet>
   );
 }

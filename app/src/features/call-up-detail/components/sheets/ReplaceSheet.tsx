@@ -10,14 +10,14 @@ import type { TaskSheetProps } from '../props';
 
 export function ReplaceSheet({ callUp, onClose }: TaskSheetProps): ReactElement {
   const t = useSheetStrings();
-  const euros = useEuros();
+  const formatAmount = useEuros();
   const navigation = useAppNavigation();
   const [spots] = useState(callUp.spotsToReplace);
   const { run, busy } = useTaskAction(() => findReplacement(callUp.id), {
     doneText: t('replace.done'),
     onDone({ id }) {
       onClose();
-      navigation.push('CallUp', { id });
+      navigation.replace('CallUp', { id });
     },
   });
   return (
@@ -27,8 +27,8 @@ export function ReplaceSheet({ callUp, onClose }: TaskSheetProps): ReactElement 
       title={t('replace.title')}
       text={t('replace.text', {
         count: spots,
-        pay: euros(callUp.payCents),
-        total: euros(priceFor(callUp.payCents, spots).totalCents),
+        pay: formatAmount(callUp.payCents),
+        total: formatAmount(priceFor(callUp.payCents, spots).totalCents),
       })}
       confirmLabel={t('replace.confirm')}
       cancelLabel={t('notNow')}

@@ -1,4 +1,4 @@
-import { formatEuros, type Game } from '@reforco/contract';
+import { formatEuros, type Game, isUnpaid } from '@reforco/contract';
 import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 import { itemsOf } from '@/shared/api';
@@ -21,11 +21,11 @@ import { useHomeStrings } from '../../strings';
 import { ShowMore } from './ShowMore';
 
 /** Few enough to leave new call-ups in view beneath them. */
-const SHOWN_AT_FIRST = 2;
+const COLLAPSED_GAME_COUNT = 2;
 
-function statusOf({ state, applicationState }: Game): ShownState {
-  if (state === 'paid') return 'confirmed';
-  return state === 'open' || state === 'filled' ? applicationState : state;
+function getGameStatus(game: Game): ShownState {
+  if (game.state === 'paid') return 'confirmed';
+  return isUnpaid(game) ? game.applicationState : game.state;
 }
 
 function GameCard({ game }: { game: Game }): ReactElement {
@@ -33,7 +33,7 @@ function GameCard({ game }: { game: Game }): ReactElement {
   const language = useLanguage();
   const time = useTimeFormat();
   const navigation = useAppNavigation();
-  const status = statusOf(game);
+  const status = getGameStatus(game);
   return (
     <Card
       hue={stateLooks[status].hue}
@@ -66,19 +66,19 @@ function GameCard({ game }: { game: Game }): ReactElement {
 export function MyGames({ games }: { games: List<Game> }): ReactElement {
   const t = useHomeStrings();
   const [expanded, setExpanded] = useState(false);
-  const all = itemsOf(games.data);
+  const allGames = itemsOf(games.data);
   const toggle = {
-    label: t(expanded ? 'games.fewer' : 'games.all'),
+    label: t(expanded ? 'games.fewer' : 'games.all', { total: allGames.length }),
     onPress: () => setExpanded(!expanded),
   };
   return (
     <View role="group" aria-label={t('games.title')} className="gap-2 pb-1">
       <SectionHeading
         title={t('games.title')}
-        action={all.length > SHOWN_AT_FIRST ? toggle : undefined}
+        action={allGames.length > COLLAPSED_GAME_COUNT ? toggle : undefined}
         className="pb-1"
       />
-      {(expanded ? all : all.slice(0, SHOWN_AT_FIRST)).map((game) => (
+      {(expanded ? allGames : allGames.slice(0, COLLAPSED_GAME_COUNT)).map((game) => (
         <GameCard key={game.id} game={game} />
       ))}
       {expanded && <ShowMore list={games} />}

@@ -5,9 +5,9 @@ import {
   publishDeadline,
 } from '@reforco/contract';
 import type { ReactElement } from 'react';
-import { CallUpCard } from '@/shared/components/ui';
+import { CallUpCard, getCallUpStatus } from '@/shared/components/ui';
 import { useAppNavigation } from '@/shared/navigation';
-import { useTimeFormat } from '@/shared/time';
+import { useLiveTimeFormat } from '@/shared/time';
 import { useHomeStrings } from '../../strings';
 
 const deadlines = {
@@ -19,9 +19,9 @@ const deadlines = {
 
 export function OrganizedCard({ callUp }: { callUp: OrganizedCallUp }): ReactElement {
   const t = useHomeStrings();
-  const time = useTimeFormat();
+  const time = useLiveTimeFormat();
   const navigation = useAppNavigation();
-  const { id, state, nextStep, timeZone, waitingApplicants, unreadMessages } = callUp;
+  const { id, nextStep, timeZone, waitingApplicants, unreadMessages } = callUp;
   const note =
     nextStep &&
     t(`steps.${nextStep}`, {
@@ -31,7 +31,7 @@ export function OrganizedCard({ callUp }: { callUp: OrganizedCallUp }): ReactEle
   return (
     <CallUpCard
       callUp={callUp}
-      status={state}
+      status={getCallUpStatus(callUp, time.now)}
       note={note}
       unread={unreadMessages}
       onPress={() => navigation.navigate('CallUp', { id })}

@@ -18,7 +18,7 @@ export function SuspensionCard({ account }: { account: Suspension }): ReactEleme
       onPress={() => navigation.navigate('PublicProfile', { userId: account.id })}
     >
       <Quote
-        source={t('since', { when: time.deadline(account.suspendedAt) })}
+        source={t('since', { when: time.formatInline(account.suspendedAt) })}
         text={account.note}
       />
       <DecisionButton

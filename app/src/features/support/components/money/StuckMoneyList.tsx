@@ -28,7 +28,7 @@ function StuckMoneyCard({ item }: { item: StuckMoney }): ReactElement {
       </View>
       <View className="gap-1.5">
         <IconLine icon="person-outline" tone="white" text={displayName} />
-        <IconLine icon="time-outline" text={t('since', { when: time.deadline(item.since) })} />
+        <IconLine icon="time-outline" text={t('since', { when: time.formatInline(item.since) })} />
         <IconLine icon="information-circle-outline" text={t(`cause.${kind}`, { difference })} />
       </View>
       {item.providerRef ? (
