@@ -15,7 +15,7 @@ interface CallUpListProps {
 }
 
 export function CallUpList({ filter, empty }: CallUpListProps): ReactElement {
-  const dayOf = useDayHeading();
+  const getDayHeading = useDayHeading();
   const callUps = useNearbyCallUps(filter);
   const games = useGames();
   const pushWarning = usePushWarning();
@@ -30,7 +30,7 @@ export function CallUpList({ filter, empty }: CallUpListProps): ReactElement {
     <PagedList
       query={callUps}
       header={header}
-      getSectionTitle={dayOf}
+      getSectionTitle={getDayHeading}
       renderItem={(callUp) => <OfferCard callUp={callUp} />}
       empty={empty}
     />

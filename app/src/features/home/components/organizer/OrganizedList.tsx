@@ -42,7 +42,7 @@ export function OrganizedList(): ReactElement {
   const t = useHomeStrings();
   const callUps = useOrganizedCallUps();
 
-  function groupOf({ state, nextStep }: OrganizedCallUp): string {
+  function getGroupTitle({ state, nextStep }: OrganizedCallUp): string {
     if (nextStep) return t('groups.waiting');
     return isFinished(state) ? t('groups.finished') : t(`groups.${state}`);
   }
@@ -51,7 +51,7 @@ export function OrganizedList(): ReactElement {
     <PagedList
       query={callUps}
       header={<WaysToPublish callUps={itemsOf(callUps.data)} />}
-      getSectionTitle={groupOf}
+      getSectionTitle={getGroupTitle}
       renderItem={(callUp) => <OrganizedCard callUp={callUp} />}
       empty={<HowItWorks />}
     />
