@@ -185,3 +185,14 @@ test('what stays pending for too long is listed oldest first, and can be asked a
   await world.bankFaults({ service: 'up' });
   for (const item of [payout, refund, payment]) await settle(item, 'ask_again');
 });
+
+test('an admin cannot settle their own stuck money', async () => {
+  const { organizer, refund } = await cancelledGame();
+  await world.bankDecides('refunds', refund.id, 'failed');
+  await world.advance(0);
+  await world.sql('update users set admin = true where id = $1', [organizer.id]);
+
+  const error = await organizer.refused('POST', settlePath(refund), { action: 'paid_outside' });
+  expect(error).toMatchObject({ status: 403, code: 'own_case' });
+  await settle(refund, 'retry');
+});

@@ -24,9 +24,15 @@ export class RemediesService {
     private readonly stuck: StuckMoneyService,
   ) {}
 
-  async apply(itemId: string, remedy: Remedy, adminId: string, note: string | null): Promise<void> {
+  async applyRemedy(
+    itemId: string,
+    remedy: Remedy,
+    adminId: string,
+    note: string | null,
+  ): Promise<void> {
     const item = await this.openTo(remedy, itemId, this.db);
     if (remedy === 'ask_again') return this.askAgain(item);
+    if (item.userId === adminId) throw new Refusal('own_case');
     await this.db.transaction(async (tx) => {
       await this.users.lock(tx, [item.userId]);
       const { kind } = await this.openTo(remedy, itemId, tx);

@@ -18,6 +18,6 @@ export class StuckMoneyController {
 
   @Serve('settleStuckMoney')
   settle(@Input() { viewer, params, body }: Call<'settleStuckMoney'>): Promise<void> {
-    return this.remedies.apply(params.id, body.action, viewer.id, body.note);
+    return this.remedies.applyRemedy(params.id, body.action, viewer.id, body.note);
   }
 }
