@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 import type { Json, User } from '../support/client';
-import { signIn, signOut } from './support/account';
+import { openSettings, signIn } from './support/account';
 import { expect, expectAccessible, test } from './support/fixtures';
 import { getButton } from './support/locators';
 import { dropResponses } from './support/network';
@@ -16,6 +16,14 @@ async function openEmptyChat(page: Page) {
 async function sendMessage(page: Page, text: string) {
   await getMessageField(page).fill(text);
   await getButton(page, 'Send').click();
+}
+
+async function requestSignOutFromChat(page: Page) {
+  await getButton(page, 'Back').click();
+  await expect(getMessageField(page)).toBeHidden();
+  await getButton(page, 'Back').click();
+  await openSettings(page);
+  await getButton(page, /^Sign out \S+@/).click();
 }
 
 async function fetchStoredTexts(user: User, callUp: Json) {
@@ -116,6 +124,18 @@ test('a queued message that the server refuses shows as failed', async ({ world,
   expect(await fetchStoredTexts(organizer, callUp)).toEqual([]);
 });
 
+test('signing out warns about unsent messages', async ({ world, open }) => {
+  const { organizer, callUp } = await world.filledCallUp({ spots: 1 });
+  const page = await open(organizer, { path: `/c/${callUp.id}` });
+  await page.route('**/messages', (route) => route.abort());
+  await openEmptyChat(page);
+  await sendMessage(page, 'Chego às oito');
+
+  await requestSignOutFromChat(page);
+
+  await expect(page.getByText('1 message has not been sent, and will be lost.')).toBeVisible();
+});
+
 test('the next user of a phone sees and sends nothing that the previous user queued', async ({
   world,
   open,
@@ -127,10 +147,9 @@ test('the next user of a phone sees and sends nothing that the previous user que
   await openEmptyChat(page);
   await sendMessage(page, 'Segredo');
   await getMessageField(page).fill('Rascunho');
-  await getButton(page, 'Back').click();
-  await expect(getMessageField(page)).toBeHidden();
-  await getButton(page, 'Back').click();
-  await signOut(page);
+  await requestSignOutFromChat(page);
+  await getButton(page, 'Sign out').click();
+  await expect(getButton(page, 'Send me a code')).toBeVisible();
 
   await page.unrouteAll();
   await signIn(page, world, nextUser.email);

@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useOnline } from '@/shared/api';
 import { Icon, Text, Touchable } from '@/shared/components/ui';
-import type { Unsent } from '../outbox';
+import type { Unsent } from '@/state/outbox';
 import { useChatStrings } from '../strings';
 
 const bubble = 'min-h-11 max-w-[82%] gap-0.5 rounded-2xl px-3 py-2';

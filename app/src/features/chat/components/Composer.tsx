@@ -2,7 +2,7 @@ import { characterCount, limits, newMessageSchema } from '@reforco/contract';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { haptics, IconButton, Text, TextField } from '@/shared/components/ui';
-import { enqueue, saveDraft, useOutbox } from '../outbox';
+import { enqueue, saveDraft, useOutbox } from '@/state/outbox';
 import { useChatStrings } from '../strings';
 
 const { max } = limits.chatMessage;

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { type MenuItem, MenuSheet } from '@/shared/components/layout';
 import { useAppNavigation } from '@/shared/navigation';
+import { dequeue, sendAgain } from '@/state/outbox';
 import { isSent, type Line } from '../hooks/useThread';
-import { dequeue, sendAgain } from '../outbox';
 import { useChatStrings } from '../strings';
 
 interface LineMenuProps {

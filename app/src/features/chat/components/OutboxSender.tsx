@@ -1,9 +1,9 @@
 import { SECOND_MS } from '@reforco/contract';
 import { useEffect } from 'react';
 import { ApiError, isRefusal, useOnline } from '@/shared/api';
+import { dequeue, markRefused, openOutbox, type Unsent, useOutbox } from '@/state/outbox';
 import { useUserId } from '@/state/session';
 import { sendMessage } from '../api/chat-api';
-import { dequeue, markRefused, openOutbox, type Unsent, useOutbox } from '../outbox';
 
 const FIRST_RETRY_MS = SECOND_MS;
 const LONGEST_RETRY_MS = 30 * SECOND_MS;

@@ -8,9 +8,9 @@ import {
 } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { createCallUpQuery, isRefusal, itemsOf, useApiMutation, useOnline } from '@/shared/api';
+import { type Unsent, useOutbox } from '@/state/outbox';
 import { useUserId } from '@/state/session';
 import { forgetOlderMessages, markThreadRead, threadQuery } from '../api/chat-api';
-import { type Unsent, useOutbox } from '../outbox';
 
 export type Line = Message | Unsent;
 

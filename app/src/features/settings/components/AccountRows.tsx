@@ -1,8 +1,9 @@
 import { type ReactElement, useState } from 'react';
 import { useApiMutation, useMe } from '@/shared/api';
 import { ConfirmSheet } from '@/shared/components/layout';
-import { Row, RowGroup } from '@/shared/components/ui';
+import { Row, RowGroup, Text } from '@/shared/components/ui';
 import { useAppNavigation } from '@/shared/navigation';
+import { useOutbox } from '@/state/outbox';
 import { signOut } from '@/state/session';
 import { useSettingsStrings } from '../strings';
 
@@ -10,10 +11,17 @@ export function AccountRows(): ReactElement {
   const t = useSettingsStrings();
   const navigation = useAppNavigation();
   const { email } = useMe();
-  const [asking, setAsking] = useState(false);
-  const leaving = useApiMutation((everywhere: boolean) => signOut({ everywhere }), {
+  const unsentCount = useOutbox(({ queue }) => queue.length);
+  const [openSheet, setOpenSheet] = useState<'unsentMessages' | 'everywhere' | null>(null);
+  const signOutMutation = useApiMutation((everywhere: boolean) => signOut({ everywhere }), {
     refresh: false,
   });
+  const unsentWarning = t('account.unsentWarning', { count: unsentCount });
+
+  function requestSignOut(): void {
+    if (unsentCount > 0) setOpenSheet('unsentMessages');
+    else signOutMutation.mutate(false);
+  }
 
   return (
     <>
@@ -28,14 +36,14 @@ export function AccountRows(): ReactElement {
           icon="log-out-outline"
           title={t('account.signOut')}
           detail={email}
-          disabled={leaving.isPending}
-          onPress={() => leaving.mutate(false)}
+          disabled={signOutMutation.isPending}
+          onPress={requestSignOut}
         />
         <Row
           icon="phone-portrait-outline"
           title={t('account.everywhere')}
           detail={t('account.everywhereDetail')}
-          onPress={() => setAsking(true)}
+          onPress={() => setOpenSheet('everywhere')}
         />
         <Row
           icon="trash-outline"
@@ -45,17 +53,34 @@ export function AccountRows(): ReactElement {
         />
       </RowGroup>
       <ConfirmSheet
-        visible={asking}
-        onClose={() => setAsking(false)}
+        visible={openSheet === 'unsentMessages'}
+        onClose={() => setOpenSheet(null)}
+        icon="chatbubble-outline"
+        hue="red"
+        title={t('account.signOutQuestion')}
+        text={unsentWarning}
+        confirmLabel={t('account.signOut')}
+        busy={signOutMutation.isPending}
+        onConfirm={() => signOutMutation.mutate(false)}
+      />
+      <ConfirmSheet
+        visible={openSheet === 'everywhere'}
+        onClose={() => setOpenSheet(null)}
         icon="log-out-outline"
         hue="red"
         title={t('account.everywhereQuestion')}
         text={t('account.everywhereEffect')}
         confirmLabel={t('account.everywhere')}
         needsConnection
-        busy={leaving.isPending}
-        onConfirm={() => leaving.mutate(true)}
-      />
+        busy={signOutMutation.isPending}
+        onConfirm={() => signOutMutation.mutate(true)}
+      >
+        {unsentCount > 0 && (
+          <Text variant="supporting" tone="yellow" className="text-center">
+            {unsentWarning}
+          </Text>
+        )}
+      </ConfirmSheet>
     </>
   );
 }

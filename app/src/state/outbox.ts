@@ -2,8 +2,8 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { z } from 'zod';
 import { create } from 'zustand';
 import { randomId } from '@/shared/api';
-import { userIdOf, useSession } from '@/state/session';
-import { userStorageKey } from '@/state/user-storage';
+import { userIdOf, useSession } from './session';
+import { userStorageKey } from './user-storage';
 
 const unsentSchema = z.object({
   clientId: z.string(),
