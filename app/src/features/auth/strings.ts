@@ -35,7 +35,7 @@ export const useAuthStrings = defineStrings('auth', {
     email: 'E-mail',
     emailExample: 'nome@exemplo.pt',
     sendCode: 'Enviar-me um código',
-    usePasskey: 'Entrar com chave de acesso',
+    usePasskey: 'Usar chave de acesso',
     legal: {
       consent: 'Ao continuar, confirmas que tens 18 anos ou mais e aceitas estas condições:',
       terms: 'Termos',
@@ -52,7 +52,7 @@ export const useAuthStrings = defineStrings('auth', {
       changeEmail: 'Usar outro e-mail',
     },
     identity: {
-      title: 'Confirma que és tu',
+      title: 'És mesmo tu?',
       why: 'Esta alteração precisa de um código novo. Procura-o na caixa de correio de {{email}}.',
       confirm: 'Confirmar',
     },

@@ -11,7 +11,7 @@ export const usePasskeyStrings = defineStrings('passkeys', {
     lastUsed: 'Last used: {{when}}',
     neverUsed: 'Not used yet',
     add: 'Add a passkey',
-    added: 'Passkey added. Use it the next time you sign in',
+    added: 'Passkey added',
     remove: {
       label: 'Remove passkey added {{when}}',
       title: 'Remove this passkey?',
@@ -36,7 +36,7 @@ export const usePasskeyStrings = defineStrings('passkeys', {
     lastUsed: 'Última utilização: {{when}}',
     neverUsed: 'Ainda não foi usada',
     add: 'Adicionar chave de acesso',
-    added: 'Chave de acesso adicionada. Usa-a da próxima vez que entrares',
+    added: 'Chave de acesso adicionada',
     remove: {
       label: 'Remover chave de acesso adicionada {{when}}',
       title: 'Remover esta chave de acesso?',
@@ -45,8 +45,8 @@ export const usePasskeyStrings = defineStrings('passkeys', {
       done: 'Chave de acesso removida',
     },
     offer: {
-      title: 'Da próxima, sem código',
-      text: 'Entra com o rosto ou a impressão digital.',
+      title: 'Entra sem código',
+      text: 'Com o rosto ou a impressão digital.',
       accept: 'Ativar',
       decline: 'Agora não',
     },

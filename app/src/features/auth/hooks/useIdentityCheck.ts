@@ -1,23 +1,28 @@
 import { useEffect } from 'react';
 import { useApiMutation, useMe } from '@/shared/api';
-import { finishIdentityCheck } from '@/shared/api/identity-check';
+import { finishIdentityCheck, useIdentityCheckDue } from '@/shared/api/identity-check';
 import { confirmIdentity, requestCode } from '../api/auth-api';
 
-interface IdentityCheck {
+export interface IdentityCheckState {
+  isPending: boolean;
   email: string;
-  confirm: (code: string) => Promise<void>;
-  giveUp: () => void;
+  submitCode: (code: string) => Promise<void>;
+  cancelCheck: () => void;
 }
 
-/** Mails a code at once. Confirming with it lets the request that was refused go again. */
-export function useIdentityCheck(): IdentityCheck {
+/** Requests a code when an identity check starts. A valid code retries the rejected request. */
+export function useIdentityCheck(): IdentityCheckState {
+  const isPending = useIdentityCheckDue();
   const email = useMe().email ?? '';
   const { mutate: sendCode } = useApiMutation(requestCode, { refresh: false });
-  useEffect(() => sendCode(email), [sendCode, email]);
+  useEffect(() => {
+    if (isPending) sendCode(email);
+  }, [isPending, sendCode, email]);
 
   return {
+    isPending,
     email,
-    confirm: (code) => confirmIdentity(code).then(() => finishIdentityCheck(true)),
-    giveUp: () => finishIdentityCheck(false),
+    submitCode: (code) => confirmIdentity(code).then(() => finishIdentityCheck(true)),
+    cancelCheck: () => finishIdentityCheck(false),
   };
 }
