@@ -82,6 +82,18 @@ test('each browser tab has its own session', async ({ world, open }) => {
   await expect(firstTab.getByText('Tiago Matos')).toBeVisible();
 });
 
+test('long polls bypass the HTTP cache, which would serialize them across tabs', async ({
+  world,
+  open,
+}) => {
+  const page = await open(await world.signUp(), { path: 'about:blank' });
+  const longPoll = page.waitForRequest(/notifications.*after=/);
+
+  await page.goto('/');
+
+  expect((await longPoll).headers()).toMatchObject({ 'cache-control': 'no-cache' });
+});
+
 test('the console escapes markup in user input', async ({ world, open }) => {
   const markup = '<img src=x><b>Zé</b>';
   await world.publish(await world.signUp({ displayName: markup }), { venueName: markup });

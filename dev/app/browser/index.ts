@@ -5,6 +5,7 @@ import { openMapsSite } from './maps-site';
 import { copyLink, downloadFile } from './sharing';
 import { tabTokenStore } from './tab-token-store';
 
+export { bypassHttpCache } from './http-cache';
 export { isWideWindow, Workbench } from './Workbench';
 
 export const browserAdapters: Omit<Adapters, 'notifier'> = {
