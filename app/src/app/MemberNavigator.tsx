@@ -26,6 +26,7 @@ import { SettingsScreen } from '@/features/settings/components/SettingsScreen';
 import { DisputeScreen } from '@/features/support/components/DisputeScreen';
 import { SupportScreen } from '@/features/support/components/SupportScreen';
 import { linking } from './linking';
+import { ScreenLayout } from './ScreenLayout';
 import { navigationTheme, Stack } from './stack';
 import { TabNavigator } from './TabNavigator';
 
@@ -43,9 +44,12 @@ export function MemberNavigator(): ReactElement {
       linking={linking}
       documentTitle={{ enabled: false }}
     >
-      <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Navigator
+        screenOptions={{ headerShown: false }}
+        screenLayout={(props) => <ScreenLayout {...props} />}
+      >
         <Stack.Screen name="Tabs" component={TabNavigator} />
-        <Stack.Screen name="CallUp" component={CallUpScreen} getId={({ params }) => params.id} />
+        <Stack.Screen name="CallUp" component={CallUpScreen} />
         <Stack.Screen name="Chat" component={ChatScreen} />
         <Stack.Screen name="Payment" component={PaymentScreen} />
         <Stack.Screen name="Receipt" component={ReceiptScreen} />

@@ -81,7 +81,7 @@ export function NextStep({ callUp }: SectionProps): ReactElement {
     if (step !== 'replacing' || !replacementId) return undefined;
     return {
       label: t('do.replacement'),
-      onPress: () => navigation.navigate('CallUp', { id: replacementId }, { pop: true }),
+      onPress: () => navigation.push('CallUp', { id: replacementId }),
     };
   }
 

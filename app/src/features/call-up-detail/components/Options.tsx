@@ -42,7 +42,7 @@ export function Options({ callUp, start }: ActingSectionProps): ReactElement | n
       label: t('do.original'),
       icon: 'link-outline',
       worksOffline: true,
-      onPress: () => navigation.navigate('CallUp', { id: replacesId }, { pop: true }),
+      onPress: () => navigation.push('CallUp', { id: replacesId }),
     });
   }
 
