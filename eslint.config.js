@@ -2,6 +2,7 @@ import expo from 'eslint-config-expo/flat.js';
 import { defineConfig, globalIgnores } from 'eslint/config';
 import globals from 'globals';
 import typescript from 'typescript-eslint';
+import { hermesLintRules } from './app/hermes-lint-rules.mjs';
 
 const reactCode = ['app/**', 'dev/app/**', 'dev/console/page/**'];
 const tests = ['**/*.test.*', 'test/**', 'app/test/**'];
@@ -45,6 +46,7 @@ export default defineConfig(
     files: ['app/src/**', 'contract/src/**', 'server/src/**'],
     rules: { 'no-console': 'error' },
   },
+  { files: ['app/src/**', 'contract/src/**'], ignores: tests, rules: hermesLintRules },
   {
     // A forgotten await on the server would run outside its transaction.
     files: ['server/src/**/*.ts'],
