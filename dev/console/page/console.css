@@ -30,6 +30,7 @@ body > header {
 
 main {
   display: grid;
+  grid-auto-rows: 260px;
   gap: 12px;
 }
 
@@ -49,7 +50,6 @@ main {
   display: flex;
   flex-direction: column;
   min-height: 220px;
-  max-height: 75vh;
   overflow: hidden;
   border: 1px solid var(--raised);
   border-radius: 16px;
