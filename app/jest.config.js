@@ -10,10 +10,15 @@ const compiled = [
 
 module.exports = {
   testTimeout: 60_000,
+  globalSetup: '../test/phone/global-setup.mjs',
+  globalTeardown: '../test/phone/global-teardown.mjs',
+  // The query cache's garbage collection timers would keep the process alive for days.
+  forceExit: true,
   projects: ['ios', 'android'].map((platform) => ({
     preset: `jest-expo/${platform}`,
     resolver: 'react-native-worklets/jest/resolver.js',
-    setupFiles: ['./test/native-modules.ts'],
+    roots: ['<rootDir>', '<rootDir>/../test/phone'],
+    setupFiles: ['./test/native-modules.ts', './test/hermes-globals.ts'],
     moduleNameMapper: { '\\.css$': '<rootDir>/test/no-styles.ts' },
     transformIgnorePatterns: [
       `/node_modules/(?!${compiled.join('|')})`,

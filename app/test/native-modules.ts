@@ -24,3 +24,32 @@ jest.mock('expo-secure-store', () => {
 jest.mock('expo-crypto', () => ({
   getRandomValues: (bytes) => jest.requireActual('node:crypto').randomFillSync(bytes),
 }));
+jest.mock('expo-linking', () => ({
+  ...jest.requireActual('expo-linking'),
+  getLinkingURL: () => null,
+  addEventListener: jest.fn(() => ({ remove: jest.fn() })),
+}));
+jest.mock('react-native-maps', () => {
+  const { Component } = jest.requireActual('react');
+  class NativeMap extends Component {
+    animateCamera = jest.fn();
+    render() {
+      return this.props.children;
+    }
+  }
+  return {
+    __esModule: true,
+    default: NativeMap,
+    Marker: ({ children }) => children,
+    PROVIDER_GOOGLE: 'google',
+  };
+});
+jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
+jest.mock('@react-native-community/datetimepicker', () => ({
+  __esModule: true,
+  default: () => null,
+  DateTimePickerAndroid: { open: jest.fn() },
+}));
+
+// React Native's XMLHttpRequest has no native side under Jest, so axios uses its Node build.
+jest.mock('axios', () => jest.requireActual('axios/dist/node/axios.cjs'));

@@ -11,21 +11,6 @@ import { darkMapStyle } from './dark-map-style';
 import { googleMapSurface } from './GoogleMapSurface';
 
 jest.mock('expo-constants', () => ({ __esModule: true, default: { expoConfig: {} } }));
-jest.mock('react-native-maps', () => {
-  const { Component } = jest.requireActual('react');
-  class NativeMap extends Component {
-    animateCamera = jest.fn();
-    render() {
-      return this.props.children;
-    }
-  }
-  return {
-    __esModule: true,
-    default: NativeMap,
-    Marker: ({ children }) => children,
-    PROVIDER_GOOGLE: 'google',
-  };
-});
 
 const home = { lat: 38.74, lng: -9.14 };
 const coordinate = { latitude: home.lat, longitude: home.lng };

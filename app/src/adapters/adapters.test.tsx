@@ -10,13 +10,6 @@ import { secureTokenStore } from './secure-token-store';
 import { saveFile, shareLink } from './sharing';
 import { SystemDatePicker } from './SystemDatePicker';
 
-jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
-jest.mock('@react-native-community/datetimepicker', () => ({
-  __esModule: true,
-  default: () => null,
-  DateTimePickerAndroid: { open: jest.fn() },
-}));
-
 test('the token is kept in the keychain, on this device only, until it is cleared', async () => {
   const credential = { token: 'secret', userId: 'ana' };
   await secureTokenStore.write(credential);

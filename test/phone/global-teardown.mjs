@@ -1,0 +1,3 @@
+export default async function tearDownScenario() {
+  await globalThis.stopServer();
+}
