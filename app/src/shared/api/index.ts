@@ -1,6 +1,6 @@
 export { ApiError, errorMessage, isRefusal } from './api-error';
 export { createCallUpQuery } from './call-up-query';
-export { api, type ApiRequest } from './client';
+export { api } from './client';
 export { checkConnection, useOnline } from './connection';
 export { apiUrl, REQUEST_TIMEOUT_MS } from './http';
 export {
@@ -8,7 +8,6 @@ export {
   type PagedQuery,
   pagedQuery,
   refreshQueries,
-  routeKey,
   type RouteQuery,
   routeQuery,
 } from './queries';

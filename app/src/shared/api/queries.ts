@@ -17,8 +17,7 @@ type Cursor = string | null;
 export type RouteQuery<Name extends RouteName> = ReturnType<typeof routeQuery<Name>>;
 export type PagedQuery<Name extends PagedRouteName> = ReturnType<typeof pagedQuery<Name>>;
 
-/** A query's key. With part of the request, or none, it matches every query that fits. */
-export function routeKey<Name extends RouteName>(
+function buildQueryKey<Name extends RouteName>(
   name: Name,
   request?: Partial<ApiRequest<Name>>,
 ): QueryKey {
@@ -30,7 +29,7 @@ export function routeQuery<Name extends RouteName>(
   ...[request]: RequestArguments<Name>
 ) {
   return queryOptions({
-    queryKey: routeKey(name, request),
+    queryKey: buildQueryKey(name, request),
     queryFn: ({ signal }) => send<RouteAnswer<Name>>(name, request, { signal }),
   });
 }
@@ -45,7 +44,7 @@ export function pagedQuery<Name extends PagedRouteName>(
 ) {
   type Answer = RouteAnswer<Name> & { nextCursor: Cursor };
   return infiniteQueryOptions<Answer, Error, InfiniteData<Answer>, QueryKey, Cursor>({
-    queryKey: routeKey(name, request),
+    queryKey: buildQueryKey(name, request),
     queryFn: ({ pageParam, signal }) => send(name, atCursor(pageParam, request), { signal }),
     initialPageParam: null,
     getNextPageParam: (page) => page.nextCursor,

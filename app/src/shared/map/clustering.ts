@@ -2,7 +2,7 @@ import type { Point } from '@reforco/contract';
 import { project, zooms } from './projection';
 
 /** The room that a marker needs on screen. Pins closer than this both ways would overlap. */
-export const markerRoom = { width: 68, height: 46 };
+const MARKER_SIZE = { width: 68, height: 46 };
 
 /** A cluster stands where its first member does, so no two are ever drawn over each other. */
 export type Cluster<Pin> = [Pin, ...Pin[]];
@@ -26,7 +26,7 @@ export function clusterPins<Pin extends Point>(pins: readonly Pin[], zoom: numbe
     for (const step of neighbourhood) {
       const seat = seats.get(cell + step);
       if (!seat) continue;
-      if (Math.abs(seat.x - x) < markerRoom.width && Math.abs(seat.y - y) < markerRoom.height)
+      if (Math.abs(seat.x - x) < MARKER_SIZE.width && Math.abs(seat.y - y) < MARKER_SIZE.height)
         return seat;
     }
     return undefined;
@@ -35,7 +35,7 @@ export function clusterPins<Pin extends Point>(pins: readonly Pin[], zoom: numbe
   for (const pin of pins) {
     const { x, y } = project(pin, Math.min(zoom, zooms.pitch));
     const cell =
-      Math.floor(x / markerRoom.width) * ROWS_PER_COLUMN + Math.floor(y / markerRoom.height);
+      Math.floor(x / MARKER_SIZE.width) * ROWS_PER_COLUMN + Math.floor(y / MARKER_SIZE.height);
     const seat = seatNear(cell, x, y);
     if (seat) seat.members.push(pin);
     else seats.set(cell, { x, y, members: [pin] });
