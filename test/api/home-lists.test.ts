@@ -39,7 +39,15 @@ describe("the athlete's list", () => {
     const inReach = idsOf(all.filter((venue) => distanceKm(lisbon, venue) <= 10)).sort();
     expect(inReach).toHaveLength(12);
     expect(idsOf(await everyPage(athlete, '/call-ups', 5))).toEqual(inReach);
-    expect(await listed(athlete, '/call-ups/pins')).toEqual(inReach);
+    expect((await listed(athlete, '/call-ups/pins')).sort()).toEqual(inReach);
+  });
+
+  test('returns the current version of a call-up that it has listed before', async () => {
+    const athlete = await world.signUp();
+    const { id } = await inHours(5);
+    await athlete.get('/call-ups');
+    await world.sql('update call_ups set notes = $2 where id = $1', [id, 'Traz luvas']);
+    expect((await athlete.get('/call-ups')).items).toMatchObject([{ id, notes: 'Traz luvas' }]);
   });
 
   test("has one's sports, soonest first, and filters by sport, pay and area", async () => {

@@ -3,7 +3,6 @@ import {
   and,
   between,
   eq,
-  getTableColumns,
   getTableName,
   gt,
   gte,
@@ -21,6 +20,7 @@ import { distanceKmSql } from '../../platform/database/distance';
 import { applications } from '../applications/applications.tables';
 import { callUps } from '../call-ups/call-ups.tables';
 import { invitations } from '../invitations/invitations.tables';
+import { rowVersion } from './call-up-cache';
 
 const given = sql.placeholder;
 const athleteId = given('athleteId');
@@ -58,15 +58,17 @@ const ownInvitations = and(
 );
 
 /** One sport's share of a page: what is within reach, and what an invitation brings from afar. */
-function offersInSport(db: Database) {
+function selectOffersInSport(db: Database) {
+  const { id, startsAt, lat, lng, sport, payCents } = callUps;
+  const columns = { id, startsAt, lat, lng, sport, payCents, version: rowVersion.as('version') };
   const nearby = db
-    .select()
+    .select(columns)
     .from(callUps)
     .where(and(withinReach, isWanted))
     .orderBy(callUps.startsAt, callUps.id)
     .limit(given('limit'));
   const fromAfar = db
-    .select(getTableColumns(callUps))
+    .select(columns)
     .from(invitations)
     .innerJoin(callUps, eq(callUps.id, invitations.callUpId))
     .where(and(ownInvitations, not(withinReach), isWanted));
@@ -74,14 +76,12 @@ function offersInSport(db: Database) {
   return unionAll(nearby, fromAfar).as(getTableName(callUps));
 }
 
-function soonestOffers<Query extends PgSelect>(db: Database, fromReach: Query) {
+function joinOffers<Query extends PgSelect>(db: Database, fromReach: Query) {
   return fromReach
     .innerJoin(users, eq(users.id, athleteReach.userId))
     .innerJoin(sportsPlayed, sql`${playedSport} = coalesce(${given('sport')}, ${playedSport})`)
-    .crossJoinLateral(offersInSport(db))
-    .where(eq(athleteReach.userId, athleteId))
-    .orderBy(callUps.startsAt, callUps.id)
-    .limit(given('limit'));
+    .crossJoinLateral(selectOffersInSport(db))
+    .where(eq(athleteReach.userId, athleteId));
 }
 
 export function prepareListQuery(db: Database) {
@@ -92,16 +92,20 @@ export function prepareListQuery(db: Database) {
     .where(and(eq(applications.athleteId, athleteId), gt(applications.startsAt, lapsedUpTo)));
   const invitedTo = db.select({ id: invitations.callUpId }).from(invitations).where(ownInvitations);
   const listed = db.select({
-    ...getTableColumns(callUps),
+    id: callUps.id,
+    version: sql<string>`${callUps}.version`,
     distanceKm,
     applicationState: sql<ApplicationState | null>`${statesByCallUp} ->> ${callUps.id}::text`,
     invited: sql<boolean>`${callUps.id} = any(array${invitedTo})`,
   });
-  return soonestOffers(db, listed.from(athleteReach).$dynamic()).prepare('nearby_call_ups');
+  return joinOffers(db, listed.from(athleteReach).$dynamic())
+    .orderBy(callUps.startsAt, callUps.id)
+    .limit(given('limit'))
+    .prepare('nearby_call_ups');
 }
 
 export function preparePinsQuery(db: Database) {
   const { id, lat, lng, sport, payCents } = callUps;
   const pins = db.select({ id, lat, lng, sport, payCents });
-  return soonestOffers(db, pins.from(athleteReach).$dynamic()).prepare('call_up_pins');
+  return joinOffers(db, pins.from(athleteReach).$dynamic()).prepare('call_up_pins');
 }

@@ -5,6 +5,7 @@ import { Clock } from '../../platform/clock';
 import { Database } from '../../platform/database/database';
 import { cursorInstantSchema, readCursor, toPage } from '../../platform/database/paging';
 import type { Answer } from '../../platform/http/serve';
+import { CallUpCache } from './call-up-cache';
 import { prepareListQuery, preparePinsQuery } from './listing.queries';
 
 const cursorSchema = z.tuple([cursorInstantSchema, z.guid()]);
@@ -19,6 +20,7 @@ export class ListingService {
 
   constructor(
     private readonly clock: Clock,
+    private readonly cache: CallUpCache,
     db: Database,
   ) {
     this.listQuery = prepareListQuery(db);
@@ -30,7 +32,14 @@ export class ListingService {
     { cursor, limit, ...filter }: CallUpFilter & PageQuery,
   ): Promise<Answer<'nearbyCallUps'>> {
     const search = this.searchFor(athleteId, filter, cursor);
-    const rows = await this.listQuery.execute({ ...search, limit: limit + 1 });
+    const matches = await this.listQuery.execute({ ...search, limit: limit + 1 });
+    await this.cache.refreshRows(matches);
+    const rows = matches.map(({ id, distanceKm, applicationState, invited }) => ({
+      distanceKm,
+      applicationState,
+      invited,
+      ...this.cache.getRow(id),
+    }));
     return toPage(rows, limit, ({ startsAt, id }) => [startsAt, id]);
   }
 
