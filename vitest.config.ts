@@ -9,5 +9,7 @@ export default defineConfig({
     expect: { requireAssertions: true, poll: { timeout: 20_000, interval: 25 } },
     // Each file's server has its own pool, and PostgreSQL allows 100 connections by default.
     maxWorkers: 3,
+    // Files share no state but imported modules, which take seconds to load again.
+    isolate: false,
   },
 });

@@ -2,7 +2,8 @@ import which from 'which';
 
 const executablePath =
   process.env.CHROMIUM_PATH ??
-  ['chromium', 'chromium-browser', 'google-chrome']
+  // The headless shell comes first: it opens a page with a third of the CPU time.
+  ['chromium-headless-shell', 'chromium', 'chromium-browser', 'google-chrome']
     .map((name) => which.sync(name, { nothrow: true }))
     .find(Boolean);
 
