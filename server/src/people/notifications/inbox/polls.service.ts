@@ -66,7 +66,7 @@ export class PollsService {
     await notePoll(this.db, recipient, this.clock.now());
     const stored = await this.inbox.read(recipient, query, language);
     while (!stored.changed) {
-      await waiter.stirred();
+      await waiter.waitForEvents();
       if (waiter.released) break;
       // Their profile may be what changed, so the alerts are matched afresh too.
       if (waiter.addressed) return this.firstNews(userId, waiter, query, language);

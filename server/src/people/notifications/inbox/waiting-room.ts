@@ -1,3 +1,4 @@
+import { setImmediate } from 'node:timers/promises';
 import { Injectable, type OnModuleDestroy } from '@nestjs/common';
 import { type Language, MOST_WAITING_POLLS } from '@reforco/contract';
 import { Refusal } from '../../../platform/http/refusal';
@@ -5,6 +6,8 @@ import { Metrics } from '../../../platform/monitoring/metrics';
 import type { AlertRow } from '../notifications.tables';
 import { type Words, formatNotification } from '../wording';
 import { Feed, type News } from './feed';
+
+const WAKE_BATCH_SIZE = 100;
 
 /** Worded once, however many athletes it goes to. */
 export interface FreshAlert extends AlertRow {
@@ -17,23 +20,34 @@ export class Waiter {
   alerts: FreshAlert[] = [];
   addressed = false;
   released = false;
-  private onStir?: () => void;
+  private resolveWait?: () => void;
 
-  async stirred(): Promise<void> {
+  async waitForEvents(): Promise<void> {
     if (this.released || this.addressed || this.alerts.length > 0) return;
-    await new Promise<void>((resolve) => (this.onStir = resolve));
+    await new Promise<void>((resolve) => (this.resolveWait = resolve));
   }
 
-  hear(alerts: FreshAlert[], addressed: boolean): void {
+  addEvents(alerts: FreshAlert[], addressed: boolean): void {
     this.alerts = this.alerts.concat(alerts);
     this.addressed ||= addressed;
-    this.onStir?.();
+  }
+
+  wake(): void {
+    this.resolveWait?.();
   }
 
   readonly release = (): void => {
     this.released = true;
-    this.onStir?.();
+    this.wake();
   };
+}
+
+/** Waiters woken in one tick advance in lockstep, so none would respond until all are serialized. */
+async function wakeInBatches(waiters: Waiter[]): Promise<void> {
+  for (let start = 0; start < waiters.length; start += WAKE_BATCH_SIZE) {
+    for (const waiter of waiters.slice(start, start + WAKE_BATCH_SIZE)) waiter.wake();
+    await setImmediate();
+  }
 }
 
 /** The polls that this process holds. */
@@ -43,7 +57,7 @@ export class WaitingRoom implements OnModuleDestroy {
   private closed = false;
 
   constructor(feed: Feed, metrics: Metrics) {
-    feed.on('news', (news) => this.spread(news));
+    feed.on('news', (news) => this.dispatchEvents(news));
     metrics.gauge('waiting_polls', 'Polls held open for news', () => this.size);
   }
 
@@ -73,14 +87,21 @@ export class WaitingRoom implements OnModuleDestroy {
     this.waiters.forEach((own) => own.forEach((waiter) => waiter.release()));
   }
 
-  private spread(news: News): void {
+  private dispatchEvents(news: News): void {
     const addressed = new Set(news.addressed);
     const alerts = news.alerts.map((alert): FreshAlert => ({
       ...alert,
       read: false,
       words: { en: formatNotification(alert, 'en'), pt: formatNotification(alert, 'pt') },
     }));
-    for (const userId of alerts.length > 0 ? this.waiters.keys() : addressed)
-      this.waiters.get(userId)?.forEach((waiter) => waiter.hear(alerts, addressed.has(userId)));
+    const userIds = alerts.length > 0 ? this.waiters.keys() : addressed;
+    const affectedWaiters: Waiter[] = [];
+    for (const userId of userIds) {
+      for (const waiter of this.waiters.get(userId) ?? []) {
+        waiter.addEvents(alerts, addressed.has(userId));
+        affectedWaiters.push(waiter);
+      }
+    }
+    void wakeInBatches(affectedWaiters);
   }
 }
