@@ -3,7 +3,7 @@ import { readFileSync } from 'node:fs';
 import helmet from '@fastify/helmet';
 import multipart from '@fastify/multipart';
 import { FastifyAdapter, type NestFastifyApplication } from '@nestjs/platform-fastify';
-import { limits, MINUTE_MS, SECOND_MS, SERVER_TIME_HEADER } from '@reforco/contract';
+import { limits, MINUTE_MS, routes, SECOND_MS, SERVER_TIME_HEADER } from '@reforco/contract';
 import { type FastifyInstance, LogController } from 'fastify';
 import { Clock } from '../clock';
 import type { Log } from '../monitoring/log';
@@ -54,7 +54,7 @@ function admitRequests(server: FastifyInstance, clock: Clock, mayUsePlainHttp: A
   });
 }
 
-function recordAnswers(server: FastifyInstance, metrics: Metrics): void {
+function recordResponses(server: FastifyInstance, metrics: Metrics): void {
   server.addHook('onResponse', (request, reply, done) => {
     const labels = {
       method: request.method,
@@ -62,7 +62,10 @@ function recordAnswers(server: FastifyInstance, metrics: Metrics): void {
       status: reply.statusCode,
     };
     metrics.requestSeconds.observe(labels, reply.elapsedTime / SECOND_MS);
-    request.log.info({ ...labels, ms: Math.round(reply.elapsedTime) }, 'answered');
+    // Each open app polls every 15 s, which would flood the log at info level.
+    const isPoll = labels.route === routes.notifications.path && labels.status === 200;
+    const level = isPoll ? 'debug' : 'info';
+    request.log[level]({ ...labels, ms: Math.round(reply.elapsedTime) }, 'request completed');
     done();
   });
 }
@@ -73,7 +76,13 @@ export async function configureHttp(
   mayUsePlainHttp: AddressCheck,
 ): Promise<void> {
   const server = app.getHttpAdapter().getInstance();
-  await app.register(helmet, { crossOriginResourcePolicy: { policy: 'same-site' } });
+  await app.register(helmet, {
+    crossOriginResourcePolicy: { policy: 'same-site' },
+    // Every response would carry these three, which only discontinued browsers and plug-ins read.
+    xDownloadOptions: false,
+    xPermittedCrossDomainPolicies: false,
+    xXssProtection: false,
+  });
   await app.register(multipart, { limits: { fileSize: limits.photoBytes, files: 1, fields: 4 } });
   if (settings.WEB_ORIGINS.length > 0) {
     app.enableCors({
@@ -85,5 +94,5 @@ export async function configureHttp(
   }
   acceptJsonBodies(app);
   admitRequests(server, app.get(Clock), mayUsePlainHttp);
-  recordAnswers(server, app.get(Metrics));
+  recordResponses(server, app.get(Metrics));
 }
