@@ -9,8 +9,10 @@ const apiAddress = process.env.EXPO_PUBLIC_API_URL ?? 'http://localhost:3000';
 async function loadApp(): Promise<ComponentType> {
   const notifier = localNotifier();
   if (process.env.EXPO_OS === 'web') {
-    const { browserAdapters, bypassHttpCache, isWideWindow, Workbench } = await import('./browser');
+    const { browserAdapters, bypassHttpCache, isWideWindow, watchOfflineEvent, Workbench } =
+      await import('./browser');
     bypassHttpCache();
+    watchOfflineEvent();
     return isWideWindow() ? Workbench : createApp(apiAddress, { ...browserAdapters, notifier });
   } else {
     const { phoneAdapters } = await import('@/adapters');

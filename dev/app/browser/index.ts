@@ -6,6 +6,7 @@ import { copyLink, downloadFile } from './sharing';
 import { tabTokenStore } from './tab-token-store';
 
 export { bypassHttpCache } from './http-cache';
+export { watchOfflineEvent } from './network-events';
 export { isWideWindow, Workbench } from './Workbench';
 
 export const browserAdapters: Omit<Adapters, 'notifier'> = {
