@@ -67,7 +67,14 @@ export const useCommonStrings = defineStrings('common', {
       unpaid_other: '{{count}} call-ups left unpaid',
       asOrganizer: 'As organizer: {{record}}',
       cleanRecord: 'no late cancellations, nothing left unpaid',
-      labels: { matches: 'Matches', reviews: 'Reviews', noShows: 'No-shows' },
+      labels: {
+        matches_one: 'Match',
+        matches_other: 'Matches',
+        reviews_one: 'Review',
+        reviews_other: 'Reviews',
+        noShows_one: 'No-show',
+        noShows_other: 'No-shows',
+      },
     },
   },
   pt: {
@@ -136,7 +143,14 @@ export const useCommonStrings = defineStrings('common', {
       unpaid_other: '{{count}} convocatórias não pagas',
       asOrganizer: 'Como organizador: {{record}}',
       cleanRecord: 'sem cancelamentos tardios, nada ficou por pagar',
-      labels: { matches: 'Jogos', reviews: 'Avaliações', noShows: 'Faltas' },
+      labels: {
+        matches_one: 'Jogo',
+        matches_other: 'Jogos',
+        reviews_one: 'Avaliação',
+        reviews_other: 'Avaliações',
+        noShows_one: 'Falta',
+        noShows_other: 'Faltas',
+      },
     },
   },
 });

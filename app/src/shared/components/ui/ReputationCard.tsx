@@ -63,9 +63,18 @@ export function ReputationCard({ person }: { person: Person | Me }): ReactElemen
       </View>
       <Divider />
       <View className="flex-row">
-        <Fact value={person.matchesPlayed} label={t('reputation.labels.matches')} />
-        <Fact value={person.ratingCount} label={t('reputation.labels.reviews')} />
-        <Fact value={person.noShows} label={t('reputation.labels.noShows')} />
+        <Fact
+          value={person.matchesPlayed}
+          label={t('reputation.labels.matches', { count: person.matchesPlayed })}
+        />
+        <Fact
+          value={person.ratingCount}
+          label={t('reputation.labels.reviews', { count: person.ratingCount })}
+        />
+        <Fact
+          value={person.noShows}
+          label={t('reputation.labels.noShows', { count: person.noShows })}
+        />
       </View>
       <Divider />
       <View className="gap-2">
