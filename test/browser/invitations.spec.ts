@@ -56,7 +56,7 @@ test('an athlete near the venue is looked up, kept as a favourite and invited', 
   await expect(getButton(page, /^Sofia Neves/)).toBeVisible();
   await expectAccessible(page);
   await getButton(page, /^Sofia Neves/).click();
-  await expect(page.getByRole('group', { name: 'No-shows: 1' })).toBeVisible();
+  await expect(page.getByRole('group', { name: 'No-show: 1' })).toBeVisible();
   await expect(page.getByText('1 no-show (1 was a drop-out)').last()).toBeVisible();
   await getButton(page, 'Add Sofia Neves to favourites').click();
   await expect(getButton(page, 'Remove Sofia Neves from favourites')).toBeVisible();
