@@ -3,7 +3,9 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import * as Linking from 'expo-linking';
 import { hide as hideSplashScreen } from 'expo-splash-screen';
 import { randomUUID } from 'node:crypto';
+import { setTimeout } from 'node:timers/promises';
 import { AppState, DeviceEventEmitter, Platform } from 'react-native';
+import { queryClient } from '@/shared/api';
 import { http } from '@/shared/api/http';
 import { findNavigation, launchApp, scenario } from './launch-app';
 
@@ -84,6 +86,8 @@ test('returning to the foreground refetches the open screen', async () => {
   await launchApp(athlete);
   await screen.findByText('Campo do Lumiar');
   await setAppState('background');
+  // A query that is still in flight on focus is not requested again.
+  while (queryClient.isFetching() > 0) await setTimeout(10);
   const requestSpy = jest.spyOn(http, 'request');
 
   await setAppState('active');
