@@ -1,3 +1,4 @@
+import { buildMbWayPayment } from '../support/mb-way';
 import { expect, expectAccessible, test } from './support/fixtures';
 import { getButton } from './support/locators';
 
@@ -41,11 +42,7 @@ test("the organizer's sheets after the start are accessible", async ({ world, op
 
 test('the MB Way wait and its result are accessible', async ({ world, open }) => {
   const { organizer, callUp } = await world.filledCallUp({ spots: 1 });
-  const payment = await organizer.post('/payments', {
-    callUpId: callUp.id,
-    method: 'mbway',
-    phone: '912345678',
-  });
+  const payment = await organizer.post('/payments', buildMbWayPayment(callUp));
   const page = await open(organizer, { path: getCallUpPath(callUp) });
   await getButton(page, 'Resume payment').click();
   await expect(page.getByRole('timer')).toBeVisible();

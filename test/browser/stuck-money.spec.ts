@@ -1,4 +1,5 @@
 import type { Page } from '@playwright/test';
+import { buildMbWayPayment } from '../support/mb-way';
 import { expect, expectAccessible, test } from './support/fixtures';
 import { getButton } from './support/locators';
 import { openSupportTab } from './support/support-desk';
@@ -55,7 +56,7 @@ test('support settles the difference of a payout sent for the wrong amount', asy
 
 test('support checks an overdue payment with the provider in one tap', async ({ world, open }) => {
   const { organizer, callUp } = await world.filledCallUp({ spots: 1, payCents: 1900 });
-  await organizer.post('/payments', { callUpId: callUp.id, method: 'mbway', phone: '912345678' });
+  await organizer.post('/payments', buildMbWayPayment(callUp));
   await world.advance(60);
   const page = await open(await world.support());
   await openSupportTab(page, 'Money');

@@ -3,6 +3,7 @@ import { Database } from '@reforco/server/platform/database/database';
 import { afterEach, expect } from 'vitest';
 import { startWorld } from './api-world';
 import type { Json, User } from './client';
+import { buildMbWayPayment } from './mb-way';
 
 /** A world for tests of money. After each test the bank recovers, and the audit must hold. */
 export async function startAuditedWorld(settings: Record<string, string> = {}) {
@@ -16,7 +17,7 @@ export async function startAuditedWorld(settings: Record<string, string> = {}) {
     audit,
     bankFaults: (faults: Json) => world.console.post('/bank/faults', faults),
     startPayment: ({ organizer, callUp }: Json) =>
-      organizer.post('/payments', { callUpId: callUp.id, method: 'mbway', phone: '912345678' }),
+      organizer.post('/payments', buildMbWayPayment(callUp)),
     /** An athlete with this much available, and a bank account to send it to. */
     async athleteWith(payCents: number) {
       const [athlete] = (await world.completedCallUp({ spots: 1, payCents })).athletes;

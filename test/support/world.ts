@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { withClient } from '@reforco/dev/server/database';
 import { Client, type Json, User } from './client';
+import { buildMbWayPayment } from './mb-way';
 import { waitUntil } from './wait-until';
 import { lisbon } from './places';
 
@@ -122,11 +123,7 @@ export class World {
 
   /** Pays by MB Way, and gives the payment once it is settled. */
   async pay(organizer: User, callUp: Json, outcome: Outcome = 'succeeded') {
-    const { id } = await organizer.post('/payments', {
-      callUpId: callUp.id,
-      method: 'mbway',
-      phone: '912345678',
-    });
+    const { id } = await organizer.post('/payments', buildMbWayPayment(callUp));
     await this.bankDecides('payments', id, outcome);
     return waitUntil(async () => {
       const payment = await organizer.get(`/payments/${id}`);
