@@ -1,3 +1,6 @@
+import { Readable } from 'node:stream';
+import { setImmediate } from 'node:timers/promises';
+import { limits } from '@reforco/contract';
 import sharp from 'sharp';
 import { describe, expect, test } from 'vitest';
 import { startWorld } from '../support/api-world';
@@ -111,6 +114,29 @@ describe('the photo', async () => {
     const photoUrl = await upload(jpeg);
     expect((await user.refused('PUT', '/me/photo', await formOf(bytes))).message).toMatch(message);
     expect(await user.get('/me')).toMatchObject({ photoUrl });
+  });
+
+  test('over the size limit is refused when a chunk ends exactly at the limit', async () => {
+    async function* generateChunks() {
+      yield '--boundary\r\nContent-Disposition: form-data; name="photo"; filename="photo"\r\n\r\n';
+      yield Buffer.concat([jpeg], limits.photoBytes);
+      // Lets the server consume the previous chunk before the excess bytes arrive.
+      await setImmediate();
+      yield 'excess bytes\r\n--boundary--\r\n';
+    }
+
+    // Unlike a socket, `inject` preserves the chunk boundaries.
+    const response = await world.stack.server.inject({
+      method: 'PUT',
+      url: '/me/photo',
+      headers: {
+        authorization: `Bearer ${user.token}`,
+        'content-type': 'multipart/form-data; boundary=boundary',
+      },
+      payload: Readable.from(generateChunks(), { objectMode: false }),
+    });
+
+    expect(response.json()).toMatchObject({ code: 'photo_too_large' });
   });
 
   test.each([{ photo: 'x' }, new FormData()])('has to come as a file', async (body) => {

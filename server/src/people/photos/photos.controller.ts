@@ -6,15 +6,13 @@ import { Serve } from '../../platform/http/serve';
 import type { UserRow } from '../users/users.tables';
 import { PhotosService } from './photos.service';
 
-async function uploadOf(request: FastifyRequest): Promise<Buffer> {
-  try {
-    const upload = await (await request.file())?.toBuffer();
-    if (upload) return upload;
-  } catch (error) {
-    const { RequestFileTooLargeError } = request.server.multipartErrors;
-    if (error instanceof RequestFileTooLargeError) throw new Refusal('photo_too_large');
-  }
-  throw new Refusal('not_an_image');
+async function readUpload(request: FastifyRequest): Promise<Buffer> {
+  const part = await request.file({ throwFileSizeLimit: false }).catch(() => undefined);
+  const upload = await part?.toBuffer().catch(() => undefined);
+  // `toBuffer` misses the excess when a chunk ends exactly at the size limit, and `truncated` does not.
+  if (part?.file.truncated) throw new Refusal('photo_too_large');
+  if (!upload) throw new Refusal('not_an_image');
+  return upload;
 }
 
 @Controller()
@@ -26,7 +24,7 @@ export class PhotosController {
     @Input() { viewer }: Call<'savePhoto'>,
     @Req() request: FastifyRequest,
   ): Promise<UserRow> {
-    return this.photos.save(viewer.id, await uploadOf(request));
+    return this.photos.save(viewer.id, await readUpload(request));
   }
 
   @Serve('removePhoto')
