@@ -1,10 +1,9 @@
 import { buildMbWayPayment } from '../support/mb-way';
 import { expect, expectAccessible, test } from './support/fixtures';
 import { getButton } from './support/locators';
+import { buildCallUpPath } from './support/paths';
 
 const VIEWPORT_ABOVE_KEYBOARD = { width: 390, height: 420 };
-
-const getCallUpPath = ({ id }) => `/c/${id}?push=denied`;
 
 async function expectSheetAccessible(page, buttonName) {
   await getButton(page, buttonName).click();
@@ -16,7 +15,7 @@ async function expectSheetAccessible(page, buttonName) {
 
 test("the athlete's call-up and its application sheet are accessible", async ({ world, open }) => {
   const callUp = await world.publish(await world.signUp());
-  const page = await open(await world.signUp(), { path: getCallUpPath(callUp) });
+  const page = await open(await world.signUp(), { path: buildCallUpPath(callUp) });
   await expect(getButton(page, 'Apply')).toBeVisible();
 
   await expectAccessible(page);
@@ -25,7 +24,7 @@ test("the athlete's call-up and its application sheet are accessible", async ({ 
 
 test("the organizer's sheets before payment are accessible", async ({ world, open }) => {
   const organizer = await world.signUp();
-  const page = await open(organizer, { path: getCallUpPath(await world.publish(organizer)) });
+  const page = await open(organizer, { path: buildCallUpPath(await world.publish(organizer)) });
 
   await expectSheetAccessible(page, /^Raise the pay/);
   await expectSheetAccessible(page, /^Cancel call-up/);
@@ -34,7 +33,7 @@ test("the organizer's sheets before payment are accessible", async ({ world, ope
 test("the organizer's sheets after the start are accessible", async ({ world, open }) => {
   const { organizer, callUp } = await world.paidCallUp({ spots: 1 });
   await world.advanceTo(callUp.startsAt, 10);
-  const page = await open(organizer, { path: getCallUpPath(callUp) });
+  const page = await open(organizer, { path: buildCallUpPath(callUp) });
 
   await expectSheetAccessible(page, 'Report problem');
   await expectSheetAccessible(page, 'Confirm match');
@@ -43,7 +42,7 @@ test("the organizer's sheets after the start are accessible", async ({ world, op
 test('the MB Way wait and its result are accessible', async ({ world, open }) => {
   const { organizer, callUp } = await world.filledCallUp({ spots: 1 });
   const payment = await organizer.post('/payments', buildMbWayPayment(callUp));
-  const page = await open(organizer, { path: getCallUpPath(callUp) });
+  const page = await open(organizer, { path: buildCallUpPath(callUp) });
   await getButton(page, 'Resume payment').click();
   await expect(page.getByRole('timer')).toBeVisible();
   await expectAccessible(page);

@@ -1,7 +1,7 @@
 import { kmNorthOf, lisbon } from '../support/places';
+import { signIn } from './support/account';
 import { expect, expectAccessible, test } from './support/fixtures';
-
-const button = (page, name) => page.getByRole('button', { name });
+import { getButton } from './support/locators';
 
 test("the athlete's list filters by sport and pay, with their own games on top", async ({
   world,
@@ -17,21 +17,21 @@ test("the athlete's list filters by sport and pay, with their own games on top",
   });
   const application = await athlete.post(`/call-ups/${soccer.id}/applications`);
   const page = await open(athlete, { path: '/?push=denied' });
-  const offers = button(page, /Campo .* km/);
+  const offers = getButton(page, /Campo .* km/);
   const games = page.getByRole('group', { name: 'Your games' });
 
   await expect(offers).toHaveText([/Lumiar/, /Olivais.*Applied/]);
   await expect(games).toContainText(/Applied.*Olivais/);
-  await expect(button(page, 'Notifications, 2 unread')).toBeVisible();
+  await expect(getButton(page, 'Notifications, 2 unread')).toBeVisible();
   await expectAccessible(page);
-  await button(page, 'Got it').click();
+  await getButton(page, 'Got it').click();
   await expect(page.getByText('You may miss call-ups')).toBeHidden();
 
-  await button(page, 'Min. pay').click();
+  await getButton(page, 'Min. pay').click();
   await page.getByRole('radio', { name: '€20 or more' }).click();
   await expect(offers).toHaveText([/Olivais/]);
   await page.getByRole('radio', { name: 'Padel' }).click();
-  await button(page, 'Clear filters').click();
+  await getButton(page, 'Clear filters').click();
   await expect(offers).toHaveCount(2);
 
   await organizer.post(`/applications/${application.id}/accept`);
@@ -51,10 +51,10 @@ test('the map has more than one page of call-ups, pans, and lists all three on o
     publish({ venueName: 'Pitch North', payCents: 1250, startsAt: later, ...kmNorthOf(lisbon, 9) }),
   ]);
   const page = await open(await world.signUp());
-  const docked = button(page, /Pitch/);
-  const north = button(page, 'Soccer, €12.50');
+  const docked = getButton(page, /Pitch/);
+  const north = getButton(page, 'Soccer, €12.50');
   await page.getByRole('tab', { name: 'Map' }).click();
-  await expect(button(page, '31 call-ups')).toBeVisible();
+  await expect(getButton(page, /^31 call-ups/)).toBeVisible();
 
   const { x, y } = await north.boundingBox();
   await page.mouse.move(x - 100, y);
@@ -63,16 +63,17 @@ test('the map has more than one page of call-ups, pans, and lists all three on o
   await expect.poll(async () => (await north.boundingBox()).x).toBeGreaterThan(x + 30);
   await page.mouse.move(x - 100, y, { steps: 4 });
   await page.mouse.up();
-  await button(page, 'Back to my area').click();
+  await getButton(page, 'Back to my area').click();
 
   await north.click();
   await expect(docked).toHaveText([/Pitch North/]);
-  await button(page, /^3 call-ups/).click();
+  await getButton(page, /^3 call-ups/).click();
   await expect(docked).toHaveCount(3);
-  for (const name of ['A', 'B', 'C']) await expect(button(page, `Pitch ${name}`)).toBeVisible();
+  for (const name of ['A', 'B', 'C'])
+    await expect(getButton(page, new RegExp(`Pitch ${name}`))).toBeVisible();
   await expectAccessible(page);
-  await button(page, 'Pitch B').click();
-  await expect(button(page, /^Apply/)).toBeVisible();
+  await getButton(page, /Pitch B/).click();
+  await expect(getButton(page, /^Apply/)).toBeVisible();
 });
 
 test('a share link opened while signed out ends on its call-up after sign-up', async ({
@@ -88,17 +89,15 @@ test('a share link opened while signed out ends on its call-up after sign-up', a
     .getAttribute('href');
 
   const page = await open(undefined, { path: appLink.replace('reforco://', '/') });
-  await page.getByRole('textbox', { name: 'E-mail' }).fill(email);
-  await button(page, 'Send me a code').click();
-  await page.getByRole('textbox', { name: 'Code' }).fill(await world.latestCode(email));
+  await signIn(page, world, email);
   await page.getByRole('textbox', { name: 'Display name' }).fill('Marta Sousa');
   await page.getByRole('searchbox', { name: 'Home location' }).fill('Évora');
-  await button(page, /^Évora/)
+  await getButton(page, /^Évora/)
     .first()
     .click();
   await page.getByRole('checkbox', { name: 'Soccer' }).click();
-  await button(page, 'Save profile').click();
+  await getButton(page, 'Save profile').click();
 
   await expect(page.getByText('Campo das Oliveiras')).toBeVisible();
-  await expect(button(page, /^Apply/)).toBeEnabled();
+  await expect(getButton(page, /^Apply/)).toBeEnabled();
 });

@@ -2,21 +2,20 @@ import { distanceKm } from '@reforco/contract';
 import { DateTime } from 'luxon';
 import { lisbon, pontaDelgada } from '../support/places';
 import { expect, expectAccessible, test } from './support/fixtures';
+import { getButton, getVisibleText } from './support/locators';
 
-const button = (page, name) => page.getByRole('button', { name });
-const field = (page, label) => page.getByLabel(label, { exact: true });
-const publishButton = (page) => button(page, /^Publish$/);
+const getField = (page, label) => page.getByLabel(label, { exact: true });
 const inLisbon = (instant) => DateTime.fromJSDate(new Date(instant), { zone: 'Europe/Lisbon' });
 
-async function choose(page, label, option) {
-  await button(page, new RegExp(`^${label}`)).click();
+async function selectOption(page, label, option) {
+  await getButton(page, new RegExp(`^${label}`)).click();
   await page.getByRole('radio', { name: option }).click();
-  await expect(button(page, `${label}: ${option}`)).toBeVisible();
+  await expect(getButton(page, `${label}: ${option}`)).toBeVisible();
 }
 
-async function publish(page, organizer) {
-  await publishButton(page).click();
-  await expect(button(page, 'Invite athletes')).toBeVisible();
+async function publishCallUp(page, organizer) {
+  await getButton(page, 'Publish').click();
+  await expect(getButton(page, /^Invite athletes/)).toBeVisible();
   return (await organizer.get('/me/call-ups?state=open')).items.at(-1);
 }
 
@@ -35,22 +34,22 @@ test('check 2: a soccer call-up for 2 spots at €15 shows €33.00 at Payment',
   const organizer = await world.signUp({ displayName: 'Rui Lopes', sports: [] });
   const day = inLisbon(await world.hoursFromNow(48)).toISODate();
   const page = await open(organizer);
-  await button(page, 'New call-up').click();
-  await choose(page, 'Sport', 'Soccer');
-  await choose(page, 'Position', 'Goalkeeper');
+  await getButton(page, /^New call-up/).click();
+  await selectOption(page, 'Sport', 'Soccer');
+  await selectOption(page, 'Position', 'Goalkeeper');
   await page.getByRole('searchbox', { name: 'Venue' }).fill('odivelas');
-  await button(page, /^Odivelas/)
+  await getButton(page, /^Odivelas/)
     .first()
     .click();
-  await button(page, 'Use this spot').click();
-  await field(page, 'Date').fill(day);
-  await field(page, 'Time').fill('21:00');
-  await button(page, 'Increase: Spots').click();
-  await field(page, 'Pay per player').fill('15');
+  await getButton(page, 'Use this spot').click();
+  await getField(page, 'Date').fill(day);
+  await getField(page, 'Time').fill('21:00');
+  await getButton(page, 'Increase: Spots').click();
+  await getField(page, 'Pay per player').fill('15');
   await expect(page.getByRole('status').filter({ hasText: 'Total' })).toContainText('€33.00');
   await expectAccessible(page);
 
-  const callUp = await publish(page, organizer);
+  const callUp = await publishCallUp(page, organizer);
   expect(callUp).toMatchObject({
     sport: 'soccer',
     position: 'goalkeeper',
@@ -60,9 +59,9 @@ test('check 2: a soccer call-up for 2 spots at €15 shows €33.00 at Payment',
   expect(inLisbon(callUp.startsAt).toFormat('yyyy-MM-dd HH:mm')).toBe(`${day} 21:00`);
   for (const athlete of await Promise.all([world.signUp(), world.signUp()]))
     await world.recruit(organizer, callUp, athlete);
-  await button(page, 'Confirm and pay · €33.00').click();
+  await getButton(page, 'Confirm and pay · €33.00').click();
   await expect(page.getByRole('heading', { name: 'Payment' })).toBeVisible();
-  await expect(page.getByText('Total€33.00').filter({ visible: true })).toBeVisible();
+  await expect(getVisibleText(page, 'Total€33.00')).toBeVisible();
 });
 
 test('each fault shows at its field, a pin stands in for an address, and nothing typed is lost', async ({
@@ -72,14 +71,14 @@ test('each fault shows at its field, a pin stands in for an address, and nothing
   const organizer = await world.signUp({ sports: [] });
   const page = await open(organizer);
   const faults = page.getByRole('alert');
-  await button(page, 'Create a call-up').click();
+  await getButton(page, 'Create a call-up').click();
   await page.getByRole('searchbox', { name: 'Venue' }).fill('Ringue do Zeca');
-  await button(page, 'Close').click();
-  await button(page, 'Keep editing').click();
-  await expect(button(page, 'Keep editing')).toBeHidden();
-  await field(page, 'Notes (optional)').fill('⚽'.repeat(301));
-  await field(page, 'Pay per player').fill('1.000');
-  await publishButton(page).click();
+  await getButton(page, 'Close').click();
+  await getButton(page, 'Keep editing').click();
+  await expect(getButton(page, 'Keep editing')).toBeHidden();
+  await getField(page, 'Notes (optional)').fill('⚽'.repeat(301));
+  await getField(page, 'Pay per player').fill('1.000');
+  await getButton(page, 'Publish').click();
   await expect(faults).toHaveText([
     'Choose a sport',
     'Choose a place',
@@ -89,25 +88,25 @@ test('each fault shows at its field, a pin stands in for an address, and nothing
   ]);
   await expect(faults.first()).toBeInViewport();
 
-  await choose(page, 'Sport', 'Futsal');
+  await selectOption(page, 'Sport', 'Futsal');
   await expect(page.getByText('Address not found, drop a pin')).toBeVisible();
-  await button(page, 'Drop a pin').click();
+  await getButton(page, 'Drop a pin').click();
   await page.getByLabel('Map: tap to drop the pin').click({ position: { x: 80, y: 100 } });
-  await button(page, 'Use this spot').click();
+  await getButton(page, 'Use this spot').click();
   const soon = inLisbon(await world.hoursFromNow(0.5));
-  await field(page, 'Date').fill(soon.toISODate());
-  await field(page, 'Time').fill(soon.toFormat('HH:mm'));
-  await field(page, 'Pay per player').fill('4,99');
-  await field(page, 'Notes (optional)').fill('⚽'.repeat(300));
+  await getField(page, 'Date').fill(soon.toISODate());
+  await getField(page, 'Time').fill(soon.toFormat('HH:mm'));
+  await getField(page, 'Pay per player').fill('4,99');
+  await getField(page, 'Notes (optional)').fill('⚽'.repeat(300));
   await expect(faults).toHaveText([/at least 1 hour from now/, 'The pay must be from €5 to €200']);
 
-  await field(page, 'Pay per player').fill('12,5');
-  await field(page, 'Time').fill('20:00');
-  await field(page, 'Date').fill(soon.plus({ days: 31 }).toISODate());
+  await getField(page, 'Pay per player').fill('12,5');
+  await getField(page, 'Time').fill('20:00');
+  await getField(page, 'Date').fill(soon.plus({ days: 31 }).toISODate());
   await expect(faults).toHaveText([/at most 30 days from now/]);
-  await field(page, 'Date').fill(soon.plus({ days: 2 }).toISODate());
+  await getField(page, 'Date').fill(soon.plus({ days: 2 }).toISODate());
 
-  const callUp = await publish(page, organizer);
+  const callUp = await publishCallUp(page, organizer);
   expect(callUp).toMatchObject({
     venueName: 'Ringue do Zeca',
     payCents: 1250,
@@ -135,8 +134,8 @@ test("last week's game is published again within three taps of Home", async ({ w
   await expect(page.getByRole('heading', { name: 'Finished' })).toBeVisible();
   await expectAccessible(page);
 
-  await button(page, 'Repeat your last game').click();
-  const repeated = await publish(page, organizer);
+  await getButton(page, /^Repeat your last game/).click();
+  const repeated = await publishCallUp(page, organizer);
 
   expect(await page.evaluate(() => window.taps)).toBe(2);
   const { sport, position, venueName, lat, lng, durationMin, spots, payCents, notes } = callUp;
@@ -156,19 +155,19 @@ test("the time is the venue's: one that is skipped is refused, and one that repe
   const organizer = await world.signUp();
   await world.publish(organizer, { venueName: 'Campo de São Roque', ...pontaDelgada });
   const page = await open(organizer, { path: '/?push=denied' });
-  await button(page, 'Create a call-up').click();
-  await button(page, 'Campo de São Roque').click();
+  await getButton(page, 'Create a call-up').click();
+  await getButton(page, /^Campo de São Roque/).click();
   await expect(page.getByText('Local time at the venue (Azores)')).toBeVisible();
-  await field(page, 'Pay per player').fill('15');
-  await field(page, 'Date').fill(forward.toISODate());
-  await field(page, 'Time').fill('00:30');
-  await publishButton(page).click();
+  await getField(page, 'Pay per player').fill('15');
+  await getField(page, 'Date').fill(forward.toISODate());
+  await getField(page, 'Time').fill('00:30');
+  await getButton(page, 'Publish').click();
   await expect(page.getByRole('alert')).toHaveText(/That time does not exist there/);
 
   await world.advanceTo(back.minus({ days: 2 }).toJSDate());
-  await field(page, 'Date').fill(back.toISODate());
+  await getField(page, 'Date').fill(back.toISODate());
   await expect(page.getByRole('alert')).toHaveText(/That time happens twice/);
-  await expect(field(page, 'Date')).toHaveAttribute('min', /-10-/);
+  await expect(getField(page, 'Date')).toHaveAttribute('min', /-10-/);
   await page.getByRole('radio', { name: 'The second' }).click();
-  expect((await publish(page, organizer)).startsAt).toBe(back.plus({ minutes: 90 }).toISO());
+  expect((await publishCallUp(page, organizer)).startsAt).toBe(back.plus({ minutes: 90 }).toISO());
 });

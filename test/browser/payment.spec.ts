@@ -1,20 +1,19 @@
 import type { Page } from '@playwright/test';
 import type { Json } from '../support/client';
 import { expect, expectAccessible, test } from './support/fixtures';
+import { getButton, getVisibleText } from './support/locators';
+import { buildCallUpPath } from './support/paths';
 
-const pathOf = ({ callUp }: Json) => `/c/${callUp.id}?push=denied`;
-const detailOf = ({ organizer, callUp }: Json) => organizer.get(`/call-ups/${callUp.id}`);
-const button = (page: Page, name: string) => page.getByRole('button', { name, exact: true });
-const heading = (page: Page, name: string) => page.getByRole('heading', { name, exact: true });
-const shown = (page: Page, text: string | RegExp) => page.getByText(text).filter({ visible: true });
+const fetchCallUp = ({ organizer, callUp }: Json) => organizer.get(`/call-ups/${callUp.id}`);
+const getHeading = (page: Page, name: string) => page.getByRole('heading', { name, exact: true });
 
-async function goToPayment(page: Page) {
-  await page.getByRole('button', { name: 'Confirm and pay' }).click();
+async function openPayment(page: Page) {
+  await getButton(page, /^Confirm and pay/).click();
 }
 
-async function askMbWay(page: Page, number: string) {
+async function submitMbWayNumber(page: Page, number: string) {
   await page.getByLabel('Mobile number').fill(number);
-  await button(page, 'Pay €33.00').click();
+  await getButton(page, 'Pay €33.00').click();
 }
 
 test("check 6: an approved MB Way payment holds each athlete's €15", async ({ world, open }) => {
@@ -23,26 +22,26 @@ test("check 6: an approved MB Way payment holds each athlete's €15", async ({ 
   const pending = wallet.getByRole('group', { name: 'Pending' });
   await expect(pending).toContainText('€0.00');
 
-  const page = await open(game.organizer, { path: pathOf(game) });
-  await goToPayment(page);
-  await askMbWay(page, '212345678');
-  await expect(shown(page, 'A mobile number starts with 9')).toBeVisible();
-  await askMbWay(page, '91234567');
-  await expect(shown(page, 'A mobile number has 9 digits')).toBeVisible();
-  expect((await detailOf(game)).payment).toBeNull();
+  const page = await open(game.organizer, { path: buildCallUpPath(game.callUp) });
+  await openPayment(page);
+  await submitMbWayNumber(page, '212345678');
+  await expect(getVisibleText(page, 'A mobile number starts with 9')).toBeVisible();
+  await submitMbWayNumber(page, '91234567');
+  await expect(getVisibleText(page, 'A mobile number has 9 digits')).toBeVisible();
+  expect((await fetchCallUp(game)).payment).toBeNull();
   await expectAccessible(page);
 
-  await askMbWay(page, '00351 912-345-678');
-  await expect(shown(page, 'We sent a request to +351 912 345 678')).toBeVisible();
+  await submitMbWayNumber(page, '00351 912-345-678');
+  await expect(getVisibleText(page, 'We sent a request to +351 912 345 678')).toBeVisible();
   await expect(page.getByRole('timer')).toHaveText(/^3:\d\d$/);
-  await world.bankDecides('payments', (await detailOf(game)).payment.id);
-  await expect(heading(page, 'Payment received')).toBeVisible();
+  await world.bankDecides('payments', (await fetchCallUp(game)).payment.id);
+  await expect(getHeading(page, 'Payment received')).toBeVisible();
 
-  expect((await detailOf(game)).payment.state).toBe('succeeded');
+  expect((await fetchCallUp(game)).payment.state).toBe('succeeded');
   await expect(pending).toContainText('€15.00');
   expect((await game.athletes[1].get('/wallet')).pendingCents).toBe(1500);
-  await button(page, 'Back to the call-up').click();
-  await expect(shown(page, /^Paid$/).first()).toBeVisible();
+  await getButton(page, 'Back to the call-up').click();
+  await expect(getVisibleText(page, /^Paid$/).first()).toBeVisible();
 });
 
 test('check 7: a declined MB Way payment books nobody, and can be tried again', async ({
@@ -50,28 +49,28 @@ test('check 7: a declined MB Way payment books nobody, and can be tried again', 
   open,
 }) => {
   const game = await world.filledCallUp();
-  const page = await open(game.organizer, { path: pathOf(game) });
-  await goToPayment(page);
-  await askMbWay(page, '912345678');
-  await expect(heading(page, 'Approve in MB Way')).toBeVisible();
-  const { payment: first } = await detailOf(game);
+  const page = await open(game.organizer, { path: buildCallUpPath(game.callUp) });
+  await openPayment(page);
+  await submitMbWayNumber(page, '912345678');
+  await expect(getHeading(page, 'Approve in MB Way')).toBeVisible();
+  const { payment: first } = await fetchCallUp(game);
   await world.bankDecides('payments', first.id, 'failed');
 
-  const error = shown(page, 'The payment was declined');
+  const error = getVisibleText(page, 'The payment was declined');
   await expect(error).toBeVisible();
-  expect(await detailOf(game)).toMatchObject({ state: 'filled', bookings: [] });
+  expect(await fetchCallUp(game)).toMatchObject({ state: 'filled', bookings: [] });
 
-  await page.goto(pathOf(game));
-  await goToPayment(page);
+  await page.goto(buildCallUpPath(game.callUp));
+  await openPayment(page);
   await expect(error).toBeVisible();
   await expect(page.getByLabel('Mobile number')).toHaveValue(/^912\s345\s678$/);
-  await button(page, 'Try again · €33.00').click();
-  await expect(heading(page, 'Approve in MB Way')).toBeVisible();
+  await getButton(page, 'Try again · €33.00').click();
+  await expect(getHeading(page, 'Approve in MB Way')).toBeVisible();
   await expect(error).toBeHidden();
-  await world.bankDecides('payments', (await detailOf(game)).payment.id);
-  await expect(heading(page, 'Payment received')).toBeVisible();
+  await world.bankDecides('payments', (await fetchCallUp(game)).payment.id);
+  await expect(getHeading(page, 'Payment received')).toBeVisible();
   await expect(error).toBeHidden();
-  expect(await detailOf(game)).toMatchObject({ state: 'paid', payment: { state: 'succeeded' } });
+  expect(await fetchCallUp(game)).toMatchObject({ state: 'paid', payment: { state: 'succeeded' } });
   expect((await game.organizer.get(`/payments/${first.id}`)).state).toBe('failed');
 });
 
@@ -80,24 +79,24 @@ test("over €1,000 the card is suggested, and is paid on the provider's page", 
   open,
 }) => {
   const game = await world.filledCallUp({ spots: 5, payCents: 20_000 });
-  const page = await open(game.organizer, { path: pathOf(game) });
-  await goToPayment(page);
+  const page = await open(game.organizer, { path: buildCallUpPath(game.callUp) });
+  await openPayment(page);
   await expect(page.getByRole('radio', { name: 'Card' })).toBeChecked();
   await page.getByRole('radio', { name: 'MB Way' }).click();
-  await expect(shown(page, 'MB Way usually allows €1,000 a day')).toBeVisible();
-  await button(page, 'Pay by card instead').click();
+  await expect(getVisibleText(page, 'MB Way usually allows €1,000 a day')).toBeVisible();
+  await getButton(page, 'Pay by card instead').click();
 
   await page.context().setOffline(true);
-  await expect(button(page, 'Pay €1,100.00')).toBeDisabled();
-  await expect(shown(page, 'You are offline')).toBeVisible();
+  await expect(getButton(page, 'Pay €1,100.00')).toBeDisabled();
+  await expect(getVisibleText(page, 'You are offline')).toBeVisible();
   await page.context().setOffline(false);
 
   const opening = page.waitForEvent('popup');
-  await button(page, 'Pay €1,100.00').click();
-  await expect(heading(page, 'Finish on the card page')).toBeVisible();
+  await getButton(page, 'Pay €1,100.00').click();
+  await expect(getHeading(page, 'Finish on the card page')).toBeVisible();
   await (await opening).getByRole('button', { name: /^(Pay|Pagar) / }).click();
-  await button(page, 'View receipt').click();
-  await expect(shown(page, /^Card$/)).toBeVisible();
+  await getButton(page, 'View receipt').click();
+  await expect(getVisibleText(page, /^Card$/)).toBeVisible();
 
   await game.athletes[0].post(`/applications/${game.applications[0].id}/withdraw`);
   await expect(page.getByRole('group', { name: 'Refunds' })).toContainText(
@@ -111,24 +110,24 @@ test('a pending payment resumes after the app is closed, and outlasts its four m
   open,
 }) => {
   const game = await world.filledCallUp();
-  const before = await open(game.organizer, { path: pathOf(game) });
-  await goToPayment(before);
-  await askMbWay(before, '912345678');
-  await expect(heading(before, 'Approve in MB Way')).toBeVisible();
+  const before = await open(game.organizer, { path: buildCallUpPath(game.callUp) });
+  await openPayment(before);
+  await submitMbWayNumber(before, '912345678');
+  await expect(getHeading(before, 'Approve in MB Way')).toBeVisible();
   await before.close();
   await world.advance(2);
 
-  const page = await open(game.organizer, { path: pathOf(game) });
-  await button(page, 'Resume payment').click();
+  const page = await open(game.organizer, { path: buildCallUpPath(game.callUp) });
+  await getButton(page, 'Resume payment').click();
   await expect(page.getByRole('timer')).toHaveText(/^1:\d\d$/);
   await world.advance(2);
-  await expect(heading(page, 'Still pending')).toBeVisible();
+  await expect(getHeading(page, 'Still pending')).toBeVisible();
   await expect(page.getByRole('button', { name: /^(Pay|Try again)/ })).toHaveCount(0);
-  const { payment } = await detailOf(game);
+  const { payment } = await fetchCallUp(game);
   expect(payment.state).toBe('pending');
 
   await world.advanceTo(game.callUp.startsAt, -29);
-  await expect(shown(page, 'There is no need to approve the payment')).toBeVisible();
+  await expect(getVisibleText(page, 'There is no need to approve the payment')).toBeVisible();
   await world.bankDecides('payments', payment.id);
-  await expect(shown(page, '€33.00 goes back to the way you paid')).toBeVisible();
+  await expect(getVisibleText(page, '€33.00 goes back to the way you paid')).toBeVisible();
 });

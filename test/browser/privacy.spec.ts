@@ -1,5 +1,5 @@
 import { readFile } from 'node:fs/promises';
-import { openSettings } from './support/account';
+import { makeSignInStale, openSettings } from './support/account';
 import { expect, expectAccessible, test } from './support/fixtures';
 import { getButton } from './support/locators';
 
@@ -39,9 +39,7 @@ test('an account is deleted after giving up €8 and entering a new code', async
   open,
 }) => {
   const [athlete] = (await world.completedCallUp({ spots: 1, payCents: 800 })).athletes;
-  await world.sql(`update sign_ins set proved_at = now() - interval '1 day' where user_id = $1`, [
-    athlete.id,
-  ]);
+  await makeSignInStale(world, athlete);
   const previousCode = await world.latestCode(athlete.email);
   const page = await open(athlete);
   await openSettings(page);

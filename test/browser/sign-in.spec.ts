@@ -1,7 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import type { Page } from '@playwright/test';
-import type { World } from '../support/world';
-import { openSettings, requestCode, signIn, signOut } from './support/account';
+import { makeSignInStale, openSettings, requestCode, signIn, signOut } from './support/account';
 import { expect, expectAccessible, test } from './support/fixtures';
 import { getButton } from './support/locators';
 
@@ -30,14 +29,6 @@ async function startAddingPasskey(page: Page) {
   await addVirtualAuthenticator(page);
   await openPasskeys(page);
   await getButton(page, 'Add a passkey').click();
-}
-
-async function createUserWithStaleSignIn(world: World) {
-  const user = await world.signUp();
-  await world.sql("update sign_ins set proved_at = now() - interval '1 hour' where user_id = $1", [
-    user.id,
-  ]);
-  return user;
 }
 
 test('Welcome states the minimum age', async ({ open }) => {
@@ -119,7 +110,8 @@ test('with a stale sign-in, a sensitive request resumes after a new code', async
   world,
   open,
 }) => {
-  const user = await createUserWithStaleSignIn(world);
+  const user = await world.signUp();
+  await makeSignInStale(world, user);
   const page = await open(user);
   await startAddingPasskey(page);
   await expect.poll(() => world.mailTo(user.email)).toHaveLength(2);
@@ -130,7 +122,8 @@ test('with a stale sign-in, a sensitive request resumes after a new code', async
 });
 
 test('dismissing the identity check cancels the sensitive request', async ({ world, open }) => {
-  const user = await createUserWithStaleSignIn(world);
+  const user = await world.signUp();
+  await makeSignInStale(world, user);
   const page = await open(user);
   await startAddingPasskey(page);
   await expect(page.getByText('Confirm it is you')).toBeVisible();

@@ -3,11 +3,11 @@ import type { Page } from '@playwright/test';
 import { DateTime } from 'luxon';
 import { pontaDelgada } from '../support/places';
 import { waitUntil } from '../support/wait-until';
+import { makeSignInStale } from './support/account';
 import { expect, expectAccessible, test } from './support/fixtures';
+import { getButton, getGroup } from './support/locators';
 
 const path = '/wallet?push=denied';
-const balance = (page: Page, name: string) => page.getByRole('group', { name });
-const button = (page: Page, name: string) => page.getByRole('button', { name, exact: true });
 
 test('check 9: pay is released by itself 48 h after the match', async ({ world, open }) => {
   const {
@@ -18,11 +18,11 @@ test('check 9: pay is released by itself 48 h after the match', async ({ world, 
   const page = await open(athlete, { path });
   const game = page.getByRole('button', { name: 'Soccer with Rui Lopes' });
   await expect(game).toContainText('+€15.00Held');
-  await expect(balance(page, 'Available')).toContainText('€0.00');
+  await expect(getGroup(page, 'Available')).toContainText('€0.00');
 
   await world.advance(2 * 60);
-  await expect(balance(page, 'Available')).toContainText('€15.00');
-  await expect(balance(page, 'Pending')).toContainText('€0.00');
+  await expect(getGroup(page, 'Available')).toContainText('€15.00');
+  await expect(getGroup(page, 'Pending')).toContainText('€0.00');
   await expect(game).toContainText('+€15.00Released');
   expect((await athlete.get(`/call-ups/${callUp.id}`)).bookings).toMatchObject([
     { state: 'released' },
@@ -32,7 +32,7 @@ test('check 9: pay is released by itself 48 h after the match', async ({ world, 
   const [release] = (await athlete.get('/wallet/transactions')).items;
   const year = release.createdAt.slice(0, 4);
   const downloading = page.waitForEvent('download');
-  await button(page, 'Earnings statement').click();
+  await getButton(page, 'Earnings statement').click();
   await page.getByRole('button', { name: `Earnings in ${year}` }).click();
   const statement = await downloading;
   expect(statement.suggestedFilename()).toBe(`reforco-earnings-${year}.csv`);
@@ -60,8 +60,8 @@ test('check 10: €8 cannot be withdrawn', async ({ world, open }) => {
   const [athlete] = (await world.completedCallUp({ spots: 1, payCents: 800 })).athletes;
   const before = await athlete.get('/wallet/transactions');
   const page = await open(athlete, { path });
-  await expect(balance(page, 'Available')).toContainText('€8.00');
-  await button(page, 'Withdraw').click();
+  await expect(getGroup(page, 'Available')).toContainText('€8.00');
+  await getButton(page, 'Withdraw').click();
   const sheet = page.getByRole('dialog');
   await expect(sheet.getByLabel('Amount')).toHaveValue('8.00');
   await sheet.getByRole('button', { name: 'Withdraw' }).click();
@@ -79,12 +79,10 @@ test('onboarding, then a withdrawal that the bank sends and later returns', asyn
 }) => {
   const [athlete] = (await world.completedCallUp({ spots: 1, payCents: 1999 })).athletes;
   const usedCode = await world.latestCode(athlete.email);
-  await world.sql("update sign_ins set proved_at = now() - interval '1 day' where user_id = $1", [
-    athlete.id,
-  ]);
+  await makeSignInStale(world, athlete);
   const page = await open(athlete, { path });
-  await button(page, 'Withdraw').click();
-  await button(page, 'Set up my bank account').click();
+  await getButton(page, 'Withdraw').click();
+  await getButton(page, 'Set up my bank account').click();
 
   await expect(page.getByRole('heading', { name: 'Confirm it is you' })).toBeVisible();
   await waitUntil(async () => (await world.latestCode(athlete.email)) !== usedCode);
@@ -99,13 +97,13 @@ test('onboarding, then a withdrawal that the bank sends and later returns', asyn
   await expect(page.getByText('You have only €19.99 available')).toBeVisible();
   await amount.fill('12,5');
   await expect(page.getByText('This leaves €7.49')).toBeVisible();
-  await expect(button(page, 'Withdraw €12.50')).toBeEnabled();
+  await expect(getButton(page, 'Withdraw €12.50')).toBeEnabled();
   await expectAccessible(page);
-  await button(page, 'All').click();
-  await button(page, 'Withdraw €19.99').click();
+  await getButton(page, 'All').click();
+  await getButton(page, 'Withdraw €19.99').click();
   await expect(page.getByRole('heading', { name: '€19.99 is on its way' })).toBeVisible();
-  await button(page, 'Done').click();
-  await expect(balance(page, 'Available')).toContainText('€0.00');
+  await getButton(page, 'Done').click();
+  await expect(getGroup(page, 'Available')).toContainText('€0.00');
   await expect(page.getByText('−€19.99On its way')).toBeVisible();
 
   const [payout] = (await athlete.get('/wallet/transactions')).items;
@@ -113,5 +111,5 @@ test('onboarding, then a withdrawal that the bank sends and later returns', asyn
   await expect(page.getByText('−€19.99Done')).toBeVisible();
   await world.bankDecides('payouts', payout.id, 'failed');
   await expect(page.getByText('+€19.99Back in wallet')).toBeVisible();
-  await expect(balance(page, 'Available')).toContainText('€19.99');
+  await expect(getGroup(page, 'Available')).toContainText('€19.99');
 });

@@ -1,4 +1,5 @@
 import { expect, type FrameLocator, type Page } from '@playwright/test';
+import type { User } from '../../support/client';
 import type { World } from '../../support/world';
 
 type App = Page | FrameLocator;
@@ -15,6 +16,13 @@ export async function requestCode(app: App, email: string) {
 export async function signIn(app: App, world: World, email: string) {
   const codeField = await requestCode(app, email);
   await codeField.fill(await world.latestCode(email));
+}
+
+/** Backdates the sign-ins of `user`, so that a sensitive request requires a new code. */
+export async function makeSignInStale(world: World, user: User) {
+  await world.sql("update sign_ins set proved_at = now() - interval '1 hour' where user_id = $1", [
+    user.id,
+  ]);
 }
 
 export async function openSettings(app: App) {

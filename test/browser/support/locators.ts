@@ -10,3 +10,11 @@ export function getButton(scope: Scope, name: string | RegExp) {
 export function getVisibleText(scope: Scope, text: string | RegExp) {
   return scope.getByText(text).filter({ visible: true });
 }
+
+export function getGroup(scope: Scope, name: string) {
+  return scope.getByRole('group', { name, exact: true });
+}
+
+export function getSheet(scope: Scope) {
+  return scope.getByRole('dialog');
+}
