@@ -196,3 +196,14 @@ test('an admin cannot settle their own stuck money', async () => {
   expect(error).toMatchObject({ status: 403, code: 'own_case' });
   await settle(refund, 'retry');
 });
+
+test('an admin is offered no remedy that moves their own money', async () => {
+  const { organizer, refund } = await cancelledGame();
+  await world.bankDecides('refunds', refund.id, 'failed');
+  await world.advance(0);
+  await world.sql('update users set admin = true where id = $1', [organizer.id]);
+
+  const { items } = await organizer.get('/admin/stuck-money');
+  expect(items).toMatchObject([{ id: refund.id, actions: [] }]);
+  await settle(refund, 'retry');
+});

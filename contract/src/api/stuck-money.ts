@@ -32,6 +32,7 @@ const stuckMoneySchema = z.object({
   callUpId: z.string().nullable(),
   providerRef: z.string().nullable(),
   since: instantSchema,
+  /** Empty when the money is the admin's own and every remedy would move it. */
   actions: z.array(z.enum(remedies)),
 });
 export type StuckMoney = z.output<typeof stuckMoneySchema>;

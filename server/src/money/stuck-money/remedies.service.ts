@@ -3,12 +3,17 @@ import type { Remedy } from '@reforco/contract';
 import { UsersService } from '../../people/users/users.service';
 import { Clock } from '../../platform/clock';
 import { Database, type Reader, type Transaction } from '../../platform/database/database';
-import { Refusal } from '../../platform/http/refusal';
+import { enforceRule, Refusal } from '../../platform/http/refusal';
 import { FollowUpsService } from '../follow-ups/follow-ups.service';
 import { PaymentsService } from '../payments/payments.service';
 import { RefundsService } from '../refunds/refunds.service';
 import { TransfersService } from '../transfers/transfers.service';
-import { getRemedies, type StuckItem, StuckMoneyService } from './stuck-money.service';
+import {
+  checkRemedyPermitted,
+  getRemedies,
+  type StuckItem,
+  StuckMoneyService,
+} from './stuck-money.service';
 import { appliedRemedies } from './stuck-money.tables';
 
 @Injectable()
@@ -31,8 +36,8 @@ export class RemediesService {
     note: string | null,
   ): Promise<void> {
     const item = await this.openTo(remedy, itemId, this.db);
+    enforceRule(checkRemedyPermitted(item, remedy, adminId));
     if (remedy === 'ask_again') return this.askAgain(item);
-    if (item.userId === adminId) throw new Refusal('own_case');
     await this.db.transaction(async (tx) => {
       await this.users.lock(tx, [item.userId]);
       const { kind } = await this.openTo(remedy, itemId, tx);

@@ -12,8 +12,10 @@ export class StuckMoneyController {
   ) {}
 
   @Serve('stuckMoney')
-  list(@Input() { query, language }: Call<'stuckMoney'>): Promise<Answer<'stuckMoney'>> {
-    return this.stuck.list(query, language);
+  listItems(
+    @Input() { viewer, query, language }: Call<'stuckMoney'>,
+  ): Promise<Answer<'stuckMoney'>> {
+    return this.stuck.listItems(viewer.id, query, language);
   }
 
   @Serve('settleStuckMoney')

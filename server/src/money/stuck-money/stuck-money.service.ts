@@ -15,6 +15,7 @@ import { users } from '../../people/users/users.tables';
 import { Clock } from '../../platform/clock';
 import { Database, onlyRow, type Reader } from '../../platform/database/database';
 import { timeOrder, toPage } from '../../platform/database/paging';
+import type { Objection } from '../../platform/http/refusal';
 import type { Answer } from '../../platform/http/serve';
 import { Metrics } from '../../platform/monitoring/metrics';
 import { payments } from '../payments/payments.tables';
@@ -39,6 +40,11 @@ export function getRemedies({ kind, orderKind }: StuckItem): Remedy[] {
   if (kind === 'wrong_amount') return [orderKind === 'payment' ? 'refund' : 'settle_difference'];
   if (kind === 'refund_failed' || kind === 'payout_returned') return ['retry', 'paid_outside'];
   return ['ask_again'];
+}
+
+/** An admin may query the provider about their own item, but may not move its money. */
+export function checkRemedyPermitted(item: StuckItem, remedy: Remedy, adminId: string): Objection {
+  return remedy !== 'ask_again' && item.userId === adminId ? 'own_case' : undefined;
 }
 
 function selectStuckPayments(reader: Reader, now: Date) {
@@ -114,7 +120,11 @@ export class StuckMoneyService {
     );
   }
 
-  async list({ cursor, limit }: PageQuery, language: Language): Promise<Answer<'stuckMoney'>> {
+  async listItems(
+    adminId: string,
+    { cursor, limit }: PageQuery,
+    language: Language,
+  ): Promise<Answer<'stuckMoney'>> {
     const stuck = this.stuck(this.db);
     const order = timeOrder(stuck.since, stuck.id, 'asc');
     const rows = await this.db
@@ -136,7 +146,10 @@ export class StuckMoneyService {
       .where(order.after(cursor))
       .orderBy(...order.orderBy)
       .limit(limit + 1);
-    const items = rows.map((row) => ({ ...row, actions: getRemedies(row) }));
+    const items = rows.map((row) => ({
+      ...row,
+      actions: getRemedies(row).filter((remedy) => !checkRemedyPermitted(row, remedy, adminId)),
+    }));
     return toPage(items, limit, (last) => [last.since, last.id]);
   }
 

@@ -1,7 +1,7 @@
 import { formatEuros, type Remedy, type StuckMoney } from '@reforco/contract';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { Button } from '@/shared/components/ui';
+import { Button, Notice } from '@/shared/components/ui';
 import { useLanguage } from '@/shared/i18n';
 import { settleStuckMoney } from '../../api/support-api';
 import { useProviderCheck } from '../../hooks/useProviderCheck';
@@ -60,6 +60,8 @@ function SettlementButton({
 }
 
 export function RemedyButtons({ item }: { item: StuckMoney }): ReactElement {
+  const t = useStuckMoneyStrings();
+  if (item.actions.length === 0) return <Notice hue="yellow" text={t('ownMoney')} />;
   return (
     <View className="flex-row flex-wrap gap-2">
       {item.actions.map((remedy) =>

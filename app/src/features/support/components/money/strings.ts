@@ -6,6 +6,7 @@ export const useStuckMoneyStrings = defineStrings('support-money', {
     emptyText: 'Failed refunds, wrong amounts and transfers that take too long appear here.',
     since: 'Since {{when}}',
     reference: 'Provider’s reference',
+    ownMoney: 'This money is yours, so a colleague must settle it',
     kind: {
       refund_failed: 'Refund failed',
       refund_pending: 'Refund overdue',
@@ -59,6 +60,7 @@ export const useStuckMoneyStrings = defineStrings('support-money', {
       'Os reembolsos falhados, os valores errados e as transferências demoradas aparecem aqui.',
     since: 'Desde {{when}}',
     reference: 'Referência do prestador',
+    ownMoney: 'Este dinheiro é teu, por isso a decisão cabe a outra pessoa do apoio',
     kind: {
       refund_failed: 'Reembolso falhado',
       refund_pending: 'Reembolso em atraso',
