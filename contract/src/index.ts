@@ -40,6 +40,7 @@ export * from './rules/sports';
 export * from './rules/states';
 export * from './wording/language';
 export * from './wording/money';
+export * from './wording/payment-reference';
 export * from './wording/sports';
 export * from './wording/time';
 export * from './refusals';

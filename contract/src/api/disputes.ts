@@ -39,6 +39,7 @@ const disputeCaseSchema = disputeSchema.extend({
   callUp: callUpSchema,
   organizer: personSchema,
   athlete: personSchema,
+  paymentId: z.string(),
   /** What a release gives the athlete. */
   payCents: z.int(),
   /** What a refund gives the organizer: the pay and its slice of the fee. */

@@ -30,6 +30,8 @@ const stuckMoneySchema = z.object({
   userId: z.string(),
   displayName: z.string(),
   callUpId: z.string().nullable(),
+  /** The payment itself, or the one that is refunded. Null for a payout. */
+  paymentId: z.string().nullable(),
   providerRef: z.string().nullable(),
   since: instantSchema,
   /** Empty when the money is the admin's own and every remedy would move it. */

@@ -77,7 +77,7 @@ export const usePaymentStrings = defineStrings('payment', {
         text: 'Nobody was booked. Support refunds that charge, and the refund shows in your Wallet.',
       },
     },
-    receipt: { title: 'Receipt', date: 'Date', method: 'Method', reference: 'Payment reference' },
+    receipt: { title: 'Receipt', date: 'Date', method: 'Method', reference: 'Reference' },
     refund: {
       heading: 'Refunds',
       to: { mbway: 'your MB Way account', card: 'your card' },
@@ -170,7 +170,7 @@ export const usePaymentStrings = defineStrings('payment', {
       title: 'Recibo',
       date: 'Data',
       method: 'Método',
-      reference: 'Referência do pagamento',
+      reference: 'Referência',
     },
     refund: {
       heading: 'Reembolsos',

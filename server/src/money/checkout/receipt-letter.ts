@@ -3,6 +3,7 @@ import {
   callUpTitle,
   fillIn,
   formatEuros,
+  formatPaymentReference,
   formatStart,
   type Language,
 } from '@reforco/contract';
@@ -51,14 +52,14 @@ function whatHappensNext({ amountCents, refunds }: Receipt, language: Language):
   return [held, fillIn(partlyReturned, { amount: formatEuros(returnedCents, language) })];
 }
 
-export function receiptLetter(
+export function buildReceiptLetter(
   callUp: CallUpRow,
   receipt: Receipt,
   language: Language,
   contact: string,
 ): Letter {
   const text = words[language];
-  const euros = (cents: number): string => formatEuros(cents, language);
+  const formatAmount = (cents: number): string => formatEuros(cents, language);
   const game = fillIn(text.game, {
     game: callUpTitle(callUp, language),
     start: formatStart(callUp, language),
@@ -69,13 +70,16 @@ export function receiptLetter(
     language,
     title: text.title,
     paragraphs: [game, ...whatHappensNext(receipt, language)],
-    figure: euros(receipt.amountCents),
+    figure: formatAmount(receipt.amountCents),
     facts: [
-      ...receipt.lines.map((line): [string, string] => [line.displayName, euros(line.payCents)]),
-      [text.fee, euros(receipt.feeCents)],
+      ...receipt.lines.map((line): [string, string] => [
+        line.displayName,
+        formatAmount(line.payCents),
+      ]),
+      [text.fee, formatAmount(receipt.feeCents)],
       [text.method, text[receipt.method]],
       [text.date, paidAt.toFormat('dd/MM/yyyy HH:mm')],
-      [text.reference, receipt.id],
+      [text.reference, formatPaymentReference(receipt.id)],
     ],
     footnote: fillIn(text.questions, { contact }),
   };

@@ -6,7 +6,7 @@ import { Outbox } from '../../platform/mail/outbox';
 import { SETTINGS, type Settings } from '../../platform/settings';
 import { PaymentsService } from '../payments/payments.service';
 import type { PaymentRow } from '../payments/payments.tables';
-import { receiptLetter } from './receipt-letter';
+import { buildReceiptLetter } from './receipt-letter';
 
 @Injectable()
 export class ReceiptsService {
@@ -22,7 +22,7 @@ export class ReceiptsService {
     const { email, language } = await this.users.get(payment.organizerId, tx);
     if (!email) return;
     const receipt = await this.payments.receiptFor(tx, payment, language);
-    const letter = receiptLetter(callUp, receipt, language, this.settings.CONTACT_EMAIL);
+    const letter = buildReceiptLetter(callUp, receipt, language, this.settings.CONTACT_EMAIL);
     await this.outbox.queue(tx, { ...letter, to: email });
   }
 }

@@ -69,6 +69,7 @@ function selectStuckPayments(reader: Reader, now: Date) {
         ),
       userId: payments.organizerId,
       callUpId: sql<string | null>`${payments.callUpId}`.as('call_up_id'),
+      paymentId: sql<string | null>`${payments.id}`.as('payment_id'),
       providerRef: payments.providerRef,
       since: createdAt,
     })
@@ -92,6 +93,7 @@ function selectStuckTransfers(reader: Reader, now: Date) {
         then ${transfers.missentCents} - ${transfers.amountCents} else 0 end`,
       userId: transfers.userId,
       callUpId: walletTxns.callUpId,
+      paymentId: transfers.paymentId,
       providerRef: transfers.providerRef,
       since: stateSince,
     })
@@ -137,6 +139,7 @@ export class StuckMoneyService {
         differenceCents: stuck.differenceCents,
         userId: stuck.userId,
         callUpId: stuck.callUpId,
+        paymentId: stuck.paymentId,
         providerRef: stuck.providerRef,
         since: stuck.since,
         displayName: shownName(language),

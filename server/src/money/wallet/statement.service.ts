@@ -1,5 +1,5 @@
 import { Injectable } from '@nestjs/common';
-import { atVenue, type Language, sportNames } from '@reforco/contract';
+import { atVenue, formatPaymentReference, type Language, sportNames } from '@reforco/contract';
 import { stringify } from 'csv-stringify/sync';
 import { and, eq, gte, lt } from 'drizzle-orm';
 import { DateTime } from 'luxon';
@@ -8,6 +8,7 @@ import { shownName } from '../../people/users/person';
 import { users } from '../../people/users/users.tables';
 import { Clock } from '../../platform/clock';
 import { Database } from '../../platform/database/database';
+import { bookings } from '../bookings/bookings.tables';
 import { walletTxns } from './wallet.tables';
 
 const TAX_YEAR_ZONE = 'Europe/Lisbon';
@@ -42,12 +43,18 @@ export class StatementService {
     return DateTime.fromJSDate(this.clock.now(), { zone: TAX_YEAR_ZONE }).year;
   }
 
-  /** One line for each pay that was released in the year. */
-  async earningsCsv(userId: string, year: number, language: Language): Promise<string> {
+  /** Returns one line for each pay that was released to `userId` in `year`. */
+  async buildEarningsCsv(userId: string, year: number, language: Language): Promise<string> {
     const newYear = DateTime.fromObject({ year }, { zone: TAX_YEAR_ZONE });
     const earnings = await this.db
-      .select({ txn: walletTxns, game: callUps, organizerName: shownName(language) })
+      .select({
+        txn: walletTxns,
+        game: callUps,
+        organizerName: shownName(language),
+        paymentId: bookings.paymentId,
+      })
       .from(walletTxns)
+      .innerJoin(bookings, eq(bookings.id, walletTxns.bookingId))
       .innerJoin(callUps, eq(callUps.id, walletTxns.callUpId))
       .innerJoin(users, eq(users.id, callUps.organizerId))
       .where(
@@ -59,14 +66,14 @@ export class StatementService {
         ),
       )
       .orderBy(walletTxns.position);
-    const lines = earnings.map(({ txn, game, organizerName }) => [
+    const lines = earnings.map(({ txn, game, organizerName, paymentId }) => [
       atVenue(txn.createdAt, TAX_YEAR_ZONE, language).toISODate(),
       atVenue(game.startsAt, game.timeZone, language).toISODate(),
       sportNames[game.sport][language],
       asText(game.venueName),
       asText(organizerName),
       euros.format(txn.amountCents / 100),
-      txn.bookingId,
+      formatPaymentReference(paymentId),
     ]);
     return stringify([headings[language], ...lines], csvOptions);
   }

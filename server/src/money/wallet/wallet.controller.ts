@@ -23,7 +23,7 @@ export class WalletController {
     @Input() { viewer, query, language }: Call<'earningsStatement'>,
   ): Promise<StreamableFile> {
     const year = query.year ?? this.statements.currentYear();
-    const csv = await this.statements.earningsCsv(viewer.id, year, language);
+    const csv = await this.statements.buildEarningsCsv(viewer.id, year, language);
     return new StreamableFile(Buffer.from(csv), {
       disposition: `attachment; filename="reforco-${year}.csv"`,
     });

@@ -64,7 +64,7 @@ function timelineOf({ dispute, booking, callUp, appliedAt }: CaseRow): Case['tim
   return steps.flatMap(([event, at]) => (at ? { event, at } : []));
 }
 
-function caseOf(row: CaseRow, adminId: string): Case {
+function buildCase(row: CaseRow, adminId: string): Case {
   const { dispute, booking, callUp, organizer, athlete, judgeName } = row;
   const objection = whyNotJudge(dispute, booking, adminId);
   return {
@@ -73,6 +73,7 @@ function caseOf(row: CaseRow, adminId: string): Case {
     organizer,
     athlete,
     judgeName,
+    paymentId: booking.paymentId,
     payCents: booking.payCents,
     refundCents: getShareCents(booking),
     timeline: timelineOf(row),
@@ -95,12 +96,12 @@ export class CasesService {
       .where(and(eq(disputes.state, 'open'), oldestFirst.after(cursor)))
       .orderBy(...oldestFirst.orderBy)
       .limit(limit + 1);
-    const cases = rows.map((row) => caseOf(row, adminId));
+    const cases = rows.map((row) => buildCase(row, adminId));
     return toPage(cases, limit, ({ createdAt, id }) => [createdAt, id]);
   }
 
   async read(id: string, adminId: string, language: Language): Promise<Case> {
     const row = await selectCases(this.db, language).where(eq(disputes.id, id)).then(found);
-    return caseOf(row, adminId);
+    return buildCase(row, adminId);
   }
 }

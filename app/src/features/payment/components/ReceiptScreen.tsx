@@ -1,4 +1,4 @@
-import { callUpTitle, formatEuros, type Payment } from '@reforco/contract';
+import { callUpTitle, formatEuros, formatPaymentReference, type Payment } from '@reforco/contract';
 import { DateTime } from 'luxon';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
@@ -43,6 +43,7 @@ function Summary({ payment }: { payment: Payment }): ReactElement {
       <Divider />
       <Fact label={t('receipt.date')} value={paidAt.toFormat('dd/MM/yyyy, HH:mm')} />
       <Fact label={t('receipt.method')} value={t(`method.${payment.method}`)} />
+      <Fact label={t('receipt.reference')} value={formatPaymentReference(payment.id)} />
     </Card>
   );
 }
@@ -81,11 +82,6 @@ export function ReceiptScreen({ route }: ScreenProps<'Receipt'>): ReactElement {
             {payment.refunds.length > 0 && <Refunds payment={payment} />}
             <BillBreakdown bill={payment} />
             <GameLink callUpId={payment.callUpId} />
-            <Text selectable variant="caption" tone="grey" className="text-center">
-              {t('receipt.reference')}
-              {'\n'}
-              {payment.id}
-            </Text>
           </>
         )}
       </QueryView>

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { SportIcon, StatusPill, Text } from '@/shared/components/ui';
 import { useLanguage } from '@/shared/i18n';
 import { useTimeFormat } from '@/shared/time';
+import { PaymentReference } from '../PaymentReference';
 
 export function CaseHeading({ dispute }: { dispute: DisputeCase }): ReactElement {
   const language = useLanguage();
@@ -26,6 +27,7 @@ export function CaseHeading({ dispute }: { dispute: DisputeCase }): ReactElement
           </Text>
         </View>
       </View>
+      <PaymentReference paymentId={dispute.paymentId} />
     </>
   );
 }

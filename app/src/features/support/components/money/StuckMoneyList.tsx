@@ -6,6 +6,7 @@ import { Badge, Card, IconLine, Quote, Text } from '@/shared/components/ui';
 import { useLanguage } from '@/shared/i18n';
 import { useTimeFormat } from '@/shared/time';
 import { useStuckMoney } from '../../hooks/useCases';
+import { PaymentReference } from '../PaymentReference';
 import { RemedyButtons } from './RemedyButtons';
 import { useStuckMoneyStrings } from './strings';
 
@@ -28,6 +29,7 @@ function StuckMoneyCard({ item }: { item: StuckMoney }): ReactElement {
       </View>
       <View className="gap-1.5">
         <IconLine icon="person-outline" tone="white" text={displayName} />
+        {item.paymentId ? <PaymentReference paymentId={item.paymentId} /> : null}
         <IconLine icon="time-outline" text={t('since', { when: time.formatInline(item.since) })} />
         <IconLine icon="information-circle-outline" text={t(`cause.${kind}`, { difference })} />
       </View>
