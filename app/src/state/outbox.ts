@@ -14,38 +14,49 @@ const unsentSchema = z.object({
 });
 export type Unsent = z.output<typeof unsentSchema>;
 
-interface Outbox {
+const storedOutboxSchema = z.object({
   /** Oldest first. */
-  queue: Unsent[];
-  /** What is being typed, by call-up, so that leaving a chat does not lose it. */
-  drafts: Record<string, string>;
-  /** Nothing is sent before this, or it could overtake what the last run left. */
+  queue: z.array(unsentSchema),
+  /** The composer's text, by call-up id. */
+  drafts: z.record(z.string(), z.string()),
+});
+type StoredOutbox = z.output<typeof storedOutboxSchema>;
+
+interface Outbox extends StoredOutbox {
+  /** Nothing is sent until this is true, or it could overtake the stored queue. */
   restored: boolean;
 }
 
-export const useOutbox = create<Outbox>(() => ({ queue: [], drafts: {}, restored: false }));
+const emptyOutbox: StoredOutbox = { queue: [], drafts: {} };
 
-async function readQueue(key: string): Promise<Unsent[]> {
-  return z.array(unsentSchema).parse(JSON.parse((await AsyncStorage.getItem(key)) ?? '[]'));
+export const useOutbox = create<Outbox>(() => ({ ...emptyOutbox, restored: false }));
+
+async function readOutbox(key: string): Promise<StoredOutbox> {
+  const json = await AsyncStorage.getItem(key);
+  return json ? storedOutboxSchema.parse(JSON.parse(json)) : emptyOutbox;
 }
 
-/** Restores one user's queue and keeps it stored, until the result is called. */
+/** Restores the queue and drafts of `userId`, and persists them until the result is called. */
 export function openOutbox(userId: string): () => void {
   const key = userStorageKey(userId, 'outbox');
-  let open = true;
-  const stopStoring = useOutbox.subscribe(({ queue, restored }, before) => {
-    if (restored && queue !== before.queue && userIdOf(useSession.getState()) === userId)
-      void AsyncStorage.setItem(key, JSON.stringify(queue));
+  let isOpen = true;
+  const unsubscribe = useOutbox.subscribe(({ queue, drafts, restored }) => {
+    if (restored && userIdOf(useSession.getState()) === userId)
+      void AsyncStorage.setItem(key, JSON.stringify({ queue, drafts }));
   });
-  void readQueue(key)
-    .catch(() => [])
+  void readOutbox(key)
+    .catch(() => emptyOutbox)
     .then((stored) => {
-      if (open)
-        useOutbox.setState(({ queue }) => ({ queue: [...stored, ...queue], restored: true }));
+      if (!isOpen) return;
+      useOutbox.setState(({ queue, drafts }) => ({
+        queue: [...stored.queue, ...queue],
+        drafts: { ...stored.drafts, ...drafts },
+        restored: true,
+      }));
     });
   return () => {
-    open = false;
-    stopStoring();
+    isOpen = false;
+    unsubscribe();
     useOutbox.setState(useOutbox.getInitialState());
   };
 }
@@ -54,8 +65,11 @@ function changeQueue(change: (queue: Unsent[]) => Unsent[]): void {
   useOutbox.setState(({ queue }) => ({ queue: change(queue) }));
 }
 
+/** An empty `text` deletes the draft, so that storage does not grow with every chat. */
 export function saveDraft(callUpId: string, text: string): void {
-  useOutbox.setState(({ drafts }) => ({ drafts: { ...drafts, [callUpId]: text } }));
+  const drafts = { ...useOutbox.getState().drafts, [callUpId]: text };
+  if (text === '') delete drafts[callUpId];
+  useOutbox.setState({ drafts });
 }
 
 export function enqueue(callUpId: string, text: string): void {
