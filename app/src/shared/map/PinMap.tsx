@@ -6,10 +6,23 @@ import type { Size } from './projection';
 import { useMapStrings } from './strings';
 import { type PinMapOptions, usePinMap } from './usePinMap';
 
-function MeasuredPinMap({ size, ...options }: PinMapOptions & { size: Size }): ReactElement {
+interface PinMapProps extends PinMapOptions {
+  children?: ReactNode;
+}
+
+function MeasuredPinMap({
+  size,
+  children,
+  ...options
+}: PinMapProps & { size: Size }): ReactElement {
   const t = useMapStrings();
   const hasMap = useHasMap();
-  const { surface, recentre } = usePinMap(options, size);
+  const { surface, recentre, revealSelectedPin } = usePinMap(options, size);
+
+  function handleDockLayout({ nativeEvent: { layout } }: LayoutChangeEvent): void {
+    if (layout.height > 0) revealSelectedPin(layout.y);
+  }
+
   return (
     <>
       <MapGround label={t('callUps')} {...surface} />
@@ -22,31 +35,33 @@ function MeasuredPinMap({ size, ...options }: PinMapOptions & { size: Size }): R
           onPress={recentre}
         />
       )}
+      <View
+        // The key makes `onLayout` fire for each selection, even if the height is unchanged.
+        key={options.selectedIds.join()}
+        className="absolute inset-x-4 bottom-4 max-h-[70%]"
+        onLayout={handleDockLayout}
+      >
+        {children}
+      </View>
     </>
   );
 }
 
 /** Clustered pins around a home. It fills its parent, and docks its children at the bottom. */
-export function PinMap({
-  children,
-  ...options
-}: PinMapOptions & { children?: ReactNode }): ReactElement {
+export function PinMap(props: PinMapProps): ReactElement {
   const [size, setSize] = useState<Size | null>(null);
-  const { home, radiusKm } = options;
+  const { home, radiusKm } = props;
 
-  function measure({ nativeEvent: { layout } }: LayoutChangeEvent): void {
-    // A screen that lies under another may be measured as empty.
+  function handleLayout({ nativeEvent: { layout } }: LayoutChangeEvent): void {
+    // A screen that is lower in the navigation stack may report a size of zero.
     if (layout.width > 0 && layout.height > 0) setSize(layout);
   }
 
   return (
-    <View className="flex-1 overflow-hidden" onLayout={measure}>
+    <View className="flex-1 overflow-hidden" onLayout={handleLayout}>
       {size && (
-        <MeasuredPinMap key={[home.lat, home.lng, radiusKm].join()} size={size} {...options} />
+        <MeasuredPinMap key={[home.lat, home.lng, radiusKm].join()} size={size} {...props} />
       )}
-      {children ? (
-        <View className="absolute inset-x-4 bottom-4 max-h-[70%]">{children}</View>
-      ) : null}
     </View>
   );
 }

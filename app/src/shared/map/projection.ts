@@ -20,6 +20,13 @@ export function project({ lat, lng }: Point, zoom: number): { x: number; y: numb
   return { x: scale * (lng / 360 + 0.5), y: scale * (0.5 - stretched / (2 * Math.PI)) };
 }
 
+/** Returns the point that is drawn `offsetY` screen points below `point` at `zoom`. */
+export function offsetPoint(point: Point, offsetY: number, zoom: number): Point {
+  const worldY = (project(point, zoom).y + offsetY) / (WORLD_WIDTH * 2 ** zoom);
+  const latRadians = Math.asin(Math.tanh((0.5 - worldY) * 2 * Math.PI));
+  return { lat: (latRadians * 180) / Math.PI, lng: point.lng };
+}
+
 export function zoomOf({ west, east }: Box, { width }: Size): number {
   const exact = Math.log2((360 * width) / (WORLD_WIDTH * (east - west)));
   return Math.round(exact / ZOOM_STEP) * ZOOM_STEP;

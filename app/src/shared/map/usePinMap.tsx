@@ -3,8 +3,11 @@ import { useMemo, useState } from 'react';
 import type { Camera, MapMarker, MapSurfaceProps } from '@/shared/adapters';
 import { canSplit, type Cluster, clusterPins } from './clustering';
 import { ClusterLook, PinLook } from './markers';
-import { boxOf, cameraOver, type Size, widened, zoomOf } from './projection';
+import { boxOf, cameraOver, offsetPoint, project, type Size, widened, zoomOf } from './projection';
 import { useMapStrings } from './strings';
+
+/** The least distance from a selected marker's centre to the docked cards, in screen points. */
+const MARKER_CLEARANCE = 32;
 
 export interface MapPin extends Point {
   id: string;
@@ -27,6 +30,8 @@ export interface PinMapOptions {
 interface PinMapState {
   surface: Omit<MapSurfaceProps, 'label'>;
   recentre: () => void;
+  /** Pans the selected pin into the top `visibleHeight` points of the map, unless it is there. */
+  revealSelectedPin: (visibleHeight: number) => void;
 }
 
 export function usePinMap(options: PinMapOptions, size: Size): PinMapState {
@@ -38,19 +43,28 @@ export function usePinMap(options: PinMapOptions, size: Size): PinMapState {
   const zoom = view ? zoomOf(view, size) : camera.zoom;
   const clusters = useMemo(() => clusterPins(pins, zoom), [pins, zoom]);
   const drawnArea = widened(view ?? reach, 0.25);
-  const chosen = new Set(selectedIds);
+  const selectedIdSet = new Set(selectedIds);
 
-  function open(cluster: Cluster<MapPin>): void {
+  function openCluster(cluster: Cluster<MapPin>): void {
     if (!canSplit(cluster)) return onSelect(cluster.map(({ id }) => id));
-    const closer = cameraOver(widened(boxOf(cluster), 0.25), size);
+    const clusterCamera = cameraOver(widened(boxOf(cluster), 0.25), size);
     onSelect([]);
-    setCamera({ ...closer, zoom: Math.max(closer.zoom, zoom + 1) });
+    setCamera({ ...clusterCamera, zoom: Math.max(clusterCamera.zoom, zoom + 1) });
   }
 
-  function markerOf(cluster: Cluster<MapPin>): MapMarker {
+  function revealSelectedPin(visibleHeight: number): void {
+    const pin = pins.find(({ id }) => selectedIdSet.has(id));
+    if (!pin) return;
+    const { centre } = view ? cameraOver(view, size) : camera;
+    const pinY = size.height / 2 + project(pin, zoom).y - project(centre, zoom).y;
+    if (pinY + MARKER_CLEARANCE <= visibleHeight) return;
+    setCamera({ centre: offsetPoint(pin, (size.height - visibleHeight) / 2, zoom), zoom });
+  }
+
+  function buildMarker(cluster: Cluster<MapPin>): MapMarker {
     const [first] = cluster;
     const count = cluster.length;
-    const selected = cluster.some(({ id }) => chosen.has(id));
+    const selected = cluster.some(({ id }) => selectedIdSet.has(id));
     const Look = count > 1 ? ClusterLook : PinLook;
     const { text, label } =
       count > 1 ? { text: String(count), label: t('cluster', { count }) } : first;
@@ -59,14 +73,14 @@ export function usePinMap(options: PinMapOptions, size: Size): PinMapState {
       point: first,
       look: <Look text={text} selected={selected} />,
       onTop: selected,
-      action: { label, onPress: () => open(cluster) },
+      action: { label, onPress: () => openCluster(cluster) },
     };
   }
 
   return {
     surface: {
       camera,
-      markers: clusters.filter(([first]) => isInBox(first, drawnArea)).map(markerOf),
+      markers: clusters.filter(([first]) => isInBox(first, drawnArea)).map(buildMarker),
       onPress: () => onSelect([]),
       onSettle(box) {
         setView(box);
@@ -74,5 +88,6 @@ export function usePinMap(options: PinMapOptions, size: Size): PinMapState {
       },
     },
     recentre: () => setCamera(cameraOver(reach, size)),
+    revealSelectedPin,
   };
 }
