@@ -35,7 +35,7 @@ test('a refund that fails after succeeding stays owed until one retry sends it',
   expect(await transactionsOf(organizer)).toEqual(['refund failed 1650']);
   expect(await noticesOf(organizer)).toContain('refund_delayed');
   expect(await stuck()).toMatchObject([
-    { id: refund.id, kind: 'refund_failed', displayName: 'Rui Lopes' },
+    { id: refund.id, kind: 'refund_failed', displayName: 'Rui Lopes', paymentId: payment.id },
   ]);
   const metrics = await new Client(`http://127.0.0.1:${metricsPort}`).get('/metrics');
   expect(metrics).toMatch(/^reforco_stuck_money_items 1$/m);
