@@ -248,3 +248,12 @@ test('reminders come once each: to pay, that the game is soon, and to confirm', 
   expect(await remindersOf(prompt.organizer)).toEqual(['game_reminder']);
   expect(await subjectsFor(paid.organizer)).toContain('Confirm the match');
 });
+
+test('a call-up with two bookings gets one confirm reminder', async () => {
+  const { organizer, callUp } = await world.paidCallUp({ spots: 2 });
+
+  await world.advanceTo(callUp.startsAt, 61);
+
+  const kinds = await kindsTold(organizer);
+  expect(kinds.filter((kind) => kind === 'confirm_reminder')).toHaveLength(1);
+});

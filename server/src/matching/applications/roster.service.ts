@@ -30,7 +30,7 @@ export class RosterService {
   ) {
     sweeper.addForEach(
       'start matches',
-      (now) => this.dueToStart(now),
+      (reader, now) => this.findDueToStart(reader, now),
       ({ id }) => db.transaction(async (tx) => this.wakeParties(tx, await callUps.lock(tx, id))),
     );
   }
@@ -129,8 +129,8 @@ export class RosterService {
     return expired.map(({ athleteId }) => athleteId);
   }
 
-  private dueToStart(now: Date): Promise<{ id: string }[]> {
-    return this.db
+  private findDueToStart(reader: Reader, now: Date): Promise<{ id: string }[]> {
+    return reader
       .select({ id: callUps.id })
       .from(callUps)
       .where(and(eq(callUps.state, 'paid'), lte(callUps.startsAt, now)));

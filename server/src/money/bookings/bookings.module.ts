@@ -8,6 +8,7 @@ import { RefundsModule } from '../refunds/refunds.module';
 import { WalletModule } from '../wallet/wallet.module';
 import { BookingsController } from './bookings.controller';
 import { BookingsService } from './bookings.service';
+import { ConfirmRemindersService } from './confirm-reminders.service';
 import { HoldsService } from './holds.service';
 
 @Module({
@@ -21,7 +22,7 @@ import { HoldsService } from './holds.service';
     RefundsModule,
   ],
   controllers: [BookingsController],
-  providers: [BookingsService, HoldsService],
+  providers: [BookingsService, ConfirmRemindersService, HoldsService],
   exports: [BookingsService],
 })
 export class BookingsModule {}

@@ -56,7 +56,7 @@ export class BookingsService {
   ) {
     sweeper.addForEach(
       'release unconfirmed bookings',
-      (now) => this.dueForRelease(now),
+      (reader, now) => this.findDueForRelease(reader, now),
       ({ id }) => this.releaseIfDue(id),
     );
   }
@@ -138,8 +138,8 @@ export class BookingsService {
     await this.holds.refundTogether(tx, held, terms);
   }
 
-  private dueForRelease(now: Date): Promise<{ id: string }[]> {
-    return this.db
+  private findDueForRelease(reader: Reader, now: Date): Promise<{ id: string }[]> {
+    return reader
       .select({ id: bookings.id })
       .from(bookings)
       .where(and(eq(bookings.state, 'held'), lte(bookings.confirmBy, now)));

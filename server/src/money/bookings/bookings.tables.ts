@@ -1,6 +1,6 @@
 import type { BookingState } from '@reforco/contract';
 import { sql } from 'drizzle-orm';
-import { index, integer, pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
+import { boolean, index, integer, pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
 import { callUps } from '../../matching/call-ups/call-ups.tables';
 import { users } from '../../people/users/users.tables';
 import { instant, primaryId } from '../../platform/database/columns';
@@ -24,6 +24,8 @@ export const bookings = pgTable(
     /** This booking's slice of the service fee. */
     feeCents: integer().notNull(),
     confirmBy: instant().notNull(),
+    /** A flag, not a `sent_reminders` row, so that a partial index omits reminded bookings. */
+    confirmReminderSent: boolean().notNull().default(false),
     createdAt: instant().notNull(),
     settledAt: instant(),
   },
@@ -33,6 +35,9 @@ export const bookings = pgTable(
     index('bookings_awaiting_release')
       .on(table.confirmBy)
       .where(sql`${table.state} = 'held'`),
+    index('bookings_awaiting_reminder')
+      .on(table.confirmBy)
+      .where(sql`${table.state} = 'held' and not ${table.confirmReminderSent}`),
   ],
 );
 

@@ -18,7 +18,7 @@ import { CallUpsService } from '../../matching/call-ups/call-ups.service';
 import { type CallUpRow, callUps } from '../../matching/call-ups/call-ups.tables';
 import { UsersService } from '../../people/users/users.service';
 import { Clock } from '../../platform/clock';
-import { Database } from '../../platform/database/database';
+import { Database, type Reader } from '../../platform/database/database';
 import { enforceRule, Refusal } from '../../platform/http/refusal';
 import { Sweeper } from '../../platform/jobs/sweeper';
 import { athletesOf } from '../bookings/bookings.rules';
@@ -39,7 +39,7 @@ export class CancellationsService {
   ) {
     sweeper.addForEach(
       'cancel unpaid call-ups',
-      (now) => this.pastPayDeadline(now),
+      (reader, now) => this.findPastPayDeadline(reader, now),
       ({ id }) => this.lapse(id),
     );
   }
@@ -75,9 +75,9 @@ export class CancellationsService {
     });
   }
 
-  private pastPayDeadline(now: Date): Promise<{ id: string }[]> {
+  private findPastPayDeadline(reader: Reader, now: Date): Promise<{ id: string }[]> {
     const latestStart = shifted(now, windowsMs.payBeforeStart);
-    return this.db
+    return reader
       .select({ id: callUps.id })
       .from(callUps)
       .where(and(inArray(callUps.state, ['open', 'filled']), lte(callUps.startsAt, latestStart)));

@@ -38,7 +38,7 @@ export class FollowUpsService {
     });
     sweeper.addForEach(
       'ask the provider again',
-      (now) => db.select().from(followUps).where(lte(followUps.dueAt, now)),
+      (reader, now) => reader.select().from(followUps).where(lte(followUps.dueAt, now)),
       (followUp) => this.queueIfDue(followUp),
     );
   }

@@ -1,14 +1,13 @@
 import { Injectable } from '@nestjs/common';
 import { DAY_MS, HOUR_MS, MINUTE_MS, shifted, windowsMs } from '@reforco/contract';
-import { and, eq, gt, inArray, lt, lte, not, notExists, type SQL, sql } from 'drizzle-orm';
+import { and, eq, gt, inArray, lt, lte, not, notExists, type SQL } from 'drizzle-orm';
 import { RosterService } from '../../matching/applications/roster.service';
 import { CallUpsService } from '../../matching/call-ups/call-ups.service';
 import { callUps } from '../../matching/call-ups/call-ups.tables';
 import { NotificationsService } from '../../people/notifications/notifications.service';
 import { Clock } from '../../platform/clock';
-import { Database, type Transaction } from '../../platform/database/database';
+import { Database, type Reader, type Transaction } from '../../platform/database/database';
 import { Sweeper } from '../../platform/jobs/sweeper';
-import { bookings } from '../bookings/bookings.tables';
 import { type ReminderKind, sentReminders } from './reminders.tables';
 
 const BEFORE_START_MS = 2 * HOUR_MS;
@@ -23,15 +22,6 @@ function startsSoon(now: Date, noSoonerThanMs: number): SQL | undefined {
     lte(callUps.startsAt, shifted(now, BEFORE_START_MS)),
     lte(callUps.updatedAt, shifted(now, -SINCE_LAST_CHANGE_MS)),
   );
-}
-
-function endedUnconfirmed(now: Date): SQL {
-  const waiting = and(
-    eq(bookings.state, 'held'),
-    gt(bookings.confirmBy, now),
-    lte(bookings.confirmBy, shifted(now, windowsMs.confirmAfterEnd)),
-  );
-  return inArray(callUps.id, sql`(select ${bookings.callUpId} from ${bookings} where ${waiting})`);
 }
 
 interface Reminder {
@@ -57,9 +47,9 @@ const reminders: Reminder[] = [
     when: (now) => and(eq(callUps.state, 'paid'), startsSoon(now, 0)),
     athletesToo: true,
   },
-  { kind: 'confirm_reminder', when: endedUnconfirmed },
 ];
 
+/** Sends the reminders that precede a match. */
 @Injectable()
 export class RemindersService {
   constructor(
@@ -73,7 +63,7 @@ export class RemindersService {
     for (const reminder of reminders) {
       sweeper.addForEach(
         `send ${reminder.kind}`,
-        (now) => this.dueCallUps(reminder, now),
+        (reader, now) => this.findDueCallUps(reader, reminder, now),
         ({ id }) => db.transaction((tx) => this.send(tx, reminder, id)),
       );
     }
@@ -87,8 +77,8 @@ export class RemindersService {
     return and(when(now), notExists(this.db.select().from(sentReminders).where(sent)));
   }
 
-  private dueCallUps(reminder: Reminder, now: Date): Promise<{ id: string }[]> {
-    return this.db.select({ id: callUps.id }).from(callUps).where(this.isDue(reminder, now));
+  private findDueCallUps(reader: Reader, reminder: Reminder, now: Date): Promise<{ id: string }[]> {
+    return reader.select({ id: callUps.id }).from(callUps).where(this.isDue(reminder, now));
   }
 
   private async send(tx: Transaction, reminder: Reminder, id: string): Promise<void> {

@@ -3,7 +3,7 @@ import { index, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
 import { callUps } from '../../matching/call-ups/call-ups.tables';
 import { instant } from '../../platform/database/columns';
 
-export type ReminderKind = Extract<NotificationKind, `${string}_reminder`>;
+export type ReminderKind = Extract<NotificationKind, 'pay_reminder' | 'game_reminder'>;
 
 export const sentReminders = pgTable(
   'sent_reminders',

@@ -2,12 +2,16 @@ import { bigint, index, integer, pgTable, text, uuid } from 'drizzle-orm/pg-core
 import { instant, primaryId } from '../../platform/database/columns';
 import { users } from '../users/users.tables';
 
-export const signInCodes = pgTable('sign_in_codes', {
-  email: text().primaryKey(),
-  codeHash: text().notNull(),
-  tries: integer().notNull(),
-  expiresAt: instant().notNull(),
-});
+export const signInCodes = pgTable(
+  'sign_in_codes',
+  {
+    email: text().primaryKey(),
+    codeHash: text().notNull(),
+    tries: integer().notNull(),
+    expiresAt: instant().notNull(),
+  },
+  (table) => [index('sign_in_codes_by_expiry').on(table.expiresAt)],
+);
 
 export const signIns = pgTable(
   'sign_ins',
@@ -46,10 +50,14 @@ export const passkeys = pgTable(
 );
 export type PasskeyRow = typeof passkeys.$inferSelect;
 
-export const passkeyChallenges = pgTable('passkey_challenges', {
-  id: primaryId(),
-  /** Who is adding a passkey. Null for signing in. */
-  userId: uuid().references(() => users.id),
-  challenge: text().notNull(),
-  expiresAt: instant().notNull(),
-});
+export const passkeyChallenges = pgTable(
+  'passkey_challenges',
+  {
+    id: primaryId(),
+    /** Who is adding a passkey. Null for signing in. */
+    userId: uuid().references(() => users.id),
+    challenge: text().notNull(),
+    expiresAt: instant().notNull(),
+  },
+  (table) => [index('passkey_challenges_by_expiry').on(table.expiresAt)],
+);
