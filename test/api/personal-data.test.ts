@@ -250,6 +250,24 @@ describe('after account deletion', () => {
       expect(await findTablesContaining(value), value).toEqual([]);
   });
 
+  test("support's notes on the user's disputes and reports are erased", async () => {
+    expect(await findTablesContaining(INTERNAL_NOTE)).toEqual([]);
+  });
+
+  test("support's decisions and their author remain", async () => {
+    const decisions = await world.sql(
+      `select verdict as decision from disputes where decided_by = $1
+       union all select action from moderation_log where admin_id = $1 order by decision`,
+      [admin.id],
+    );
+    expect(decisions.map(({ decision }) => decision)).toEqual([
+      'dismiss',
+      'hide',
+      'release',
+      'release',
+    ]);
+  });
+
   test("only past matches, accounting and other users' inboxes reference the user id", async () => {
     const matchTables = ['call_ups', 'applications', 'messages', 'reviews', 'disputes'];
     const moderationTables = ['reports', 'moderation_log'];

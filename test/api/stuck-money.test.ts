@@ -75,6 +75,21 @@ test('a refund that keeps failing can be paid by other means, with who and why o
   ]);
 });
 
+test('account deletion keeps only the notes on money that was settled outside', async () => {
+  await world.bankFaults({ refunds: 'fail' });
+  const { organizer, refund } = await cancelledGame();
+  await settle(refund, 'retry', 'Rui phoned twice');
+  await settle(refund, 'paid_outside', 'Bank transfer 4711');
+
+  await organizer.delete('/me');
+
+  expect(
+    await world.sql('select note from applied_remedies where item_id = $1 order by created_at', [
+      refund.id,
+    ]),
+  ).toEqual([{ note: null }, { note: 'Bank transfer 4711' }]);
+});
+
 test('a charge for the wrong amount books nothing, and support returns what was taken', async () => {
   const game = await world.filledCallUp({ spots: 1 });
   const payment = await world.startPayment(game);

@@ -1,13 +1,17 @@
 import { Injectable } from '@nestjs/common';
 import type { Remedy } from '@reforco/contract';
+import { and, eq, inArray, notInArray } from 'drizzle-orm';
+import { unionAll } from 'drizzle-orm/pg-core';
 import { UsersService } from '../../people/users/users.service';
 import { Clock } from '../../platform/clock';
 import { Database, type Reader, type Transaction } from '../../platform/database/database';
 import { enforceRule, Refusal } from '../../platform/http/refusal';
 import { FollowUpsService } from '../follow-ups/follow-ups.service';
 import { PaymentsService } from '../payments/payments.service';
+import { payments } from '../payments/payments.tables';
 import { RefundsService } from '../refunds/refunds.service';
 import { TransfersService } from '../transfers/transfers.service';
+import { walletTxns } from '../wallet/wallet.tables';
 import {
   checkRemedyPermitted,
   getRemedies,
@@ -15,6 +19,9 @@ import {
   StuckMoneyService,
 } from './stuck-money.service';
 import { appliedRemedies } from './stuck-money.tables';
+
+/** Their notes are accounting records: nothing else says how that money was paid. */
+const OUTSIDE_REMEDIES: Remedy[] = ['paid_outside', 'settle_difference'];
 
 @Injectable()
 export class RemediesService {
@@ -46,6 +53,19 @@ export class RemediesService {
         .insert(appliedRemedies)
         .values({ itemId, kind, remedy, adminId, note, createdAt: this.clock.now() });
     });
+  }
+
+  /** Erases support's notes on the payments and transfers of `userId`, except `OUTSIDE_REMEDIES`. */
+  async erase(tx: Transaction, userId: string): Promise<void> {
+    const itemIds = unionAll(
+      tx.select({ id: payments.id }).from(payments).where(eq(payments.organizerId, userId)),
+      tx.select({ id: walletTxns.id }).from(walletTxns).where(eq(walletTxns.userId, userId)),
+    );
+    const { itemId, remedy } = appliedRemedies;
+    await tx
+      .update(appliedRemedies)
+      .set({ note: null })
+      .where(and(inArray(itemId, itemIds), notInArray(remedy, OUTSIDE_REMEDIES)));
   }
 
   private async openTo(remedy: Remedy, itemId: string, reader: Reader): Promise<StuckItem> {

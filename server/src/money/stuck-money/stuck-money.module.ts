@@ -12,5 +12,6 @@ import { StuckMoneyService } from './stuck-money.service';
   imports: [UsersModule, FollowUpsModule, TransfersModule, PaymentsModule, RefundsModule],
   controllers: [StuckMoneyController],
   providers: [StuckMoneyService, RemediesService],
+  exports: [RemediesService],
 })
 export class StuckMoneyModule {}

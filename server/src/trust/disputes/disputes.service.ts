@@ -1,6 +1,7 @@
 import { Injectable } from '@nestjs/common';
 import { getShareCents, type Ruling, type Verdict } from '@reforco/contract';
-import { and, eq, inArray, isNotNull } from 'drizzle-orm';
+import { and, eq, inArray, isNotNull, ne } from 'drizzle-orm';
+import { unionAll } from 'drizzle-orm/pg-core';
 import { ChatService } from '../../matching/chat/chat.service';
 import { BookingsService, type LockedBooking } from '../../money/bookings/bookings.service';
 import { bookings } from '../../money/bookings/bookings.tables';
@@ -80,17 +81,26 @@ export class DisputesService {
     });
   }
 
-  /** Erases a deleted person's statements. The verdicts stay, with the money that they moved. */
+  /** Erases the statements of `userId` and support's notes. Each verdict and its author remain. */
   async erase(tx: Transaction, userId: string): Promise<void> {
-    const ownBookings = tx
-      .select({ id: bookings.id })
-      .from(bookings)
-      .where(eq(bookings.athleteId, userId));
+    const bookingIds = unionAll(
+      tx.select({ id: bookings.id }).from(bookings).where(eq(bookings.athleteId, userId)),
+      tx.select({ id: disputes.bookingId }).from(disputes).where(eq(disputes.openedBy, userId)),
+    );
+    const isParty = inArray(disputes.bookingId, bookingIds);
+    // Locked in id order, because the other party's deletion updates the same rows.
+    await tx
+      .select({ id: disputes.id })
+      .from(disputes)
+      .where(isParty)
+      .orderBy(disputes.id)
+      .for('no key update');
+    await tx.update(disputes).set({ note: null }).where(isParty);
     await tx.update(disputes).set({ reason: '' }).where(eq(disputes.openedBy, userId));
     await tx
       .update(disputes)
       .set({ answer: '' })
-      .where(and(inArray(disputes.bookingId, ownBookings), isNotNull(disputes.answer)));
+      .where(and(isParty, ne(disputes.openedBy, userId), isNotNull(disputes.answer)));
   }
 
   private async lock(

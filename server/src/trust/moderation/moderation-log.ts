@@ -1,4 +1,5 @@
 import { Injectable } from '@nestjs/common';
+import { eq } from 'drizzle-orm';
 import { Clock } from '../../platform/clock';
 import type { Transaction } from '../../platform/database/database';
 import { moderationLog } from './moderation.tables';
@@ -13,5 +14,10 @@ export class ModerationLog {
 
   async add(tx: Transaction, action: LogRow['action'], entry: LogEntry): Promise<void> {
     await tx.insert(moderationLog).values({ ...entry, action, createdAt: this.clock.now() });
+  }
+
+  /** Erases support's notes about `userId`. Each action and its author remain. */
+  async erase(tx: Transaction, userId: string): Promise<void> {
+    await tx.update(moderationLog).set({ note: null }).where(eq(moderationLog.userId, userId));
   }
 }

@@ -36,6 +36,6 @@ import { SuspensionsService } from './suspensions.service';
     SubjectsService,
     SuspensionsService,
   ],
-  exports: [ReportsService],
+  exports: [ModerationLog, ReportsService],
 })
 export class ModerationModule {}

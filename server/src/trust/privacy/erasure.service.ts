@@ -4,6 +4,7 @@ import { CallUpsService } from '../../matching/call-ups/call-ups.service';
 import { ChatService } from '../../matching/chat/chat.service';
 import { FavouritesService } from '../../matching/discovery/favourites.service';
 import { InvitationsService } from '../../matching/invitations/invitations.service';
+import { RemediesService } from '../../money/stuck-money/remedies.service';
 import { AuthService } from '../../people/auth/auth.service';
 import { NotificationsService } from '../../people/notifications/notifications.service';
 import { BlocksService } from '../../people/users/blocks.service';
@@ -11,17 +12,18 @@ import { UsersService } from '../../people/users/users.service';
 import type { UserRow } from '../../people/users/users.tables';
 import type { Transaction } from '../../platform/database/database';
 import { DisputesService } from '../disputes/disputes.service';
+import { ModerationLog } from '../moderation/moderation-log';
 import { ReportsService } from '../moderation/reports.service';
 import { ReviewsService } from '../reviews/reviews.service';
 
-interface Keeper {
+interface PersonalDataStore {
   erase(tx: Transaction, userId: string): Promise<void>;
 }
 
-/** Has every module that keeps something personal erase it. */
+/** Erases a user's personal data from every module that stores any. */
 @Injectable()
 export class ErasureService {
-  private readonly keepers: Keeper[];
+  private readonly stores: PersonalDataStore[];
 
   constructor(
     private readonly users: UsersService,
@@ -33,11 +35,13 @@ export class ErasureService {
     invitations: InvitationsService,
     chat: ChatService,
     favourites: FavouritesService,
+    remedies: RemediesService,
     reviews: ReviewsService,
     disputes: DisputesService,
     reports: ReportsService,
+    moderationLog: ModerationLog,
   ) {
-    this.keepers = [
+    this.stores = [
       blocks,
       notifications,
       callUps,
@@ -45,15 +49,17 @@ export class ErasureService {
       invitations,
       chat,
       favourites,
+      remedies,
       reviews,
       disputes,
       reports,
+      moderationLog,
     ];
   }
 
   async erase(tx: Transaction, user: UserRow): Promise<void> {
     await this.auth.erase(tx, user);
-    for (const keeper of this.keepers) await keeper.erase(tx, user.id);
+    for (const store of this.stores) await store.erase(tx, user.id);
     // Last, because changing the e-mail, a unique key, holds up every insert that refers to the user.
     await this.users.anonymise(tx, user.id);
   }

@@ -5,6 +5,7 @@ import { ChatModule } from '../../matching/chat/chat.module';
 import { DiscoveryModule } from '../../matching/discovery/discovery.module';
 import { InvitationsModule } from '../../matching/invitations/invitations.module';
 import { DeparturesModule } from '../../money/departures/departures.module';
+import { StuckMoneyModule } from '../../money/stuck-money/stuck-money.module';
 import { AuthModule } from '../../people/auth/auth.module';
 import { NotificationsModule } from '../../people/notifications/notifications.module';
 import { BlocksModule } from '../../people/users/blocks.module';
@@ -28,6 +29,7 @@ import { PrivacyController } from './privacy.controller';
     ChatModule,
     DiscoveryModule,
     DeparturesModule,
+    StuckMoneyModule,
     ReviewsModule,
     DisputesModule,
     ModerationModule,

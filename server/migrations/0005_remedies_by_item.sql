@@ -1,0 +1,1 @@
+CREATE INDEX "applied_remedies_by_item" ON "applied_remedies" USING btree ("item_id");
