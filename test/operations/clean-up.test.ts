@@ -1,5 +1,6 @@
 import { expect, test } from 'vitest';
 import { startWorld } from '../support/api-world';
+import { buildMailJobSql } from './mail-job';
 
 const world = await startWorld();
 
@@ -22,8 +23,7 @@ async function findNonEmptyTables(tables) {
 
 /** Adds a mail job and applies the SQL `assignments` to it, in one transaction. */
 function insertMailJob(recipient, assignments) {
-  const payload = JSON.stringify({ to: recipient, language: 'pt', title: 'Olá', paragraphs: [] });
-  return world.sql(`select graphile_worker.add_job('send_mail', '${payload}', job_key => '${recipient}');
+  return world.sql(`${buildMailJobSql(recipient)};
     update graphile_worker._private_jobs set ${assignments} where key = '${recipient}'`);
 }
 

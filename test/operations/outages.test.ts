@@ -6,12 +6,13 @@ import { buildMbWayPayment } from '../support/mb-way';
 import { startTemporaryPostgres } from '../support/postgres';
 import { expectBooksToHold } from '../support/reconcile';
 import { waitUntil } from '../support/wait-until';
+import { buildMailJobSql } from './mail-job';
 
 const CALL_UPS_PER_ORGANIZER = 6;
 
 const postgres = await startTemporaryPostgres();
 afterAll(() => postgres.stop());
-const cluster = await Cluster.start(1, { DATABASE_URL: postgres.url });
+const cluster = await Cluster.start(1, { DATABASE_URL: postgres.url, LOG_LEVEL: 'warn' });
 const [server] = cluster.servers;
 afterAll(() => cluster.stop());
 
@@ -77,6 +78,26 @@ describe.each(['fast', 'immediate'])('a PostgreSQL restart in %s mode', (mode) =
     expect((await heldPoll).items).toMatchObject([{ callUpId: callUp.id }]);
   });
 });
+
+test.each([
+  { result: 'success', recipient: 'ana@example.pt', triggerEvent: 'delete' },
+  { result: 'failure', recipient: 'invalid-address', triggerEvent: 'update of last_error' },
+])(
+  "jobs still run after the connection is lost while a job's $result is stored",
+  async ({ result, recipient, triggerEvent }) => {
+    await cluster.sql(`create or replace function drop_connection() returns trigger language plpgsql
+        as 'begin perform pg_terminate_backend(pg_backend_pid()); return null; end';
+      create or replace trigger drop_connection before ${triggerEvent} on graphile_worker._private_jobs
+        for each row when (old.key = '${recipient}') execute function drop_connection()`);
+    const logOffset = server.getLog().length;
+    await cluster.sql(buildMailJobSql(recipient));
+    await expect.poll(() => server.getLog().slice(logOffset)).toContain('job worker failed');
+
+    const nextRecipient = `after-${result}@example.pt`;
+    await cluster.sql(buildMailJobSql(nextRecipient));
+    await expect.poll(() => cluster.mailTo(nextRecipient)).toHaveLength(1);
+  },
+);
 
 describe('during an SMTP outage', () => {
   const { mailbox, environment } = cluster.standIns;

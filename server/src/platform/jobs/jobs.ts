@@ -5,11 +5,12 @@ import {
   type OnModuleDestroy,
 } from '@nestjs/common';
 import { sql } from 'drizzle-orm';
-import { Logger, run, type Runner, type TaskList } from 'graphile-worker';
+import type { TaskList } from 'graphile-worker';
 import { Pool } from 'pg';
 import { type Database, onlyRow, type Transaction } from '../database/database';
 import { describeError, LOG, type Log } from '../monitoring/log';
 import { Metrics } from '../monitoring/metrics';
+import { runJobWorker } from './job-worker';
 import { Sweeper } from './sweeper';
 
 interface Job<Payload> {
@@ -24,12 +25,11 @@ export type Enqueue<Payload> = (
   ...jobs: Job<Payload>[]
 ) => Promise<void>;
 
-const JOBS_AT_ONCE = 8;
-
 @Injectable()
 export class Jobs implements OnApplicationBootstrap, OnModuleDestroy {
   private readonly tasks: TaskList = {};
-  private runner?: Runner;
+  private readonly shutdown = new AbortController();
+  private worker?: Promise<void>;
 
   constructor(
     private readonly pool: Pool,
@@ -80,19 +80,13 @@ export class Jobs implements OnApplicationBootstrap, OnModuleDestroy {
     );
   }
 
-  async onApplicationBootstrap(): Promise<void> {
-    this.runner = await run({
-      pgPool: this.pool,
-      taskList: this.tasks,
-      parsedCronItems: [],
-      concurrency: JOBS_AT_ONCE,
-      noHandleSignals: true,
-      logger: new Logger(() => (_, message) => this.log.debug(message)),
-    });
+  onApplicationBootstrap(): void {
+    this.worker = runJobWorker(this.pool, this.tasks, this.log, this.shutdown.signal);
   }
 
   async onModuleDestroy(): Promise<void> {
-    await this.runner?.stop();
+    this.shutdown.abort();
+    await this.worker;
   }
 
   private async lagSeconds(): Promise<number> {
