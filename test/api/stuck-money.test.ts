@@ -1,9 +1,9 @@
 import { afterEach, expect, test } from 'vitest';
 import { noticesOf, startAuditedWorld, transactionsOf } from '../support/books';
 import { Client, type Json } from '../support/client';
-import { freePort } from '../support/throwaway';
+import { allocatePort } from '../support/ports';
 
-const metricsPort = await freePort();
+const metricsPort = await allocatePort();
 const world = await startAuditedWorld({ METRICS_PORT: String(metricsPort) });
 const support = await world.support();
 

@@ -4,8 +4,9 @@ import { createServer } from 'node:net';
 import { createDatabaseIfMissing } from '@reforco/dev/server/database';
 import { tryPorts } from '@reforco/dev/server/ports';
 import { beforeEach, expect, onTestFinished, test } from 'vitest';
+import { allocatePort } from '../support/ports';
 import { inCheckout } from '../support/processes';
-import { dropDatabase, freePort, throwawayEnvironment } from '../support/throwaway';
+import { dropDatabase, throwawayEnvironment } from '../support/throwaway';
 import { World } from '../support/world';
 
 const START_MS = 50_000;
@@ -13,7 +14,7 @@ const START_MS = 50_000;
 let settings, world: World;
 
 beforeEach(async () => {
-  settings = { ...(await throwawayEnvironment()), DEV_APP_PORT: String(await freePort()) };
+  settings = { ...(await throwawayEnvironment()), DEV_APP_PORT: String(await allocatePort()) };
   world = new World(settings);
   return () => dropDatabase(settings.DATABASE_URL);
 });
@@ -83,7 +84,7 @@ test.each(['dev', 'dev:reset'])('%s leaves a database with other data alone', as
 });
 
 test('with no database, one line says what to set', async () => {
-  const DATABASE_URL = `postgres://127.0.0.1:${await freePort()}/reforco_dev`;
+  const DATABASE_URL = `postgres://127.0.0.1:${await allocatePort()}/reforco_dev`;
   expect(await npmRun('dev', { DATABASE_URL }).ended).toEqual({
     code: 1,
     output: expect.stringMatching(/^Cannot use PostgreSQL .* set DATABASE_URL to its address\.\n$/),

@@ -1,7 +1,7 @@
 import { EventEmitter, once } from 'node:events';
 import { connect, createServer } from 'node:net';
 import { pipeline } from 'node:stream';
-import { freePort } from '../support/throwaway';
+import { allocatePort } from '../support/ports';
 
 /** Starts a TCP proxy to `databaseUrl`. `traffic` emits `message` for each write by a client. */
 export async function startDatabaseProxy(databaseUrl: string) {
@@ -15,7 +15,7 @@ export async function startDatabaseProxy(databaseUrl: string) {
   });
 
   const proxyUrl = new URL(databaseUrl);
-  proxyUrl.host = `127.0.0.1:${await freePort()}`;
+  proxyUrl.host = `127.0.0.1:${await allocatePort()}`;
   await once(proxy.listen(Number(proxyUrl.port), proxyUrl.hostname), 'listening');
   return { url: proxyUrl.href, traffic, stop: () => proxy.close() };
 }

@@ -3,8 +3,8 @@ import { existsSync, readdirSync, readFileSync } from 'node:fs';
 import { get as getOverTls } from 'node:https';
 import { join } from 'node:path';
 import { describe, expect, test } from 'vitest';
+import { allocatePort } from '../support/ports';
 import { run } from '../support/processes';
-import { freePort } from '../support/throwaway';
 import { createDeployment, installServer } from './support/installed-server';
 
 const installDirectory = await installServer();
@@ -133,7 +133,7 @@ describe('starting and stopping', () => {
     const invalidSettings = {
       PAYMENT_PROVIDER: '',
       SECRET_KEY: 'short',
-      DATABASE_URL: `postgres://127.0.0.1:${await freePort()}/none`,
+      DATABASE_URL: `postgres://127.0.0.1:${await allocatePort()}/none`,
     };
     for (const [name, value] of Object.entries(invalidSettings)) {
       const server = spawnServer({ [name]: value });
@@ -144,7 +144,9 @@ describe('starting and stopping', () => {
 
   test('processes that start concurrently apply each migration once', async () => {
     const { world, startServer } = await createDeployment(installDirectory);
-    await Promise.all([1, 2, 3].map(async () => startServer({ PORT: String(await freePort()) })));
+    await Promise.all(
+      [1, 2, 3].map(async () => startServer({ PORT: String(await allocatePort()) })),
+    );
     const appliedMigrations = await world.sql('select hash from drizzle.__drizzle_migrations');
     const fileNames = readdirSync(join(installDirectory, 'server/migrations'));
     expect(appliedMigrations).toHaveLength(

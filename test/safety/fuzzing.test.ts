@@ -2,9 +2,9 @@ import { routes } from '@reforco/contract';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { startWorld } from '../support/api-world';
+import { allocatePort } from '../support/ports';
 import { auditDatabase } from '../support/reconcile';
 import { RoleFixture } from '../support/role-fixture';
-import { freePort } from '../support/throwaway';
 import { routeAccess } from './route-access';
 import { sendRequest } from './send-request';
 
@@ -34,7 +34,7 @@ const randomValue = fc.oneof(
   fc.integer(),
 );
 
-const PORT = String(await freePort());
+const PORT = String(await allocatePort());
 const world = await startWorld({ PORT, PUBLIC_URL: `http://127.0.0.1:${PORT}` });
 const sharedFixture = await RoleFixture.create(world);
 

@@ -1,8 +1,8 @@
 import { chownSync, mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
+import { allocatePort } from './ports';
 import { run } from './processes';
-import { freePort } from './throwaway';
 
 const NOBODY_ID = 65_534;
 
@@ -16,7 +16,7 @@ export async function startTemporaryPostgres() {
   // PostgreSQL refuses to run as root.
   const owner = process.getuid?.() === 0 ? { uid: NOBODY_ID, gid: NOBODY_ID } : undefined;
   if (owner) chownSync(directory, owner.uid, owner.gid);
-  const port = await freePort();
+  const port = await allocatePort();
   const serverOptions = `-p ${port} -h 127.0.0.1 -k ${directory}`;
   const runPgCtl = (...args: string[]) =>
     run(resolvePostgresBinary('pg_ctl'), ['-D', 'data', '-l', 'log', ...args], {

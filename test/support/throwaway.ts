@@ -3,7 +3,7 @@ import { existsSync, readFileSync } from 'node:fs';
 import { parseEnv } from 'node:util';
 import { databaseName, siblingDatabase, withClient } from '@reforco/dev/server/database';
 import { DEFAULT_DATABASE_URL } from '@reforco/dev/server/settings';
-import getPort, { portNumbers } from 'get-port';
+import { allocatePort } from './ports';
 
 const envFile = new URL('../../.env', import.meta.url);
 const fromFile = existsSync(envFile) ? parseEnv(readFileSync(envFile, 'utf8')) : {};
@@ -20,19 +20,13 @@ export async function dropDatabase(url: string) {
   );
 }
 
-/** From this process's own block: above those that `fetch` bars, below those of outgoing connections. */
-export function freePort() {
-  const first = 11_000 + (process.pid % 500) * 40;
-  return getPort({ host: '127.0.0.1', port: portNumbers(first, first + 39) });
-}
-
 /** Settings for a dev stack that shares nothing with any other. */
 export async function throwawayEnvironment() {
   return {
     DATABASE_URL: throwawayDatabaseUrl(),
     DATABASE_CONNECTIONS: '10',
-    PORT: String(await freePort()),
-    DEV_CONSOLE_PORT: String(await freePort()),
+    PORT: String(await allocatePort()),
+    DEV_CONSOLE_PORT: String(await allocatePort()),
     DEV_SEED: '0',
     LOG_LEVEL: 'error',
   };

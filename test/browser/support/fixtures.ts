@@ -7,8 +7,9 @@ import {
   type Page,
 } from '@playwright/test';
 import type { User } from '../../support/client';
+import { allocatePort } from '../../support/ports';
 import { fromSource, startNode } from '../../support/processes';
-import { dropDatabase, freePort, throwawayEnvironment } from '../../support/throwaway';
+import { dropDatabase, throwawayEnvironment } from '../../support/throwaway';
 import { World } from '../../support/world';
 import { phone } from './chromium';
 import { serveApp } from './site';
@@ -31,7 +32,7 @@ export const test = base.extend<
   running: [
     async ({ seeded }, use) => {
       const environment = await throwawayEnvironment();
-      const appPort = await freePort();
+      const appPort = await allocatePort();
       const world = new World(environment);
       const server = startNode(fromSource('dev/server/main.ts'), {
         ...environment,

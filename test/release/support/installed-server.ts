@@ -4,9 +4,10 @@ import { join } from 'node:path';
 import { afterAll, onTestFinished } from 'vitest';
 import { startStandIns } from '../../bank/beside-release';
 import { Client } from '../../support/client';
+import { allocatePort } from '../../support/ports';
 import { inCheckout, run, startNode } from '../../support/processes';
 import { releaseSettings } from '../../support/release-settings';
-import { dropDatabase, freePort, throwawayEnvironment } from '../../support/throwaway';
+import { dropDatabase, throwawayEnvironment } from '../../support/throwaway';
 import { World } from '../../support/world';
 
 const RELEASE_PATHS = [
@@ -67,7 +68,7 @@ export async function createDeployment(installDirectory: string) {
   }
 
   async function startServerWithMetrics() {
-    const METRICS_PORT = String(await freePort());
+    const METRICS_PORT = String(await allocatePort());
     const server = await startServer({ METRICS_PORT });
     return { server, metrics: new Client(`http://127.0.0.1:${METRICS_PORT}`) };
   }

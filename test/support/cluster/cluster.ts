@@ -2,8 +2,9 @@ import { mkdtempSync, renameSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { type StandIns, startStandIns } from '../../bank/beside-release';
+import { allocatePort } from '../ports';
 import { releaseSettings } from '../release-settings';
-import { dropDatabase, freePort, throwawayEnvironment } from '../throwaway';
+import { dropDatabase, throwawayEnvironment } from '../throwaway';
 import { type Addresses, World } from '../world';
 import { ServerProcess } from './server-process';
 
@@ -37,8 +38,8 @@ export class Cluster extends World {
           ...releaseSettings(cluster.anonymous.baseUrl),
           ...cluster.standIns.environment,
           ...environment,
-          PORT: index === 0 ? environment.PORT : String(await freePort()),
-          METRICS_PORT: String(await freePort()),
+          PORT: index === 0 ? environment.PORT : String(await allocatePort()),
+          METRICS_PORT: String(await allocatePort()),
           CLOCK_FILE: cluster.clockFile,
         }),
       );
