@@ -1,5 +1,6 @@
 import { MOST_WAITING_POLLS, notificationKinds } from '@reforco/contract';
 import { startStack } from '@reforco/dev/server/stack';
+import { Feed } from '@reforco/server/people/notifications/inbox/feed';
 import { InboxService } from '@reforco/server/people/notifications/inbox/inbox.service';
 import { NotificationsService } from '@reforco/server/people/notifications/notifications.service';
 import { Database } from '@reforco/server/platform/database/database';
@@ -9,6 +10,7 @@ import { Client, type Json, type User } from '../support/client';
 import { holdPoll, kindsTold, waitingPolls } from '../support/inbox';
 import { kmNorthOf, lisbon } from '../support/places';
 import { throwawayEnvironment } from '../support/throwaway';
+import { waitUntil } from '../support/wait-until';
 
 const world = await startWorld();
 const { server } = world.stack;
@@ -22,6 +24,19 @@ function notify(user: User, amountCents: number, beforeCommit?: () => Promise<un
     await notifications.notify(tx, [user.id], 'payout_sent', { amountCents });
     await beforeCommit?.();
   });
+}
+
+/** Waits until the feed has dispatched all earlier events. A late one makes a held poll read again. */
+async function drainFeed() {
+  const feed = server.get(Feed);
+  const listener = vi.fn();
+  feed.on('news', listener);
+  const sentinelUser = await world.signIn();
+  await notify(sentinelUser, 1);
+  await waitUntil(() =>
+    listener.mock.calls.some(([{ addressed }]) => addressed.includes(sentinelUser.id)),
+  );
+  feed.off('news', listener);
 }
 
 describe('alerts', () => {
@@ -52,11 +67,9 @@ describe('alerts', () => {
   });
 
   test('answer waiting athletes with no further read for any of them', async () => {
-    const [organizer, ...athletes] = await Promise.all([
-      newOrganizer(),
-      world.signUp(),
-      world.signUp(),
-    ]);
+    const athletes = await Promise.all([world.signUp(), world.signUp()]);
+    const organizer = await newOrganizer();
+    await drainFeed();
     const reads = vi.spyOn(server.get(InboxService), 'read');
     const polls = [];
     for (const athlete of athletes) polls.push((await holdPoll(server, athlete)).answer);
