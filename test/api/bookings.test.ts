@@ -51,7 +51,7 @@ test('a booking is released by itself 48 hours after the match, but a disputed o
 test("the organizer's say runs from the start to the deadline, with no sweep to help", async () => {
   const { organizer, callUp, bookings } = await world.paidCallUp();
   const tryAt = async (instant: Date | string, path: string) => {
-    const { body } = await world.atExactly(instant, () =>
+    const { body } = await world.runAt(instant, () =>
       organizer.request('POST', path, { reason: 'Late' }),
     );
     return body.state ?? body.code;
@@ -75,7 +75,7 @@ test('a confirmation that acquires its lock 1 ms before the start is refused', a
     return lockedCallUp;
   });
 
-  const refusal = await world.atExactly(shifted(callUp.startsAt, -1), () =>
+  const refusal = await world.runAt(shifted(callUp.startsAt, -1), () =>
     organizer.refused('POST', `/bookings/${bookings[0].id}/confirm`),
   );
 

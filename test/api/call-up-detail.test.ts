@@ -96,8 +96,7 @@ describe('an open call-up', () => {
   test('shows as cancelled from its pay deadline, however late the sweeper is', async () => {
     const { organizer, callUp } = await world.filledCallUp();
     const deadline = Date.parse(callUp.startsAt) - 30 * 60_000;
-    const at = (instant: number) =>
-      world.atExactly(new Date(instant), () => view(organizer, callUp));
+    const at = (instant: number) => world.runAt(new Date(instant), () => view(organizer, callUp));
     expect((await at(deadline - 1)).actions).toContain('pay');
     expect(await at(deadline)).toMatchObject({ state: 'cancelled', cancelReason: 'unpaid' });
     expect((await at(deadline)).actions).not.toContain('pay');
@@ -153,7 +152,7 @@ describe('with money in it', () => {
     expect(refunded.actions).toContain('replace');
 
     const lastHour = new Date(Date.parse(callUp.startsAt) - 59 * 60_000);
-    const tooLate = await world.atExactly(lastHour, () => view(organizer, callUp));
+    const tooLate = await world.runAt(lastHour, () => view(organizer, callUp));
     expect(tooLate.whyNot.replace.code).toBe('too_late_to_replace');
 
     const replacement = await organizer.post(`/call-ups/${callUp.id}/replacement`);

@@ -46,7 +46,7 @@ describe('publishing', () => {
     const statuses = [];
     for (const minutes of [59.99, 60, 30 * 24 * 60, 30 * 24 * 60 + 0.01]) {
       const publish = () => organizer.request('POST', '/call-ups', callUp);
-      statuses.push((await world.atExactly(before(callUp, minutes), publish)).status);
+      statuses.push((await world.runAt(before(callUp, minutes), publish)).status);
     }
     expect(statuses).toEqual([400, 201, 201, 400]);
   });
@@ -137,9 +137,9 @@ describe('a replacement', () => {
     const path = `/call-ups/${callUp.id}/replacement`;
     await athletes[0].post(`/applications/${applications[0].id}/withdraw`);
     expect(
-      await world.atExactly(before(callUp, 59), () => organizer.refused('POST', path)),
+      await world.runAt(before(callUp, 59), () => organizer.refused('POST', path)),
     ).toMatchObject({ code: 'too_late_to_replace', message: expect.stringContaining('1 hour') });
-    expect((await world.atExactly(before(callUp, 60), () => organizer.post(path))).spots).toBe(1);
+    expect((await world.runAt(before(callUp, 60), () => organizer.post(path))).spots).toBe(1);
   });
 });
 

@@ -37,7 +37,7 @@ describe('cancelling', () => {
       const game = await world.paidCallUp();
       const { organizer, athletes, payment } = game;
 
-      await world.atExactly(shifted(fullRefundDeadline(game.callUp), lateMs), () => cancel(game));
+      await world.runAt(shifted(fullRefundDeadline(game.callUp), lateMs), () => cancel(game));
 
       expect(await world.settled(organizer, payment)).toMatchObject({ state, refundedCents });
       expect(await world.atBank('payments', payment)).toMatchObject([{ refundedCents }]);
@@ -66,9 +66,9 @@ describe('cancelling', () => {
     expect((await organizer.refused('POST', path, { seenRefundCents: 1650 })).message).toBe(
       'Cancelling now refunds €15.00. Check it and confirm again',
     );
-    expect(
-      (await world.atExactly(callUp.startsAt, () => organizer.refused('POST', path))).code,
-    ).toBe('call_up_started');
+    expect((await world.runAt(callUp.startsAt, () => organizer.refused('POST', path))).code).toBe(
+      'call_up_started',
+    );
   });
 
   test('expires applied and accepted applications', async () => {
@@ -221,7 +221,7 @@ describe('dropping out', () => {
   test('is refused from the start on', async () => {
     const game = await world.paidCallUp({ spots: 1 });
 
-    await expect(world.atExactly(game.callUp.startsAt, () => dropOut(game, 0))).rejects.toThrow(
+    await expect(world.runAt(game.callUp.startsAt, () => dropOut(game, 0))).rejects.toThrow(
       'call_up_started',
     );
   });

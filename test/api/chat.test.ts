@@ -55,7 +55,7 @@ test('a text is 1 to 1,000 characters, and pages keep their order within one ins
     expect(refusal.fields).toHaveProperty('text');
   }
   const texts = ['⚽'.repeat(1000), "<b>'; --", 'um\ndois', 'três'];
-  await world.atExactly(await world.now(), async () => {
+  await world.runAt(await world.now(), async () => {
     for (const text of texts) await say(organizer, callUp, text);
   });
 

@@ -49,7 +49,7 @@ describe('reporting a problem', () => {
     expect(await report(organizer, ' \n ')).toMatchObject({
       fields: { reason: 'Fill in this field' },
     });
-    expect(await world.atExactly(booking.confirmBy, () => report())).toMatchObject({
+    expect(await world.runAt(booking.confirmBy, () => report())).toMatchObject({
       code: 'booking_not_held',
     });
   });

@@ -82,7 +82,7 @@ test('a lapsed call-up is history before any sweep, but not for someone who only
   await applicant.post(`/call-ups/${callUp.id}/applications`);
   const all = () => Promise.all([organizer, chosen, applicant].map((user) => resultsOf(user)));
   const lapsed = [['organizer cancelled 0'], ['athlete cancelled 0'], []];
-  expect(await world.atExactly(new Date(Date.parse(callUp.startsAt) - 30 * 60_000), all)).toEqual(
+  expect(await world.runAt(new Date(Date.parse(callUp.startsAt) - 30 * 60_000), all)).toEqual(
     lapsed,
   );
   await world.advanceTo(callUp.startsAt);

@@ -88,7 +88,7 @@ describe("the athlete's list", () => {
     await world.filledCallUp({ spots: 1 });
     expect(await listed(athlete)).toEqual([open.id]);
     const deadline = new Date(Date.parse(open.startsAt) - 30 * 60_000);
-    expect(await world.atExactly(deadline, () => listed(athlete))).toEqual([]);
+    expect(await world.runAt(deadline, () => listed(athlete))).toEqual([]);
   });
 
   test('takes in an invitation from afar, and lists a nearby one once', async () => {

@@ -171,7 +171,7 @@ test.each([
     const game = await world.filledCallUp({ spots: 1 });
     const payment = await world.startPayment(game);
 
-    await world.atExactly(shifted(payDeadline(game.callUp), offsetMs), () =>
+    await world.runAt(shifted(payDeadline(game.callUp), offsetMs), () =>
       world.bankDecides('payments', payment.id),
     );
 

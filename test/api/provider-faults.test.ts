@@ -117,7 +117,7 @@ test('an order that was lost on its way is sent again, once it has had time to s
   const game = await world.filledCallUp({ spots: 1 });
   vi.spyOn(provider, 'createPayment').mockRejectedValueOnce(new Error('Connection reset'));
 
-  const payment = await world.atExactly(await world.now(), async () => {
+  const payment = await world.runAt(await world.now(), async () => {
     await world.startPayment(game);
     return world.startPayment(game);
   });

@@ -102,9 +102,9 @@ describe('reviews', () => {
       callUp.id,
     ]);
     const closing = completed_at.getTime() + 14 * 24 * 3_600_000;
-    await world.atExactly(new Date(closing - 1), () => review(athlete, callUp, organizer));
+    await world.runAt(new Date(closing - 1), () => review(athlete, callUp, organizer));
     expect(
-      await world.atExactly(new Date(closing), () => refusal(organizer, callUp, athlete)),
+      await world.runAt(new Date(closing), () => refusal(organizer, callUp, athlete)),
     ).toMatchObject({ code: 'reviews_closed' });
   });
 

@@ -65,7 +65,7 @@ describe('applying', () => {
     const [early, late] = await people(2);
     const callUp = await world.publish(organizer);
     const { id } = await early.post(applicationsTo(callUp));
-    const codes = await world.atExactly(after(callUp, -30), () =>
+    const codes = await world.runAt(after(callUp, -30), () =>
       Promise.all([
         refusalCode(late, applicationsTo(callUp)),
         refusalCode(organizer, `/applications/${id}/accept`),
@@ -131,7 +131,7 @@ describe('the roster', () => {
   test('cannot be left from the start on', async () => {
     const { callUp, athletes, applications } = await world.paidCallUp({ spots: 1 });
     const leave = () => refusalCode(athletes[0], `/applications/${applications[0].id}/withdraw`);
-    expect(await world.atExactly(callUp.startsAt, leave)).toBe('call_up_started');
+    expect(await world.runAt(callUp.startsAt, leave)).toBe('call_up_started');
   });
 
   test('never deadlocks when people recruit, invite and leave each other at once', async () => {

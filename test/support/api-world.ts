@@ -1,5 +1,6 @@
 import type { DevClock } from '@reforco/dev/server/movable-clock';
 import { startStack } from '@reforco/dev/server/stack';
+import { Sweeper } from '@reforco/server/platform/jobs/sweeper';
 import { afterAll, vi } from 'vitest';
 import { dropDatabase, throwawayEnvironment } from './throwaway';
 import { World } from './world';
@@ -14,10 +15,18 @@ export async function startWorld(settings: Record<string, string> = {}, clock?: 
   });
   return Object.assign(new World(environment), {
     stack,
-    /** Holds the clock at one instant, with no sweep first: for exact deadlines and a late sweeper. */
-    async atExactly<Result>(instant: string | Date, act: () => Promise<Result>) {
-      const held = vi.spyOn(stack.clock, 'now').mockReturnValue(new Date(instant));
-      return act().finally(() => held.mockRestore());
+    /** Runs `action` with the clock frozen at `instant` and the background sweeper suspended. */
+    async runAt<Result>(instant: string | Date, action: () => Promise<Result>) {
+      const sweeper = stack.server.get(Sweeper);
+      // Resolves after any sweep in progress, which must not observe `instant`.
+      const finalSweep = sweeper.sweep();
+      const sweepMock = vi.spyOn(sweeper, 'sweep').mockResolvedValue();
+      await finalSweep;
+      const clockMock = vi.spyOn(stack.clock, 'now').mockReturnValue(new Date(instant));
+      return action().finally(() => {
+        clockMock.mockRestore();
+        sweepMock.mockRestore();
+      });
     },
   });
 }
