@@ -11,6 +11,9 @@ export const queryClient = new QueryClient({
   defaultOptions: {
     queries: {
       gcTime: CACHE_LIFE_MS,
+      // The default re-renders only for properties that were already read. A screen's body renders
+      // after its header, so it would miss a response that arrives in between.
+      notifyOnChangeProps: 'all',
       retry: (failures, error) => failures < 2 && error instanceof ApiError && error.isTransient,
     },
     // An action fails at once when offline. Queued, it could move money long after the tap.

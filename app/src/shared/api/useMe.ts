@@ -7,7 +7,8 @@ export const meQuery = routeQuery('me');
 
 /** The signed-in account. The root loads it before it shows any screen, and keeps it fresh. */
 export function useMe(): Me {
-  return useSuspenseQuery({ ...meQuery, refetchOnMount: false }).data;
+  return useSuspenseQuery({ ...meQuery, refetchOnMount: false, notifyOnChangeProps: ['data'] })
+    .data;
 }
 
 /** Takes the account that a write answered with as the current one. */

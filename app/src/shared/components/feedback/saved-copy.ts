@@ -6,7 +6,7 @@ export const ReportSavedAt = createContext<((savedAt: number) => void) | null>(n
 
 export function useReportSavedAt(query: { dataUpdatedAt: number }): void {
   const report = use(ReportSavedAt);
-  // Read only when offline: a query redraws its screen whenever a property that was read changes.
+  // Constant while online, so that a refetch does not update the screen's state.
   const savedAt = useOnline() ? 0 : query.dataUpdatedAt;
   useEffect(() => report?.(savedAt), [report, savedAt]);
 }
