@@ -12,8 +12,6 @@ module.exports = {
   testTimeout: 60_000,
   globalSetup: '../test/phone/global-setup.mjs',
   globalTeardown: '../test/phone/global-teardown.mjs',
-  // The query cache's garbage collection timers would keep the process alive for days.
-  forceExit: true,
   projects: ['ios', 'android'].map((platform) => ({
     preset: `jest-expo/${platform}`,
     resolver: 'react-native-worklets/jest/resolver.js',
