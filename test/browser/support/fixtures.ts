@@ -6,6 +6,7 @@ import {
   expect,
   type Page,
 } from '@playwright/test';
+import { DateTime } from 'luxon';
 import type { User } from '../../support/client';
 import { allocatePort } from '../../support/ports';
 import { fromSource, startNode } from '../../support/processes';
@@ -21,7 +22,19 @@ export type Open = (
   options?: BrowserContextOptions & { path?: string },
 ) => Promise<Page>;
 
-const PAST_EVERY_CALL_UP_MINUTES = 35 * 24 * 60;
+const CALL_UP_LIFETIME = { days: 35 };
+
+/**
+ * Returns noon on the first day of a month, after every call-up that exists at `now` has ended.
+ * No test then starts near midnight, the end of a month or a daylight saving transition.
+ */
+function getTestStartTime(now: Date) {
+  return DateTime.fromJSDate(now, { zone: 'Europe/Lisbon' })
+    .plus(CALL_UP_LIFETIME)
+    .startOf('month')
+    .plus({ months: 1, hours: 12 })
+    .toJSDate();
+}
 
 export const test = base.extend<
   { world: World; open: Open },
@@ -50,10 +63,10 @@ export const test = base.extend<
     { scope: 'worker', timeout: 120_000 },
   ],
 
-  /** A worker's tests share a server, so each starts after the call-ups of the others are over. */
-  async world({ running: { world } }, use) {
+  /** A worker's tests share a server and its clock. A seeded server keeps its sample call-ups. */
+  async world({ running: { world }, seeded }, use) {
+    if (!seeded) await world.advanceTo(getTestStartTime(await world.now()));
     await use(world);
-    await world.advance(PAST_EVERY_CALL_UP_MINUTES);
   },
 
   /** Opens the app on a phone of its own, signed in if a user is given. */
@@ -85,16 +98,26 @@ export async function signInOnFirstLoad(page: Page, { token, id }: Pick<User, 't
   );
 }
 
-/** Fails on any serious or critical accessibility fault in what the page shows. */
+/** A toast fades in, and axe would measure the contrast of its translucent text. */
+async function waitForOpaqueToasts(page: Page) {
+  await page.waitForFunction(() =>
+    [...document.querySelectorAll('[data-testid=toastAnimatedContainer]:has([role=alert])')].every(
+      (toast) => getComputedStyle(toast).opacity === '1',
+    ),
+  );
+}
+
+/** Fails on any serious or critical accessibility violation on `page`. */
 export async function expectAccessible(page: Page) {
+  await waitForOpaqueToasts(page);
   const { violations } = await new AxeBuilder({ page })
     .setLegacyMode()
     .options({ resultTypes: ['violations'] })
     .analyze();
-  const faults = violations
+  const seriousViolations = violations
     .filter(({ impact }) => impact === 'serious' || impact === 'critical')
     .flatMap(({ id, nodes }) =>
       nodes.map(({ html, failureSummary }) => `${id}: ${failureSummary} ${html}`),
     );
-  expect(faults).toEqual([]);
+  expect(seriousViolations).toEqual([]);
 }
