@@ -33,7 +33,7 @@ test('check 3: an athlete 8 km away is alerted, and sees the call-up', async ({ 
   await expect(getButton(page, 'Apply')).toBeVisible();
   await getButton(page, 'Back').click();
   await expect(getButton(page, /Campo da Boavista/)).toBeVisible();
-  expect((await athlete.get('/me')).pushToken).toBe('local');
+  await expect.poll(() => athlete.get('/me')).toMatchObject({ pushToken: 'local' });
 });
 
 test('check 4: an athlete 30 km away gets no alert and no list item', async ({ world, open }) => {
@@ -102,7 +102,7 @@ test('with push denied the user is warned, and the list still updates', async ({
 
   await expect(getButton(page, /^Unread: New call-up/)).toBeVisible();
   await expect(getBanner(page)).toHaveCount(0);
-  expect((await athlete.get('/me')).pushToken).toBeNull();
+  await expect.poll(() => athlete.get('/me')).toMatchObject({ pushToken: null });
 });
 
 test('the unsubscribe link in a mail disables its topic', async ({ world, open }) => {

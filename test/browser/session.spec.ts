@@ -44,9 +44,11 @@ test('a 401 returns to Welcome with the reason, and clears the stored session', 
   const user = await world.signUp();
   const page = await open(user);
   await expect.poll(() => readStorage(page)).toContain(user.email);
+  // A running app would handle the 401 at once, and the restart would then clear its message.
+  await page.goto('about:blank');
 
   await user.post('/auth/sign-out-everywhere');
-  await page.reload();
+  await page.goto('/');
 
   await expect(page.getByText('You were signed out. Sign in again to continue.')).toBeVisible();
   await expect.poll(() => readStorage(page)).not.toContain(user.email);

@@ -40,6 +40,7 @@ test('support settles the difference of a payout sent for the wrong amount', asy
     outcome: 'succeeded',
     amountCents: 1350,
   });
+  await world.advance(0);
   const page = await open(await world.support());
   await openSupportTab(page, 'Money');
   const card = getItemCard(page, 'Wrong amount', '€14.50');
