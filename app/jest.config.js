@@ -16,7 +16,7 @@ module.exports = {
     preset: `jest-expo/${platform}`,
     resolver: 'react-native-worklets/jest/resolver.js',
     roots: ['<rootDir>', '<rootDir>/../test/phone'],
-    setupFiles: ['./test/native-modules.ts', './test/hermes-globals.ts'],
+    setupFiles: ['./test/native-modules.ts', './test/hermes-globals.ts', './test/query-timers.ts'],
     moduleNameMapper: { '\\.css$': '<rootDir>/test/no-styles.ts' },
     transformIgnorePatterns: [
       `/node_modules/(?!${compiled.join('|')})`,

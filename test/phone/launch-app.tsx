@@ -1,5 +1,4 @@
 import { afterEach, beforeEach, expect, jest } from '@jest/globals';
-import { timeoutManager } from '@tanstack/react-query';
 import { cleanup, configure, render, screen } from '@testing-library/react-native';
 import { registerRootComponent } from 'expo';
 import { secureTokenStore } from '@/adapters/secure-token-store';
@@ -15,14 +14,6 @@ jest.mock('expo-constants', () => ({
 }));
 
 export const scenario = JSON.parse(process.env.PHONE_TEST_SCENARIO);
-
-// A query that settles after the cache is cleared starts a garbage collection timer of many days.
-timeoutManager.setTimeoutProvider({
-  setTimeout: (callback, delayMs) => setTimeout(callback, delayMs).unref(),
-  clearTimeout,
-  setInterval,
-  clearInterval,
-});
 
 // The entry point accepts only https, so the test server's address is set after it has run.
 process.env.EXPO_PUBLIC_API_URL = 'https://localhost';
