@@ -86,7 +86,7 @@ test.each([
   {
     rule: 'Payouts owed',
     table: 'transfers',
-    column: 'amount_cents',
+    column: 'order_cents',
     by: '1',
     where: "kind = 'payout'",
   },

@@ -137,7 +137,7 @@ test('a payout for the wrong amount waits until support settles the difference',
   expect(
     await world.sql(
       'select account, amount_cents from ledger_entries where posting_key = $1 and amount_cents > 0 order by line',
-      [`paid_outside:${payout.id}`],
+      [`difference_settled:${payout.id}`],
     ),
   ).toEqual([
     { account: 'provider', amount_cents: 1400 },

@@ -12,8 +12,8 @@ export async function auditDatabase(url: string) {
 
 const sum = (lines: Json[], field: string) => lines.reduce((total, line) => total + line[field], 0);
 
-const wasPaidOutside =
-  "exists (select from ledger_entries where posting_key = 'paid_outside:' || transfers.id)";
+const WAS_SENT_BY_PROVIDER = `transfers.state = 'done' and not exists (
+  select from ledger_entries where posting_key = 'paid_outside:' || transfers.id)`;
 
 /**
  * Once nothing is on its way: the audit holds, and our books equal the bank's own to the cent.
@@ -32,13 +32,13 @@ export async function expectBooksToHold(world: World) {
   ) as [Json[], Json[]];
   expect(
     await world.sql(`select id, 'succeeded' as state, charged_cents as "amountCents",
-      refunded_cents - (select coalesce(sum(amount_cents), 0)::int from transfers
-        where payment_id = payments.id and ${wasPaidOutside}) as "refundedCents"
+      (select coalesce(sum(order_cents), 0)::int from transfers
+        where payment_id = payments.id and ${WAS_SENT_BY_PROVIDER}) as "refundedCents"
       from payments where paid_at is not null order by id`),
   ).toEqual(payments);
   expect(
-    await world.sql(`select order_id as id, 'succeeded' as state, amount_cents as "amountCents"
-      from transfers where kind = 'payout' and state = 'done' and not ${wasPaidOutside}
+    await world.sql(`select order_id as id, 'succeeded' as state, order_cents as "amountCents"
+      from transfers where kind = 'payout' and ${WAS_SENT_BY_PROVIDER}
       order by order_id`),
   ).toEqual(payouts);
   expect(

@@ -51,8 +51,9 @@ const checks: Check[] = [
     rule: 'Available equals released bookings, less payouts and what was given up',
     found: sql`select 'user ' || user_id, available_cents from wallets`,
     expected: sql`select 'user ' || athlete_id, pay_cents from bookings where state = 'released'
-      union all select 'user ' || user_id, -amount_cents from transfers
-        where kind = 'payout' and (state <> 'failed' or stranded)
+      union all select 'user ' || user_id, -amount_cents from transfers where kind = 'payout'
+      union all select 'user ' || user_id, order_cents from transfers
+        where kind = 'payout' and state = 'failed' and not stranded
       union all select 'user ' || user_id, amount_cents from ledger_entries
         where posting_key = 'given_up:' || user_id`,
   },
@@ -81,17 +82,18 @@ const checks: Check[] = [
   accountCheck(
     'Refunds owed equal those not yet sent',
     ['refunds_owed'],
-    sql`amount_cents from transfers where kind = 'refund' and (state = 'pending' or stranded)`,
+    sql`order_cents from transfers where kind = 'refund' and (state = 'pending' or stranded)`,
   ),
   accountCheck(
     'Payouts owed equal those not yet sent',
     ['payouts_owed'],
-    sql`amount_cents from transfers where kind = 'payout' and (state = 'pending' or stranded)`,
+    sql`order_cents from transfers where kind = 'payout' and (state = 'pending' or stranded)`,
   ),
   accountCheck(
     'Money out less money in equals transfers less charges',
     ['provider', 'paid_outside'],
-    sql`cents from (select amount_cents from transfers where state = 'done'
+    sql`cents from (select order_cents from transfers where state = 'done'
+      union all select amount_cents - order_cents from transfers
       union all select -charged_cents from payments) as moved (cents)`,
   ),
 ];

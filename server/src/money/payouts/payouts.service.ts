@@ -23,7 +23,7 @@ export class PayoutsService {
     provider: PaymentProvider,
   ) {
     transfers.define('payout', {
-      send: ({ orderId: id, amountCents, destinationRef: accountRef }) =>
+      send: ({ orderId: id, orderCents: amountCents, destinationRef: accountRef }) =>
         provider.createPayout({ id, amountCents, accountRef }),
       lookUp: ({ orderId: id, providerRef, destinationRef: accountRef }) =>
         provider.getPayout({ id, providerRef, accountRef }),
@@ -61,7 +61,7 @@ export class PayoutsService {
 
   private async creditBack(
     tx: Transaction,
-    { id, userId, amountCents }: TransferRow,
+    { id, userId, orderCents: amountCents }: TransferRow,
   ): Promise<void> {
     await this.ledger.post(tx, {
       key: `credited_back:${id}`,

@@ -31,7 +31,7 @@ export class RefundsService {
     provider: PaymentProvider,
   ) {
     transfers.define('refund', {
-      send: ({ orderId: id, amountCents, destinationRef: paymentRef }) =>
+      send: ({ orderId: id, orderCents: amountCents, destinationRef: paymentRef }) =>
         provider.createRefund({ id, amountCents, paymentRef }),
       lookUp: ({ orderId: id, providerRef, destinationRef: paymentRef }) =>
         provider.getRefund({ id, providerRef, paymentRef }),

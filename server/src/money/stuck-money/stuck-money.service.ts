@@ -88,9 +88,9 @@ function selectStuckTransfers(reader: Reader, now: Date) {
         when ${kind} = 'refund' then 'refund_failed' else 'payout_returned' end`,
       orderKind: sql<OrderKind>`${kind}`,
       orderId: transfers.orderId,
-      amountCents: transfers.amountCents,
+      amountCents: transfers.orderCents,
       differenceCents: sql<number>`case when ${stranded} and ${state} = 'pending'
-        then ${transfers.missentCents} - ${transfers.amountCents} else 0 end`,
+        then ${transfers.missentCents} - ${transfers.orderCents} else 0 end`,
       userId: transfers.userId,
       callUpId: walletTxns.callUpId,
       paymentId: transfers.paymentId,

@@ -9,14 +9,14 @@ export const owedAccounts = { refund: 'refunds_owed', payout: 'payouts_owed' } a
  * A transfer only moves forward, from pending to done to failed, so a stale answer changes nothing.
  * A success for another amount leaves it pending, for support.
  */
-export function stateAfter(transfer: TransferRow, answer: OrderAnswer): TransferState {
+export function getNextState(transfer: TransferRow, answer: OrderAnswer): TransferState {
   if (answer.state === 'failed') return 'failed';
-  const wasSent = answer.state === 'succeeded' && answer.amountCents === transfer.amountCents;
+  const wasSent = answer.state === 'succeeded' && answer.amountCents === transfer.orderCents;
   return transfer.state === 'pending' && wasSent ? 'done' : transfer.state;
 }
 
-export function postingsFor(transfer: TransferRow, to: TransferState): Posting[] {
-  const { kind, orderId, state, amountCents: cents } = transfer;
+export function buildStatePostings(transfer: TransferRow, to: TransferState): Posting[] {
+  const { kind, orderId, state, orderCents: cents } = transfer;
   const owed = owedAccounts[kind];
   if (to === 'done')
     return [{ key: `sent:${orderId}`, moves: [{ from: owed, to: 'provider', cents }] }];
@@ -25,13 +25,22 @@ export function postingsFor(transfer: TransferRow, to: TransferState): Posting[]
   return [];
 }
 
-export function paidOutside({ id, kind, amountCents, missentCents }: TransferRow): Posting {
+/** The difference is negative if the provider sent too much and the user repaid the excess. */
+export function buildDifferencePosting(transfer: TransferRow): Posting {
+  const { kind, orderId, orderCents, missentCents } = transfer;
   const from = owedAccounts[kind];
   return {
-    key: `paid_outside:${id}`,
+    key: `difference_settled:${orderId}`,
     moves: [
       { from, to: 'provider', cents: missentCents },
-      { from, to: 'paid_outside', cents: amountCents - missentCents },
+      { from, to: 'paid_outside', cents: orderCents - missentCents },
     ],
+  };
+}
+
+export function buildPaidOutsidePosting({ id, kind, orderCents }: TransferRow): Posting {
+  return {
+    key: `paid_outside:${id}`,
+    moves: [{ from: owedAccounts[kind], to: 'paid_outside', cents: orderCents }],
   };
 }

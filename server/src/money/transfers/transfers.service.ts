@@ -11,7 +11,13 @@ import type { Stage } from '../follow-ups/follow-ups.tables';
 import { type OrderAnswer, OrdersService } from '../follow-ups/orders.service';
 import { type Account, LedgerService } from '../ledger/ledger.service';
 import { type NewWalletTxn, WalletService } from '../wallet/wallet.service';
-import { owedAccounts, paidOutside, postingsFor, stateAfter } from './transfers.rules';
+import {
+  buildDifferencePosting,
+  buildPaidOutsidePosting,
+  buildStatePostings,
+  getNextState,
+  owedAccounts,
+} from './transfers.rules';
 import { type TransferKind, type TransferRow, transfers } from './transfers.tables';
 
 interface NewTransfer extends Omit<NewWalletTxn, 'id' | 'type' | 'state'> {
@@ -67,7 +73,16 @@ export class TransfersService {
     const now = this.clock.now();
     await tx
       .insert(transfers)
-      .values({ ...txn, id, orderId: id, kind, destinationRef, createdAt: now, stateSince: now });
+      .values({
+        ...txn,
+        id,
+        orderId: id,
+        orderCents: txn.amountCents,
+        kind,
+        destinationRef,
+        createdAt: now,
+        stateSince: now,
+      });
     await this.ledger.post(tx, {
       key: `${kind}:${id}`,
       moves: [{ from, to: owedAccounts[kind], cents: txn.amountCents }],
@@ -82,10 +97,17 @@ export class TransfersService {
     await this.order(tx, await this.move(tx, transfer, 'pending'));
   }
 
-  /** Support paid it by other means. The new order id cuts it off from the provider's answers. */
+  /** Records that support paid, by other means, whatever the provider did not send. */
   async settleOutside(tx: Transaction, transfer: TransferRow): Promise<void> {
-    await this.ledger.post(tx, paidOutside(transfer));
-    await this.change(tx, transfer, { orderId: randomUUID() });
+    if (transfer.missentCents > 0) {
+      await this.ledger.post(tx, buildDifferencePosting(transfer));
+      // `orderId` stays, because the bank can still return `missentCents`.
+      await this.change(tx, transfer, { orderCents: transfer.missentCents });
+    } else {
+      await this.ledger.post(tx, buildPaidOutsidePosting(transfer));
+      // Under the old `orderId`, the order's failure would be booked as a return.
+      await this.change(tx, transfer, { orderId: randomUUID() });
+    }
     await this.settle(tx, transfer, 'done');
   }
 
@@ -134,9 +156,9 @@ export class TransfersService {
     const wasRetried = transfer.orderId !== asked.orderId;
     if (wasRetried) return 'failed';
     if (!transfer.providerRef) await this.change(tx, transfer, { providerRef: answer.providerRef });
-    const state = stateAfter(transfer, answer);
+    const state = getNextState(transfer, answer);
     if (state !== transfer.state) {
-      await this.ledger.post(tx, ...postingsFor(transfer, state));
+      await this.ledger.post(tx, ...buildStatePostings(transfer, state));
       await this.settle(tx, transfer, state);
     } else if (state === 'pending' && answer.state === 'succeeded') {
       await this.strand(tx, transfer, answer.amountCents);

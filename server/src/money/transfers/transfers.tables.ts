@@ -24,9 +24,11 @@ export const transfers = pgTable(
     /** The provider's reference for the payment refunded, or for the account paid. */
     destinationRef: text().notNull(),
     amountCents: integer().notNull(),
+    /** The provider's part: `amountCents` less any difference that support settled outside. */
+    orderCents: integer().notNull(),
     state: text().$type<TransferState>().notNull().default('pending'),
     providerRef: text(),
-    /** What the provider sent instead of `amountCents`. Booked when support squares it. */
+    /** What the provider sent instead of `orderCents`. Booked when support settles the difference. */
     missentCents: integer().notNull().default(0),
     /** Failed and still owed, or sent for the wrong amount, so it waits for support. */
     stranded: boolean().notNull().default(false),
