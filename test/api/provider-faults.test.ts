@@ -1,5 +1,6 @@
 import { PaymentProvider } from '@reforco/server/money/provider/payment-provider';
 import { ProviderError } from '@reforco/server/money/provider/provider-error';
+import { UsersService } from '@reforco/server/people/users/users.service';
 import { afterEach, expect, test, vi } from 'vitest';
 import { balancesOf, noticesOf, startAuditedWorld, transactionsOf } from '../support/books';
 
@@ -171,6 +172,20 @@ test('a transfer that is returned a week later is noticed with no callback', asy
   await world.advance(24 * 60);
 
   expect((await balancesOf(earner)).availableCents).toBe(1500);
+});
+
+test('inquiries that find a payout and its account unchanged do not lock the user', async () => {
+  const athlete = await world.athleteWith(1500);
+  await world.bankFaults({ payouts: 'succeed', callbacks: 'drop' });
+  const payout = await athlete.post('/wallet/withdrawals', { amountCents: 1500 });
+  await world.advance(0);
+  const getPayoutSpy = vi.spyOn(provider, 'getPayout');
+  const lockSpy = vi.spyOn(world.stack.server.get(UsersService), 'lock');
+
+  await world.advance(60);
+
+  expect(getPayoutSpy).toHaveBeenCalledWith(expect.objectContaining({ id: payout.id }));
+  expect(lockSpy.mock.calls.flatMap(([, userIds]) => userIds)).not.toContain(athlete.id);
 });
 
 test('a provider that hangs holds no lock: the call-up can still be cancelled', async () => {

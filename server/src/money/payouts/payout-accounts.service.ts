@@ -33,7 +33,7 @@ export class PayoutAccountsService {
     private readonly followUps: FollowUpsService,
     private readonly notifications: NotificationsService,
   ) {
-    followUps.define('account', ({ id }) => this.inquire(id));
+    followUps.define('account', ({ id }) => this.refreshAccount(id));
   }
 
   async of(userId: string): Promise<Wallet['payoutAccount']> {
@@ -83,16 +83,21 @@ export class PayoutAccountsService {
   }
 
   /** Even a pending account is only watched, since many people never finish onboarding. */
-  private async inquire(userId: string): Promise<Stage> {
-    const [asked] = await this.db
+  private async refreshAccount(userId: string): Promise<Stage> {
+    const [account] = await this.db
       .update(payoutAccounts)
       .set({ readings: sql`${payoutAccounts.readings} + 1` })
       .where(eq(payoutAccounts.userId, userId))
       .returning();
-    const { payoutAccountId } = await this.users.get(userId);
-    if (!asked || !payoutAccountId) return 'closed';
+    const { payoutAccountId, payoutReady } = await this.users.get(userId);
+    if (!account || !payoutAccountId) return 'closed';
     const answer = await this.provider.getPayoutAccount(payoutAccountId);
-    await this.db.transaction((tx) => this.apply(tx, asked, answer));
+    // Most inquiries find no change, and must not contend for the user's lock.
+    const isUnchanged =
+      answer.state === account.state &&
+      answer.lastDigits === account.lastDigits &&
+      payoutReady === (answer.state === 'ready');
+    if (!isUnchanged) await this.db.transaction((tx) => this.apply(tx, account, answer));
     return 'watched';
   }
 

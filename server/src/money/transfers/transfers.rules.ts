@@ -15,6 +15,12 @@ export function getNextState(transfer: TransferRow, answer: OrderAnswer): Transf
   return transfer.state === 'pending' && wasSent ? 'done' : transfer.state;
 }
 
+/** Whether `answer` only repeats what `transfer` records, so that applying it changes nothing. */
+export function isAlreadyApplied(transfer: TransferRow, answer: OrderAnswer): boolean {
+  const answeredState = answer.state === 'succeeded' ? 'done' : answer.state;
+  return transfer.state === answeredState && transfer.providerRef !== null;
+}
+
 export function buildStatePostings(transfer: TransferRow, to: TransferState): Posting[] {
   const { kind, orderId, state, orderCents: cents } = transfer;
   const owed = owedAccounts[kind];

@@ -16,6 +16,7 @@ import {
   buildPaidOutsidePosting,
   buildStatePostings,
   getNextState,
+  isAlreadyApplied,
   owedAccounts,
 } from './transfers.rules';
 import { type TransferKind, type TransferRow, transfers } from './transfers.tables';
@@ -59,7 +60,7 @@ export class TransfersService {
   /** Call from a constructor. */
   define(kind: TransferKind, carrier: Carrier): void {
     this.carriers.set(kind, carrier);
-    this.followUps.define(kind, (inquiry) => this.inquire(inquiry, carrier));
+    this.followUps.define(kind, (inquiry) => this.refreshTransfer(inquiry, carrier));
   }
 
   /** Books the money as owed, and sends it once the transaction commits. Gives the transfer's id. */
@@ -71,18 +72,16 @@ export class TransfersService {
     const id = randomUUID();
     await this.wallet.record(tx, { ...txn, id, type, state: 'pending' });
     const now = this.clock.now();
-    await tx
-      .insert(transfers)
-      .values({
-        ...txn,
-        id,
-        orderId: id,
-        orderCents: txn.amountCents,
-        kind,
-        destinationRef,
-        createdAt: now,
-        stateSince: now,
-      });
+    await tx.insert(transfers).values({
+      ...txn,
+      id,
+      orderId: id,
+      orderCents: txn.amountCents,
+      kind,
+      destinationRef,
+      createdAt: now,
+      stateSince: now,
+    });
     await this.ledger.post(tx, {
       key: `${kind}:${id}`,
       moves: [{ from, to: owedAccounts[kind], cents: txn.amountCents }],
@@ -132,7 +131,7 @@ export class TransfersService {
     await this.notifications.wake(tx, [userId]);
   }
 
-  private async inquire(inquiry: Inquiry, carrier: Carrier): Promise<Stage> {
+  private async refreshTransfer(inquiry: Inquiry, carrier: Carrier): Promise<Stage> {
     const [transfer] = await this.db
       .select()
       .from(transfers)
@@ -142,7 +141,8 @@ export class TransfersService {
       send: () => carrier.send(transfer),
       lookUp: () => carrier.lookUp(transfer),
     });
-    if (!answer) return stages[transfer.state];
+    // Most inquiries find no change, and must not contend for the user's lock.
+    if (!answer || isAlreadyApplied(transfer, answer)) return stages[transfer.state];
     return stages[await this.db.transaction((tx) => this.apply(tx, transfer, answer))];
   }
 
