@@ -108,7 +108,7 @@ export function AnswerSheet({
       send={(answer) => answerDispute(dispute.id, answer)}
       onClose={onClose}
     >
-      <Quote source={screenText('dispute.organizerSide')} text={dispute.reason} numberOfLines={4} />
+      <Quote source={screenText('dispute.organizerSide')} text={dispute.reason} />
     </StatementSheet>
   );
 }
