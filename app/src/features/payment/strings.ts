@@ -19,7 +19,7 @@ export const usePaymentStrings = defineStrings('payment', {
       emptySpots_other:
         '{{count}} spots are still empty. Paying now removes them from the call-up.',
       payBy: 'Pay before {{deadline}}, or the call-up is cancelled.',
-      freeUntil: 'Cancel by {{deadline}} and you get it all back.',
+      freeUntil: 'Cancel by {{deadline}}, and you get it all back.',
       feeKept: 'If you cancel, you get back all but the {{fee}} fee.',
       pay: 'Pay {{amount}}',
       retry: 'Try again · {{amount}}',

@@ -25,7 +25,7 @@ export interface Command extends Action {
 
 export type Commands = Partial<Record<CommandName, Command>>;
 
-/** How each action reads and what it opens. Which of them are on offer is the server's to say. */
+/** Returns each action's label and handler. The server decides which actions are available. */
 export function useCommands(callUp: CallUpDetail, start: StartTask): Commands {
   const t = useCallUpStrings();
   const euros = useEuros();
@@ -61,7 +61,7 @@ export function useCommands(callUp: CallUpDetail, start: StartTask): Commands {
     cancel: {
       label: t('do.cancel'),
       detail: t(`about.${state === 'paid' ? cancelTerms : 'cancelUnpaid'}`, {
-        refundBy: time.deadline(refundBy, callUp.timeZone),
+        refundBy: time.formatInline(refundBy, callUp.timeZone),
       }),
       icon: 'close-circle-outline',
       destructive: true,

@@ -22,6 +22,7 @@ function Terms({ callUp, bill }: { callUp: CallUp; bill: Bill }): ReactElement {
   const t = usePaymentStrings();
   const language = useLanguage();
   const time = useLiveTimeFormat();
+  // Always shown with its day, because its clock time is the same as the game's.
   const freeUntil = fullRefundDeadline(callUp);
   return (
     <View className="gap-2">
@@ -35,7 +36,7 @@ function Terms({ callUp, bill }: { callUp: CallUp; bill: Bill }): ReactElement {
         icon="arrow-undo-outline"
         text={
           time.now <= freeUntil
-            ? t('form.freeUntil', { deadline: time.deadline(freeUntil, callUp.timeZone) })
+            ? t('form.freeUntil', { deadline: time.formatInline(freeUntil, callUp.timeZone) })
             : t('form.feeKept', { fee: formatEuros(bill.feeCents, language) })
         }
       />
