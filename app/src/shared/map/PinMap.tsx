@@ -1,5 +1,5 @@
 import { type ReactElement, type ReactNode, useState } from 'react';
-import { type LayoutChangeEvent, View } from 'react-native';
+import { type LayoutChangeEvent, ScrollView, View } from 'react-native';
 import { IconButton } from '@/shared/components/ui';
 import { MapGround, useHasMap } from './MapGround';
 import type { Size } from './projection';
@@ -41,7 +41,13 @@ function MeasuredPinMap({
         className="absolute inset-x-4 bottom-4 max-h-[70%]"
         onLayout={handleDockLayout}
       >
-        {children}
+        <ScrollView
+          alwaysBounceVertical={false}
+          className="grow-0 rounded-2xl"
+          contentContainerClassName="gap-2"
+        >
+          {children}
+        </ScrollView>
       </View>
     </>
   );

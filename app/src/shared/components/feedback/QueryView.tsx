@@ -8,6 +8,8 @@ import { SkeletonCards } from './Skeleton';
 interface QueryViewProps<Data> {
   query: UseQueryResult<Data, unknown>;
   skeleton?: ReactNode;
+  /** Uses the compact failed state. */
+  compact?: boolean;
   children: (data: Data) => ReactNode;
 }
 
@@ -16,13 +18,19 @@ export function shownData<Data>({ data, error }: UseQueryResult<Data, unknown>):
   return error instanceof ApiError && !error.isTransient ? undefined : data;
 }
 
-export function QueryView<Data>({ query, skeleton, children }: QueryViewProps<Data>): ReactNode {
+export function QueryView<Data>({
+  query,
+  skeleton,
+  compact,
+  children,
+}: QueryViewProps<Data>): ReactNode {
   const online = useOnline();
   useReportSavedAt(query);
   const data = shownData(query);
   const { error } = query;
 
   if (data !== undefined) return children(data);
-  if (error || !online) return <FailedState error={error} onRetry={() => void query.refetch()} />;
+  if (error || !online)
+    return <FailedState compact={compact} error={error} onRetry={() => void query.refetch()} />;
   return skeleton ?? <SkeletonCards />;
 }

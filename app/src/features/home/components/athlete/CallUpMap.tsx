@@ -1,6 +1,6 @@
 import { type CallUpFilter, formatShortEuros, type Point, sportNames } from '@reforco/contract';
 import { type ReactElement, type ReactNode, useMemo, useState } from 'react';
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 import { itemsOf } from '@/shared/api';
 import { QueryView, SkeletonCards } from '@/shared/components/feedback';
 import { useLanguage } from '@/shared/i18n';
@@ -12,12 +12,12 @@ import { ShowMore } from './ShowMore';
 function DockedCallUps({ pins, filter }: { pins: MapPin[]; filter: CallUpFilter }): ReactElement {
   const callUps = useCallUpsAt(pins, filter);
   return (
-    <ScrollView
-      alwaysBounceVertical={false}
-      className="rounded-2xl"
-      contentContainerClassName="gap-2"
-    >
-      <QueryView query={callUps} skeleton={<SkeletonCards count={Math.min(pins.length, 3)} />}>
+    <>
+      <QueryView
+        compact
+        query={callUps}
+        skeleton={<SkeletonCards count={Math.min(pins.length, 3)} />}
+      >
         {(data) =>
           itemsOf(data).map((callUp) => (
             <View key={callUp.id} className="rounded-2xl border border-grey/[0.15]">
@@ -27,7 +27,7 @@ function DockedCallUps({ pins, filter }: { pins: MapPin[]; filter: CallUpFilter 
         }
       </QueryView>
       <ShowMore list={callUps} />
-    </ScrollView>
+    </>
   );
 }
 
@@ -38,7 +38,7 @@ interface CallUpMapProps {
   empty: ReactNode;
 }
 
-/** Has every pin of the athlete's reach from the start, so panning waits for nothing. */
+/** Loads every pin within `radiusKm` at once, so panning sends no request. */
 export function CallUpMap({ filter, empty, ...reach }: CallUpMapProps): ReactElement {
   const language = useLanguage();
   const query = usePins(filter);
@@ -55,7 +55,7 @@ export function CallUpMap({ filter, empty, ...reach }: CallUpMapProps): ReactEle
   return (
     <View className="mt-1.5 flex-1">
       <PinMap pins={pins} selectedIds={selectedIds} onSelect={setSelectedIds} {...reach}>
-        <QueryView query={query} skeleton={<SkeletonCards count={1} />}>
+        <QueryView compact query={query} skeleton={<SkeletonCards count={1} />}>
           {() => pins.length === 0 && empty}
         </QueryView>
         {selected.length > 0 && <DockedCallUps pins={selected} filter={filter} />}
