@@ -26,6 +26,10 @@
       textarea {
         field-sizing: content;
       }
+      /* Text on a phone breaks a word that is wider than its row. */
+      :where(div[dir='auto']) {
+        min-width: 0;
+      }
       #bundling {
         margin: auto;
         padding: 24px;

@@ -29,7 +29,7 @@ export const useSheetStrings = defineStrings('callUpSheets', {
     },
     remove: {
       title: 'Take {{name}} off the team?',
-      text: 'The spot opens again and nobody gets a mark. They cannot apply to this call-up again.',
+      text: 'The spot opens again and nobody gets a no-show. They cannot apply to this call-up again.',
       confirm: 'Take off the team',
       keep: 'Keep on the team',
       done: 'The spot is open again',

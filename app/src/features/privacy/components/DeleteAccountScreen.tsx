@@ -34,7 +34,7 @@ export function DeleteAccountScreen({ navigation }: ScreenProps<'DeleteAccount'>
         />
       }
     >
-      <QueryView query={outlook} skeleton={<Skeleton className="h-20" />}>
+      <QueryView query={outlook} skeleton={<Skeleton className="h-20 rounded-2xl" />}>
         {({ blockers }) =>
           blockers.length > 0 ? (
             <DeletionBlockers blockers={blockers} />

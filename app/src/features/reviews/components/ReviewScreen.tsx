@@ -54,7 +54,7 @@ export function ReviewScreen({ route, navigation }: ScreenProps<'Review'>): Reac
         <Button label={t('send')} size="large" busy={busy} needsConnection onPress={submit} />
       }
     >
-      <QueryView query={match} skeleton={<Skeleton className="h-[68px]" />}>
+      <QueryView query={match} skeleton={<Skeleton className="h-[68px] rounded-2xl" />}>
         {(loaded) => (
           <View className="rounded-2xl bg-white/5 p-3">
             <PersonRow person={loaded.target} as={loaded.role} />

@@ -18,6 +18,8 @@ export function SegmentedSwitch<const Value>({
   onChange,
   className,
 }: SegmentedSwitchProps<Value>): ReactElement {
+  // A third of a narrow screen cannot fit a long word, so three or more segments size to content.
+  const segmentWidthClass = options.length > 2 ? 'shrink grow' : 'flex-1';
   return (
     <View
       role="radiogroup"
@@ -32,7 +34,7 @@ export function SegmentedSwitch<const Value>({
             role="radio"
             selected={selected}
             onPress={() => onChange(option.value)}
-            className="min-h-11 flex-1 py-1"
+            className={clsx('min-h-11 py-1', segmentWidthClass)}
           >
             <View className={clsx('grow justify-center rounded-lg py-1', selected && 'bg-raised')}>
               <Text

@@ -15,7 +15,7 @@ export function Transcript({ callUp }: { callUp: CallUp }): ReactElement {
   const thread = useThread(callUp.id);
   const messages = itemsOf(thread.data).reverse();
   return (
-    <QueryView query={thread} skeleton={<Skeleton className="h-24" />}>
+    <QueryView query={thread} skeleton={<Skeleton className="h-24 rounded-2xl" />}>
       {() => (
         <View className="gap-2">
           {thread.hasNextPage && (
