@@ -161,5 +161,18 @@ test('the next user of a phone sees and sends nothing that the previous user que
   await expect(getMessageField(page)).toHaveValue('');
   await sendMessage(page, 'Olá');
   await expect.poll(() => fetchStoredTexts(organizer, callUp)).toEqual(['Olá']);
-  expect(await page.evaluate(() => JSON.stringify(localStorage))).not.toContain('Segredo');
+  expect(await page.evaluate(() => JSON.stringify(localStorage))).not.toMatch(/Segredo|Rascunho/);
+});
+
+test('a draft persists across a restart', async ({ world, open }) => {
+  const { organizer, callUp } = await world.filledCallUp({ spots: 1 });
+  const path = `/c/${callUp.id}`;
+  const page = await open(organizer, { path });
+  await openEmptyChat(page);
+  await getMessageField(page).fill('Levo a bola');
+
+  await page.goto(path);
+  await openEmptyChat(page);
+
+  await expect(getMessageField(page)).toHaveValue('Levo a bola');
 });

@@ -91,3 +91,15 @@ for (const { verdict, reason, absenceAnswer, noShows } of [
     expect(await athlete.get('/me')).toMatchObject({ noShows });
   });
 }
+
+test("the answer sheet does not truncate the organizer's report", async ({ world, open }) => {
+  const reason = 'We waited at the gate for an hour. '.repeat(20).trim();
+  const { athlete, callUp } = await createDispute(world, reason);
+  const page = await open(athlete, { path: `/c/${callUp.id}` });
+
+  await getButton(page, 'Give your side').click();
+
+  const quote = page.getByRole('dialog').getByText(reason);
+  await expect(quote).toBeVisible();
+  expect(await quote.evaluate((element) => element.scrollHeight - element.clientHeight)).toBe(0);
+});

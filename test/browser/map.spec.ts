@@ -30,3 +30,23 @@ test('a new call-up appears on the open map', async ({ world, open }) => {
 
   await expect(getButton(page, 'Soccer, €10')).toBeVisible();
 });
+
+test('on a small screen, the selected pin stays above its card', async ({ world, open }) => {
+  await world.publish(await world.signUp(), kmNorthOf(lisbon, -5));
+  const page = await open(await world.signUp(), { viewport: { width: 320, height: 568 } });
+  await page.getByRole('tab', { name: 'Map' }).click();
+  const pin = getButton(page, 'Soccer, €15');
+  const card = getButton(page, /Campo da Boavista/);
+
+  await pin.click();
+
+  await expect(card).toBeVisible();
+  await expect
+    .poll(async () => {
+      const pinBox = await pin.boundingBox();
+      const cardBox = await card.boundingBox();
+      return pinBox && cardBox && pinBox.y + pinBox.height <= cardBox.y;
+    })
+    .toBe(true);
+  await expect(pin).toBeInViewport();
+});

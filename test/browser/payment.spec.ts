@@ -131,3 +131,15 @@ test('a pending payment resumes after the app is closed, and outlasts its four m
   await world.bankDecides('payments', payment.id);
   await expect(getVisibleText(page, '€33.00 goes back to the way you paid')).toBeVisible();
 });
+
+test('a full refund deadline that falls today says so', async ({ world, open }) => {
+  const nextMorning = new Date(await world.hoursFromNow(24));
+  nextMorning.setUTCHours(9);
+  await world.advanceTo(nextMorning);
+  const game = await world.filledCallUp({ spots: 1, startsAt: await world.hoursFromNow(30) });
+  const page = await open(game.organizer, { path: buildCallUpPath(game.callUp) });
+
+  await openPayment(page);
+
+  await expect(getVisibleText(page, /^Cancel by today, \d\d:\d\d/)).toBeVisible();
+});

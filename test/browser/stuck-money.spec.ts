@@ -1,4 +1,5 @@
 import type { Page } from '@playwright/test';
+import { formatPaymentReference } from '@reforco/contract';
 import { buildMbWayPayment } from '../support/mb-way';
 import { expect, expectAccessible, test } from './support/fixtures';
 import { getButton } from './support/locators';
@@ -66,4 +67,20 @@ test('support checks an overdue payment with the provider in one tap', async ({ 
   await getButton(card, 'Check with the provider').click();
 
   await expect(page.getByText(/^Checked/)).toBeVisible();
+});
+
+test('an admin is told that a colleague must settle their own money', async ({ world, open }) => {
+  const { organizer, callUp, payment } = await world.paidCallUp({ spots: 1, payCents: 2300 });
+  await world.console.post('/bank/faults', { refunds: 'fail' });
+  await organizer.post(`/call-ups/${callUp.id}/cancel`);
+  await world.advance(0);
+  await world.console.delete('/bank/faults');
+  await world.sql('update users set admin = true where id = $1', [organizer.id]);
+  const page = await open(organizer);
+
+  await openSupportTab(page, 'Money');
+
+  const card = page.getByRole('group').filter({ hasText: formatPaymentReference(payment.id) });
+  await expect(card).toContainText('This money is yours, so a colleague must settle it');
+  await expect(card.getByRole('button')).toHaveCount(0);
 });

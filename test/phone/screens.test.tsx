@@ -1,4 +1,5 @@
 import { expect, test } from '@jest/globals';
+import { formatPaymentReference } from '@reforco/contract';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Marker } from 'react-native-maps';
 import { PinMap } from '@/shared/map';
@@ -22,6 +23,7 @@ const stackCases = [
   ['Chat', athlete, 'Bom jogo!', { callUpId: completedCallUpId }],
   ['Payment', organizer, 'Pay €16.50', { callUpId: openCallUpId }],
   ['Receipt', organizer, '€33.00', { paymentId }],
+  ['Receipt', organizer, formatPaymentReference(paymentId), { paymentId }],
   ['FindAthletes', organizer, 'Tiago Matos', { callUpId: openCallUpId }],
   ['Favourites', organizer, 'Tiago Matos', {}],
   ['PublicProfile', organizer, 'Defendeu tudo.', { userId: athlete.id }],
