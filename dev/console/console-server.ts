@@ -1,6 +1,6 @@
 import { bankRoutes } from '@reforco/test/bank/routes';
 import type { FastifyInstance } from 'fastify';
-import { workFinished } from '../server/due-work';
+import { waitUntilIdle } from '../server/due-work';
 import type { Parts } from '../server/parts';
 import { applicantRoutes } from './applicant-routes';
 import { clockRoutes } from './clock-routes';
@@ -15,7 +15,7 @@ export function createConsole(parts: Parts): FastifyInstance {
   site.register(mailRoutes, parts);
   site.register(clockRoutes, parts);
   site.register(applicantRoutes, parts);
-  site.register(bankRoutes, { bank: parts.bank, settled: () => workFinished(parts) });
+  site.register(bankRoutes, { bank: parts.bank, settled: () => waitUntilIdle(parts) });
   site.get('/overview', () => readOverview(parts));
   return site;
 }
