@@ -1,5 +1,4 @@
 import type { Page } from '@playwright/test';
-import type { Json } from '../support/client';
 import { pontaDelgada } from '../support/places';
 import { expect, expectAccessible, test } from './support/fixtures';
 import { getButton, getGroup, getSheet } from './support/locators';

@@ -1,5 +1,4 @@
 import { readFile } from 'node:fs/promises';
-import type { Page } from '@playwright/test';
 import { DateTime } from 'luxon';
 import { pontaDelgada } from '../support/places';
 import { waitUntil } from '../support/wait-until';
