@@ -77,6 +77,26 @@ test('only a 401 ends the session', async () => {
   expect(onRejected).toHaveBeenCalledTimes(1);
 });
 
+test.each(['signOut', 'signOutEverywhere', 'deleteAccount'])(
+  'a 401 on another route does not end the session while %s is in flight',
+  async (routeName) => {
+    scriptServer((call) => (call === 'GET /me' ? refusal(401, 'signed_out') : 'held'));
+    api(routeName).catch(() => undefined);
+
+    await expect(api('me')).rejects.toMatchObject({ status: 401 });
+
+    expect(onRejected).not.toHaveBeenCalled();
+  },
+);
+
+test('a 401 on the request that revokes the token ends the session', async () => {
+  replyInTurn(refusal(401, 'signed_out'));
+
+  await expect(api('signOutEverywhere')).rejects.toMatchObject({ status: 401 });
+
+  expect(onRejected).toHaveBeenCalledTimes(1);
+});
+
 test('a request in flight is cancelled when the user changes', async () => {
   const seen = scriptServer((call) => (call === 'GET /me' ? {} : 'held'));
   const inFlight = withdraw();

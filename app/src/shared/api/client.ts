@@ -57,7 +57,7 @@ async function sendOnce<Answer>(
   const url = pathOf(name, Object(params));
   const submission = JSON.stringify([url, body]);
   const request = new AbortController();
-  caller.inFlight.add(request);
+  caller.inFlight.set(request, name);
   try {
     const { data } = await http.request<Answer>({
       method: route.method,
@@ -81,7 +81,7 @@ async function sendOnce<Answer>(
     const error = toApiError(cause, route.method);
     if (!error.isTransient) caller.settle(submission);
     if (error.code === 'unreachable') void checkConnection();
-    if (error.status === 401) caller.bearer?.onRejected();
+    if (error.status === 401) caller.reportUnauthorized(name);
     throw error;
   } finally {
     caller.inFlight.delete(request);
