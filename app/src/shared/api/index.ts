@@ -7,6 +7,7 @@ export {
   itemsOf,
   type PagedQuery,
   pagedQuery,
+  refreshMatchingQueries,
   refreshQueries,
   type RouteQuery,
   routeQuery,

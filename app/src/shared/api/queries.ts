@@ -2,6 +2,7 @@ import type { Page, RouteAnswer, RouteName } from '@reforco/contract';
 import {
   type InfiniteData,
   infiniteQueryOptions,
+  type Query,
   type QueryKey,
   queryOptions,
 } from '@tanstack/react-query';
@@ -55,9 +56,20 @@ export function itemsOf<Item>(data: { pages: Page<Item>[] } | undefined): Item[]
   return data?.pages.flatMap((page) => page.items) ?? [];
 }
 
-/** Marks the named routes' queries, or all, as stale, and refetches those on screen. */
-export function refreshQueries(names?: readonly RouteName[]): Promise<void> {
-  return queryClient.invalidateQueries({
-    predicate: ({ queryKey }) => names?.some((name) => name === queryKey[0]) ?? true,
+/** Marks the queries that match `predicate` as stale, and refetches those on screen. */
+export async function refreshMatchingQueries(predicate: (query: Query) => boolean): Promise<void> {
+  // Invalidation does not restart an initial fetch, whose response may predate the change.
+  const loadingQueries = queryClient.getQueryCache().findAll({
+    fetchStatus: 'fetching',
+    predicate: (query) => query.state.data === undefined && predicate(query),
   });
+  await queryClient.invalidateQueries({ predicate });
+  await queryClient.invalidateQueries({ predicate: (query) => loadingQueries.includes(query) });
+}
+
+/** Refreshes the queries of the routes in `names`, or all queries. */
+export function refreshQueries(names?: readonly RouteName[]): Promise<void> {
+  return refreshMatchingQueries(
+    ({ queryKey }) => names?.some((name) => name === queryKey[0]) ?? true,
+  );
 }

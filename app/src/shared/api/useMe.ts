@@ -11,7 +11,10 @@ export function useMe(): Me {
     .data;
 }
 
-/** Takes the account that a write answered with as the current one. */
+/** Caches the account that a write returned. */
 export function rememberMe(me: Me): void {
-  queryClient.setQueryData(meQuery.queryKey, me);
+  const { queryKey } = meQuery;
+  queryClient.setQueryData(queryKey, me);
+  // A fetch that started before the write would overwrite `me` with stale data, so it is restarted.
+  void queryClient.invalidateQueries({ queryKey, fetchStatus: 'fetching' });
 }
