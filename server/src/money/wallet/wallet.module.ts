@@ -1,11 +1,10 @@
 import { Module } from '@nestjs/common';
-import { StatementService } from './statement.service';
 import { WalletController } from './wallet.controller';
 import { WalletService } from './wallet.service';
 
 @Module({
   controllers: [WalletController],
-  providers: [WalletService, StatementService],
+  providers: [WalletService],
   exports: [WalletService],
 })
 export class WalletModule {}

@@ -4,12 +4,12 @@ import { stringify } from 'csv-stringify/sync';
 import { and, eq, gte, lt } from 'drizzle-orm';
 import { DateTime } from 'luxon';
 import { callUps } from '../../matching/call-ups/call-ups.tables';
+import { bookings } from '../../money/bookings/bookings.tables';
+import { walletTxns } from '../../money/wallet/wallet.tables';
 import { shownName } from '../../people/users/person';
 import { users } from '../../people/users/users.tables';
 import { Clock } from '../../platform/clock';
 import { Database } from '../../platform/database/database';
-import { bookings } from '../bookings/bookings.tables';
-import { walletTxns } from './wallet.tables';
 
 const TAX_YEAR_ZONE = 'Europe/Lisbon';
 
