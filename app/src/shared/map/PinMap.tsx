@@ -43,7 +43,7 @@ function MeasuredPinMap({
       >
         <ScrollView
           alwaysBounceVertical={false}
-          className="grow-0 rounded-2xl"
+          className="rounded-2xl"
           contentContainerClassName="gap-2"
         >
           {children}

@@ -72,7 +72,7 @@ export function PlaceField({ value, ...search }: PlaceFieldProps): ReactElement 
     <Field label={label} hint={hint} error={error}>
       <View className="min-h-[52px] flex-row items-center gap-3 rounded-xl border border-outline bg-raised pl-4 pr-1">
         <Icon name="location" size={18} tone="lime" />
-        <Text weight="semibold" numberOfLines={3} className="flex-1 py-2">
+        <Text weight="semibold" numberOfLines={3} className="my-2 flex-1">
           {name}
         </Text>
         <Button
