@@ -107,8 +107,9 @@ async function waitForOpaqueToasts(page: Page) {
   );
 }
 
-/** Fails on any serious or critical accessibility violation on `page`. */
+/** Fails on any serious or critical accessibility violation on `page`, once it has loaded. */
 export async function expectAccessible(page: Page) {
+  await expect(page.getByRole('progressbar', { name: 'Loading' })).toHaveCount(0);
   await waitForOpaqueToasts(page);
   const { violations } = await new AxeBuilder({ page })
     .setLegacyMode()
