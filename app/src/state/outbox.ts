@@ -67,9 +67,8 @@ function changeQueue(change: (queue: Unsent[]) => Unsent[]): void {
 
 /** An empty `text` deletes the draft, so that storage does not grow with every chat. */
 export function saveDraft(callUpId: string, text: string): void {
-  const drafts = { ...useOutbox.getState().drafts, [callUpId]: text };
-  if (text === '') delete drafts[callUpId];
-  useOutbox.setState({ drafts });
+  const { [callUpId]: previousText, ...otherDrafts } = useOutbox.getState().drafts;
+  useOutbox.setState({ drafts: text ? { ...otherDrafts, [callUpId]: text } : otherDrafts });
 }
 
 export function enqueue(callUpId: string, text: string): void {
