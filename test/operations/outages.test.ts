@@ -12,7 +12,7 @@ const CALL_UPS_PER_ORGANIZER = 6;
 
 const postgres = await startTemporaryPostgres();
 afterAll(() => postgres.stop());
-const cluster = await Cluster.start(1, { DATABASE_URL: postgres.url, LOG_LEVEL: 'warn' });
+const cluster = await Cluster.start(1, { DATABASE_URL: postgres.url });
 const [server] = cluster.servers;
 afterAll(() => cluster.stop());
 
@@ -79,19 +79,26 @@ describe.each(['fast', 'immediate'])('a PostgreSQL restart in %s mode', (mode) =
   });
 });
 
+/** Adds a mail job, and terminates the connection on which `triggerEvent` reaches the job's row. */
+async function runJobWithConnectionLoss(recipient, triggerEvent) {
+  // A sequence is not transactional, so `nextval` outlives the terminated transaction.
+  await cluster.sql(`drop sequence if exists terminations;
+    create sequence terminations;
+    create or replace function terminate_connection() returns trigger language plpgsql as $$
+      begin perform nextval('terminations'), pg_terminate_backend(pg_backend_pid()); return null; end $$;
+    create or replace trigger terminate_connection before ${triggerEvent} on graphile_worker._private_jobs
+      for each row when (old.key = '${recipient}') execute function terminate_connection();
+    ${buildMailJobSql(recipient)}`);
+  await expect.poll(() => cluster.sql('select from terminations where is_called')).toHaveLength(1);
+}
+
 test.each([
   { result: 'success', recipient: 'ana@example.pt', triggerEvent: 'delete' },
   { result: 'failure', recipient: 'invalid-address', triggerEvent: 'update of last_error' },
 ])(
   "jobs still run after the connection is lost while a job's $result is stored",
   async ({ result, recipient, triggerEvent }) => {
-    await cluster.sql(`create or replace function drop_connection() returns trigger language plpgsql
-        as 'begin perform pg_terminate_backend(pg_backend_pid()); return null; end';
-      create or replace trigger drop_connection before ${triggerEvent} on graphile_worker._private_jobs
-        for each row when (old.key = '${recipient}') execute function drop_connection()`);
-    const logOffset = server.getLog().length;
-    await cluster.sql(buildMailJobSql(recipient));
-    await expect.poll(() => server.getLog().slice(logOffset)).toContain('job worker failed');
+    await runJobWithConnectionLoss(recipient, triggerEvent);
 
     const nextRecipient = `after-${result}@example.pt`;
     await cluster.sql(buildMailJobSql(nextRecipient));
