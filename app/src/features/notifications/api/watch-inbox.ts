@@ -7,8 +7,8 @@ const RETRY_AFTER_MS = 2 * SECOND_MS;
 /** Gets the new notifications, newest first, or none when something else has changed. */
 type Listener = (news: Notification[]) => void;
 
-/** Uneven, so that phones do not all return to a restarted server at once. */
-function pause(): Promise<void> {
+/** The delay has jitter, so that phones do not all reconnect to a restarted server at once. */
+function waitBeforeRetry(): Promise<void> {
   return new Promise((resolve) => setTimeout(resolve, RETRY_AFTER_MS * (0.5 + Math.random())));
 }
 
@@ -29,7 +29,13 @@ function startPolling(onNews: Listener): () => void {
   }
 
   async function keepPolling(signal: AbortSignal): Promise<void> {
-    while (!signal.aborted) await pollOnce(signal).catch(pause);
+    while (!signal.aborted) {
+      try {
+        await pollOnce(signal);
+      } catch {
+        if (!signal.aborted) await waitBeforeRetry();
+      }
+    }
   }
 
   function restart(): void {
