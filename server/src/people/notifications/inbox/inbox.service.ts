@@ -16,15 +16,23 @@ export type InboxAnswer = Answer<'notifications'>;
 
 const seqKey = z.tuple([z.int()]);
 
-export function pageOfEntries<Item extends Entry>(
+type InboxPage = Pick<InboxAnswer, 'items' | 'nextCursor'>;
+
+/** Lists each field, because object spread is slow and this runs once per waiting poll. */
+function buildItem(userId: string, entry: Entry, words: Words): InboxPage['items'][number] {
+  const { id, kind, callUpId, read, createdAt } = entry;
+  return { id, userId, kind, callUpId, title: words.title, body: words.body, read, createdAt };
+}
+
+export function buildInboxPage<Item extends Entry>(
   userId: string,
   entries: Item[],
   limit: number,
-  wordsOf: (entry: Item) => Words,
-): Pick<InboxAnswer, 'items' | 'nextCursor'> {
+  getWords: (entry: Item) => Words,
+): InboxPage {
   const newestFirst = entries.toSorted((one, other) => other.seq - one.seq);
   const { items, nextCursor } = toPage(newestFirst, limit, ({ seq }) => [seq]);
-  return { items: items.map((entry) => ({ ...entry, ...wordsOf(entry), userId })), nextCursor };
+  return { items: items.map((entry) => buildItem(userId, entry, getWords(entry))), nextCursor };
 }
 
 @Injectable()
@@ -49,7 +57,7 @@ export class InboxService {
     const shown = recipient.alertsMuted ? own : [...own, ...nearby];
     const isAllThereIs = !cursor && shown.length <= limit;
     return {
-      ...pageOfEntries(recipient.id, shown, limit, (entry) => formatNotification(entry, language)),
+      ...buildInboxPage(recipient.id, shown, limit, (entry) => formatNotification(entry, language)),
       latest: String(recipient.head),
       changed: after ? recipient.lastAddressed > news.after || nearby.length > 0 : shown.length > 0,
       unreadCount: isAllThereIs

@@ -4,7 +4,7 @@ import { type InboxQuery, type Language, SECOND_MS } from '@reforco/contract';
 import { Clock } from '../../../platform/clock';
 import { Database } from '../../../platform/database/database';
 import { notePoll } from '../presence';
-import { type InboxAnswer, InboxService, pageOfEntries } from './inbox.service';
+import { buildInboxPage, type InboxAnswer, InboxService } from './inbox.service';
 import { catches, type Recipient } from './recipient';
 import { type FreshAlert, type Waiter, WaitingRoom } from './waiting-room';
 
@@ -20,8 +20,10 @@ function answerWithAlerts(
   );
   if (caught.length === 0) return undefined;
   const shown = alertsMuted ? [] : caught;
+  const { items, nextCursor } = buildInboxPage(id, shown, limit, ({ words }) => words[language]);
   return {
-    ...pageOfEntries(id, shown, limit, ({ words }) => words[language]),
+    items,
+    nextCursor,
     latest: String(Math.max(...caught.map(({ seq }) => seq))),
     changed: true,
     unreadCount: shown.length,

@@ -1,4 +1,3 @@
-import { setImmediate } from 'node:timers/promises';
 import { Injectable, type OnModuleDestroy } from '@nestjs/common';
 import { type Language, MOST_WAITING_POLLS } from '@reforco/contract';
 import { Refusal } from '../../../platform/http/refusal';
@@ -6,8 +5,6 @@ import { Metrics } from '../../../platform/monitoring/metrics';
 import type { AlertRow } from '../notifications.tables';
 import { type Words, formatNotification } from '../wording';
 import { Feed, type News } from './feed';
-
-const WAKE_BATCH_SIZE = 100;
 
 /** Worded once, however many athletes it goes to. */
 export interface FreshAlert extends AlertRow {
@@ -42,11 +39,14 @@ export class Waiter {
   };
 }
 
-/** Waiters woken in one tick advance in lockstep, so none would respond until all are serialized. */
-async function wakeInBatches(waiters: Waiter[]): Promise<void> {
-  for (let start = 0; start < waiters.length; start += WAKE_BATCH_SIZE) {
-    for (const waiter of waiters.slice(start, start + WAKE_BATCH_SIZE)) waiter.wake();
-    await setImmediate();
+/**
+ * Wakes one waiter per microtask. Woken all at once, none would respond until all were serialized.
+ * Yielding to the event loop would put the first clients' next requests ahead of the remaining waiters.
+ */
+async function wakeInSequence(waiters: Waiter[]): Promise<void> {
+  for (const waiter of waiters) {
+    waiter.wake();
+    await Promise.resolve();
   }
 }
 
@@ -102,6 +102,6 @@ export class WaitingRoom implements OnModuleDestroy {
         affectedWaiters.push(waiter);
       }
     }
-    void wakeInBatches(affectedWaiters);
+    void wakeInSequence(affectedWaiters);
   }
 }
