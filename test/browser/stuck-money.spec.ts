@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 import { formatPaymentReference } from '@reforco/contract';
 import { buildMbWayPayment } from '../support/mb-way';
+import type { World } from '../support/world';
 import { expect, expectAccessible, test } from './support/fixtures';
 import { getButton } from './support/locators';
 import { openSupportTab } from './support/support-desk';
@@ -10,12 +11,17 @@ function getItemCard(page: Page, title: string, amount: string) {
   return page.getByRole('group', { name: title }).filter({ hasText: amount });
 }
 
-test('support retries a failed refund', async ({ world, open }) => {
-  const { organizer, callUp, payment } = await world.paidCallUp({ spots: 1, payCents: 1700 });
+async function createFailedRefund(world: World, payCents: number) {
+  const { organizer, callUp, payment } = await world.paidCallUp({ spots: 1, payCents });
   await world.console.post('/bank/faults', { refunds: 'fail' });
   await organizer.post(`/call-ups/${callUp.id}/cancel`);
   await world.advance(0);
   await world.console.delete('/bank/faults');
+  return { organizer, payment };
+}
+
+test('support retries a failed refund', async ({ world, open }) => {
+  const { organizer, payment } = await createFailedRefund(world, 1700);
   const page = await open(await world.support());
   await openSupportTab(page, 'Money');
   await expect(page.getByRole('tab', { name: /^Money \(\d+\)$/ })).toBeVisible();
@@ -70,11 +76,7 @@ test('support checks an overdue payment with the provider in one tap', async ({ 
 });
 
 test('an admin is told that a colleague must settle their own money', async ({ world, open }) => {
-  const { organizer, callUp, payment } = await world.paidCallUp({ spots: 1, payCents: 2300 });
-  await world.console.post('/bank/faults', { refunds: 'fail' });
-  await organizer.post(`/call-ups/${callUp.id}/cancel`);
-  await world.advance(0);
-  await world.console.delete('/bank/faults');
+  const { organizer, payment } = await createFailedRefund(world, 2300);
   await world.sql('update users set admin = true where id = $1', [organizer.id]);
   const page = await open(organizer);
 
